@@ -1,0 +1,3 @@
+export * from "./describeIssue";
+export * from "./fields";
+export * from "./replies";

@@ -1,0 +1,76 @@
+import { defineMessages } from "../messages/define";
+
+export const fieldMessages = defineMessages(
+  {
+    required: "Required",
+    unstorable: "Contains a character that cannot be stored (NUL or a broken symbol)",
+    oneOf: "Must be one of: {{values}}",
+    above: "Must be more than {{limit, number}}",
+    repeated: "Must not appear twice",
+    type: {
+      string: "Must be text",
+      number: "Must be a number",
+      int: "Must be a whole number",
+      boolean: "Must be true or false",
+      array: "Must be a list",
+      object: "Must be an object",
+      other: "Has the wrong type",
+    },
+    min: {
+      string: "Must be at least {{limit, number}} characters",
+      array: "Must hold at least {{limit, number}}",
+      other: "Must be at least {{limit, number}}",
+    },
+    max: {
+      string: "Must be at most {{limit, number}} characters",
+      array: "Must hold at most {{limit, number}}",
+      other: "Must be at most {{limit, number}}",
+    },
+    format: {
+      email: "Must be an e-mail address",
+      guid: "Must be a UUID",
+      date: "Must be a date, as YYYY-MM-DD",
+      datetime: "Must be a time, as YYYY-MM-DDThh:mm:ssZ",
+      monthDay: "Must be a day of the year, as MM-DD",
+      code: "Must be the six digits from the e-mail",
+      breaks: "Must be rising indexes of points after the first",
+      other: "Is not in the expected form",
+    },
+  },
+  {
+    required: "Obligatoire",
+    unstorable: "Contient un caractère impossible à enregistrer (NUL ou symbole tronqué)",
+    oneOf: "Doit être l’une de ces valeurs : {{values}}",
+    above: "Doit dépasser {{limit, number}}",
+    repeated: "Ne doit pas figurer deux fois",
+    type: {
+      string: "Doit être du texte",
+      number: "Doit être un nombre",
+      int: "Doit être un nombre entier",
+      boolean: "Doit valoir true ou false",
+      array: "Doit être une liste",
+      object: "Doit être un objet",
+      other: "N’a pas le bon type",
+    },
+    min: {
+      string: "Doit compter au moins {{limit, number}} caractères",
+      array: "Doit en contenir au moins {{limit, number}}",
+      other: "Doit valoir au moins {{limit, number}}",
+    },
+    max: {
+      string: "Doit compter au plus {{limit, number}} caractères",
+      array: "Doit en contenir au plus {{limit, number}}",
+      other: "Doit valoir au plus {{limit, number}}",
+    },
+    format: {
+      email: "Doit être une adresse e-mail",
+      guid: "Doit être un UUID",
+      date: "Doit être une date, au format AAAA-MM-JJ",
+      datetime: "Doit être un instant, au format AAAA-MM-JJThh:mm:ssZ",
+      monthDay: "Doit être un jour de l’année, au format MM-JJ",
+      code: "Saisissez les six chiffres reçus par e-mail",
+      breaks: "Doit être une suite croissante d’indices de points, après le premier",
+      other: "N’a pas la forme attendue",
+    },
+  },
+);

@@ -1,0 +1,4 @@
+export * from "./areas";
+export * from "./define";
+export * from "./format";
+export * from "./translate";
