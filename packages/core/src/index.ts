@@ -4,4 +4,5 @@ export * from "./contract";
 export * from "./geo";
 export * from "./map";
 export * from "./messages";
+export * from "./search";
 export * from "./track";

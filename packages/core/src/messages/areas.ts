@@ -1,8 +1,12 @@
 import { canyonMessages } from "../canyon/messages";
 import { fieldMessages } from "../contract/messages";
+import { gpxMessages } from "../gpx/messages";
+import { filterMessages } from "../search/messages";
 
 /** The messages that server and app share. */
 export const coreMessages = {
   canyon: canyonMessages,
   field: fieldMessages,
+  filter: filterMessages,
+  gpx: gpxMessages,
 };

@@ -1,0 +1,2 @@
+export * from "./catalogueIndex";
+export * from "./filter";

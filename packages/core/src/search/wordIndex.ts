@@ -1,0 +1,149 @@
+import SearchableMap from "minisearch/SearchableMap";
+import { COMMON_WORDS } from "./commonWords";
+import { fold, foldedWords } from "./fold";
+
+/** Words are compared on this many characters, and a query on this many words, which bounds the work. */
+const MAX_WORD_LENGTH = 32;
+const MAX_QUERY_WORDS = 24;
+
+/** What a typed word earns, in a name and in a region. */
+const POINTS = { whole: [16, 10], start: [12, 8], oneTypo: [7, 4], twoTypos: [5, 3] } as const;
+type Points = (typeof POINTS)[keyof typeof POINTS];
+
+export type WordIndex = {
+  /** How many canyons were added. They are numbered from 0 in that order. */
+  readonly size: number;
+  add(name: string, region: string | null): void;
+  /** Calls back with each canyon that matches. Its score depends on its own words and the query alone. */
+  match(
+    words: readonly string[],
+    typos: boolean,
+    found: (slot: number, score: number, whole: boolean) => void,
+  ): void;
+};
+
+export function queryWords(query: string): string[] {
+  return foldedWords(query)
+    .slice(0, MAX_QUERY_WORDS)
+    .map((word) => word.slice(0, MAX_WORD_LENGTH));
+}
+
+/** Each word, and each run of joined words without its gaps: "l'Eau-Rousse" is also "leaurousse" and "eaurousse". */
+function termsOf(text: string): string[] {
+  const terms: string[] = [];
+  for (const compound of fold(text).match(/[^ -]+(?:-[ -]*[^ -]+)*/g) ?? []) {
+    let joined = "";
+    for (const word of compound.includes("-") ? compound.split(/[ -]+/).reverse() : [compound]) {
+      terms.push(word.slice(0, MAX_WORD_LENGTH));
+      const isLast = joined === "";
+      joined = (word + joined).slice(0, MAX_WORD_LENGTH);
+      if (!isLast) terms.push(joined);
+    }
+  }
+  return terms;
+}
+
+function typosAllowed(word: string): number {
+  if (word.length < 3 || /\d/.test(word)) return 0;
+  return word.length < 8 ? 1 : 2;
+}
+
+export function createWordIndex(): WordIndex {
+  // A posting is twice a canyon's number, plus one when the word is in its region.
+  const postings = new Map<string, number[]>();
+  const tree = new SearchableMap<number[]>();
+  const regionTerms = new Map<string, string[]>();
+  let size = 0;
+
+  function post(terms: readonly string[], posting: number): void {
+    for (const term of terms) {
+      const list = postings.get(term);
+      if (list) list.push(posting);
+      else {
+        const first = [posting];
+        postings.set(term, first);
+        tree.set(term, first);
+      }
+    }
+  }
+
+  /** The best that one typed word earns in each canyon, and the canyons where it earns something. */
+  function lookUp(
+    words: readonly string[],
+    at: number,
+    typos: boolean,
+  ): { earned: Uint8Array; slots: number[] } {
+    const word = words[at] as string;
+    const earned = new Uint8Array(size);
+    const slots: number[] = [];
+    const award = (list: readonly number[] | undefined, points: Points): void => {
+      for (let index = 0; list && index < list.length; index++) {
+        const posting = list[index] as number;
+        const slot = posting >> 1;
+        const before = earned[slot] as number;
+        const now = points[posting & 1] as number;
+        if (before === 0) slots.push(slot);
+        if (now > before) earned[slot] = now;
+      }
+    };
+    const awardTerm = (term: string, mayGoOn: boolean): void => {
+      award(postings.get(term), POINTS.whole);
+      if (mayGoOn) for (const list of tree.atPrefix(term).values()) award(list, POINTS.start);
+    };
+    const isLast = at === words.length - 1;
+    const common = COMMON_WORDS.has(word);
+    awardTerm(word, isLast || !common);
+    // A gap typed inside what the guide writes as one word.
+    if (at > 0) awardTerm(words[at - 1] + word, isLast);
+    if (!isLast) awardTerm(word + words[at + 1], at === words.length - 2);
+    if (typos && typosAllowed(word) > 0 && (isLast || !common)) {
+      for (const [list, edits] of tree.fuzzyGet(word, typosAllowed(word)).values()) {
+        award(list, edits > 1 ? POINTS.twoTypos : POINTS.oneTypo);
+      }
+      // Two letters swapped are one slip of the thumb, but two edits to the tree.
+      for (let cut = 1; cut < word.length; cut++) {
+        award(
+          postings.get(word.slice(0, cut - 1) + word[cut] + word[cut - 1] + word.slice(cut + 1)),
+          POINTS.oneTypo,
+        );
+      }
+    }
+    return { earned, slots };
+  }
+
+  return {
+    get size() {
+      return size;
+    },
+    add(name, region) {
+      post(termsOf(name), size * 2);
+      if (region !== null) {
+        const terms = regionTerms.get(region) ?? termsOf(region);
+        regionTerms.set(region, terms);
+        post(terms, size * 2 + 1);
+      }
+      size++;
+    },
+    match(words, typos, found) {
+      const allCommon = words.every((word) => COMMON_WORDS.has(word));
+      const lookups = words.map((word, at) => ({
+        ...lookUp(words, at, typos),
+        required: allCommon ? at === words.length - 1 : !COMMON_WORDS.has(word),
+      }));
+      const [rarest] = lookups
+        .filter(({ required }) => required)
+        .sort((a, b) => a.slots.length - b.slots.length);
+      candidates: for (const slot of rarest?.slots ?? []) {
+        let score = 0;
+        let whole = true;
+        for (const { earned, required } of lookups) {
+          const points = earned[slot] as number;
+          if (required && points === 0) continue candidates;
+          if (required && points !== POINTS.whole[0] && points !== POINTS.whole[1]) whole = false;
+          score += required ? points * 8 : points;
+        }
+        found(slot, score, whole);
+      }
+    },
+  };
+}
