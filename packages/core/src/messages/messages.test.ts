@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { messageValues } from "../testing/messageValues";
 import {
   coreMessages,
   createMeasures,
@@ -39,9 +40,5 @@ test("a person's text inside a message stays as it is", () => {
 });
 
 test("French uses the same values as English", () => {
-  const values = (tree) =>
-    typeof tree === "string"
-      ? [...new Set(tree.match(/(?<={{)\w+/g))].sort()
-      : Object.fromEntries(Object.entries(tree).map(([key, branch]) => [key, values(branch)]));
-  for (const { en, fr } of Object.values(coreMessages)) expect(values(fr)).toEqual(values(en));
+  for (const { en, fr } of Object.values(coreMessages)) expect(messageValues(fr)).toEqual(messageValues(en));
 });

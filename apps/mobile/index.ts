@@ -1,0 +1,2 @@
+import "./src/platform/startUp";
+import "expo-router/entry";

@@ -1,0 +1,32 @@
+const ES_MODULES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@shopify/flash-list",
+  "@maplibre",
+  "@exodus",
+  "burnt",
+  "cheap-ruler",
+  "encoding-sniffer",
+  "flatbush",
+  "flatqueue",
+  "github-slugger",
+  "marked",
+  "standard-navigation",
+];
+
+module.exports = {
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/src/**/*.test.ts?(x)"],
+    setupFilesAfterEnv: ["<rootDir>/src/testing/nativeModules.ts"],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^@react-native-vector-icons/material-design-icons$": "<rootDir>/src/ui/PaperIcon.tsx",
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join("|")})`],
+  })),
+  testTimeout: 60_000,
+};

@@ -1,0 +1,7 @@
+import { coreMessages } from "@canyon-topo/core";
+import { commonMessages } from "./messages/common";
+
+export const appMessages = {
+  ...coreMessages,
+  common: commonMessages,
+};

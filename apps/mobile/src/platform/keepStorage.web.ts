@@ -1,0 +1,3 @@
+export function keepStorage(): void {
+  void navigator.storage.persist();
+}

@@ -1,0 +1,10 @@
+import type { OutgoingFile } from "./shareFile";
+
+export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.download = name;
+  link.click();
+  // Safari reads the address after the click has returned.
+  setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+}

@@ -1,0 +1,2 @@
+// Hermes has no Intl.PluralRules, which messages need.
+import "intl-pluralrules";

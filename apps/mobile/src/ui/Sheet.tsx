@@ -1,0 +1,120 @@
+import { mdiClose } from "@mdi/js";
+import type { ReactElement, ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { Text } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWords } from "@/i18n/words";
+import { Button, IconButton } from "./Button";
+import { Row } from "./layout";
+import { useTheme, WIDE_SCREEN } from "./theme";
+
+type Props = {
+  title: string;
+  /** Left out, only the sheet's own buttons close it. */
+  onClose?(): void;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** At the bottom of a phone, in the middle of a laptop. It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
+  const { t } = useWords();
+  const { palette, colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isWide = useWindowDimensions().width >= WIDE_SCREEN;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose?.()}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.stage,
+          isWide && styles.wideStage,
+          { backgroundColor: colors.backdrop, paddingTop: insets.top + 24 },
+        ]}
+      >
+        <Pressable
+          aria-hidden
+          focusable={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+        <View
+          style={[
+            styles.sheet,
+            isWide && styles.wideSheet,
+            { backgroundColor: palette.card, paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text variant="titleLarge" role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </Text>
+            {onClose && <IconButton icon={mdiClose} label={t("common.close")} onPress={onClose} />}
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          {footer ? <Row style={styles.footer}>{footer}</Row> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+type ConfirmProps = {
+  title: string;
+  body: string;
+  action: string;
+  busy?: boolean;
+  onConfirm(): void;
+  onClose(): void;
+};
+
+/** Asks before something that cannot be undone. */
+export function Confirm({ title, body, action, busy, onConfirm, onClose }: ConfirmProps): ReactElement {
+  const { t } = useWords();
+  const footer = (
+    <>
+      <Button mode="text" label={t("common.cancel")} onPress={onClose} />
+      <Button mode="filled" danger label={action} busy={busy} onPress={onConfirm} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <Text variant="bodyLarge">{body}</Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: "flex-end", alignItems: "center" },
+  wideStage: { justifyContent: "center" },
+  sheet: { width: "100%", maxWidth: 560, flexShrink: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  wideSheet: { borderRadius: 24, marginBottom: 24 },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 64,
+    paddingLeft: 20,
+    paddingRight: 8,
+    paddingTop: 4,
+  },
+  title: { flex: 1 },
+  body: { paddingHorizontal: 20, paddingBottom: 20, gap: 14 },
+  footer: { justifyContent: "flex-end", paddingHorizontal: 20, paddingBottom: 16, paddingTop: 4 },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { Text } from "react-native-paper";
+import { READING_WIDTH, useTheme } from "./theme";
+
+type BoxProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
+
+/** Centres content and keeps it readable on a laptop. */
+export const readingColumn: ViewStyle = { width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" };
+
+/** A screen's scrolling body. */
+export function Page({ children, style }: BoxProps): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[readingColumn, styles.page, style]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Side by side, wrapping when text is large or the screen narrow. */
+export function Row({ children, style }: BoxProps): ReactElement {
+  return <View style={[styles.row, style]}>{children}</View>;
+}
+
+export function Heading({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="titleSmall" role="heading" aria-level={2} style={styles.shrink}>
+      {children}
+    </Text>
+  );
+}
+
+export function Muted({ children, small }: { children: ReactNode; small?: boolean }): ReactElement {
+  const { palette } = useTheme();
+  return (
+    <Text variant={small ? "bodySmall" : "bodyMedium"} style={[styles.shrink, { color: palette.muted }]}>
+      {children}
+    </Text>
+  );
+}
+
+export function Card({
+  title,
+  aside,
+  children,
+  style,
+}: BoxProps & { title?: string; aside?: ReactNode }): ReactElement {
+  const { palette } = useTheme();
+  return (
+    <View style={[styles.card, { backgroundColor: palette.card }, style]}>
+      {title !== undefined && (
+        <Row style={styles.spread}>
+          <Heading>{title}</Heading>
+          {aside}
+        </Row>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { padding: 16, gap: 12 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
+  spread: { justifyContent: "space-between" },
+  shrink: { flexShrink: 1 },
+  card: { borderRadius: 14, padding: 16, gap: 8 },
+});

@@ -1,0 +1,54 @@
+import { once } from "node:events";
+import { readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { join, resolve } from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, constants, gzip } from "node:zlib";
+import { generateSW } from "workbox-build";
+import { expo } from "./expo";
+
+const OUT = resolve("dist/web");
+
+/** The first step of every address that the app, not the API, answers. */
+async function appRoutes(): Promise<string[]> {
+  const entries = await Promise.all(
+    ["", "(tabs)"].map((group) => readdir(join("apps/mobile/src/app", group))),
+  );
+  return entries.flat().flatMap((entry) => entry.match(/^[a-z][a-z-]*/) ?? []);
+}
+
+async function writeServiceWorker(): Promise<void> {
+  const { warnings } = await generateSW({
+    globDirectory: OUT,
+    globPatterns: ["**/*"],
+    globIgnores: ["metadata.json"],
+    swDest: join(OUT, "sw.js"),
+    maximumFileSizeToCacheInBytes: 20_000_000,
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    navigateFallback: "/index.html",
+    navigateFallbackAllowlist: [new RegExp(`^/(${(await appRoutes()).join("|")})?([/?]|$)`)],
+    // A new version waits until the old one's tabs are closed: they may still need its deferred code.
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  // Workbox only warns of a file that it left out, and the app would then fail offline.
+  if (warnings.length > 0) throw new Error(warnings.join("\n"));
+}
+
+async function precompress(file: string): Promise<void> {
+  const content = await readFile(file);
+  const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: process.env.QUICK_BUILD ? 4 : 11 } };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, brotli));
+  await writeFile(`${file}.gz`, await promisify(gzip)(content));
+}
+
+export async function buildWeb(): Promise<void> {
+  await rm(OUT, { recursive: true, force: true });
+  const [code] = await once(expo(["export", "--platform", "web", "--output-dir", OUT]), "exit");
+  if (code !== 0) throw new Error("The web app failed to build");
+  await writeServiceWorker();
+  const files = await readdir(OUT, { recursive: true });
+  await Promise.all(
+    files.filter((file) => /\.(m?js|css|html)$/.test(file)).map((file) => precompress(join(OUT, file))),
+  );
+}
