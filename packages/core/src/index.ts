@@ -4,5 +4,7 @@ export * from "./contract";
 export * from "./geo";
 export * from "./map";
 export * from "./messages";
+export * from "./moderation";
+export * from "./report";
 export * from "./search";
 export * from "./track";

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { dateSchema, optionalText, refusal, text, unknownable } from "../contract/fields";
+import { dateSchema, noRepeated, optionalText, refusal, text, unknownable } from "../contract/fields";
 import { latLngSchema } from "../geo/position";
 import { SEGMENTS, trackInputSchema, trackSchema } from "../track/schema";
 import { conditionsSchema } from "./conditions";
@@ -50,18 +50,6 @@ const authoredFields = {
   damUpstream: unknownable(z.boolean()),
   catchmentKm2: unknownable(z.number().min(0).max(1_000_000)),
 };
-
-function noRepeated<Field extends string>(field: Field) {
-  return (items: Partial<Record<Field, string>>[], context: z.RefinementCtx): void => {
-    const seen = new Set<string | undefined>();
-    items.forEach((item, index) => {
-      if (item[field] !== undefined && seen.has(item[field])) {
-        context.addIssue({ code: "custom", path: [index, field], ...refusal("field.repeated") });
-      }
-      seen.add(item[field]);
-    });
-  };
-}
 
 /** What an author sends. Derived fields are dropped, so a document can be sent back as it was read. */
 export const canyonInputSchema = z.object({

@@ -31,6 +31,19 @@ export function unknownable<Schema extends z.ZodType>(schema: Schema): z.ZodDefa
   return schema.nullable().default(null);
 }
 
+/** A refinement for a list in which no two items may share a field's value. */
+export function noRepeated<Field extends string>(field: Field) {
+  return (items: Partial<Record<Field, string>>[], context: z.RefinementCtx): void => {
+    const seen = new Set<string | undefined>();
+    items.forEach((item, index) => {
+      if (item[field] !== undefined && seen.has(item[field])) {
+        context.addIssue({ code: "custom", path: [index, field], ...refusal("field.repeated") });
+      }
+      seen.add(item[field]);
+    });
+  };
+}
+
 /** Any UUID, in lower case as PostgreSQL gives it back. */
 export const idSchema = z.guid().toLowerCase();
 
