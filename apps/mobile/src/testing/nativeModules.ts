@@ -28,3 +28,7 @@ jest.mock("expo-crypto", () => {
     randomUUID,
   };
 });
+
+jest.mock("expo-document-picker", () => ({
+  getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));

@@ -20,6 +20,7 @@ export const commonMessages = defineMessages(
     megabytes: "{{size}} MB",
     kilobytes: "{{size}} kB",
     lastUpdated: "Last updated {{time}}",
+    date: { choose: "Choose a date", clear: "Clear the date" },
     tabs: { index: "Search", map: "Map", offline: "Offline", you: "You" },
     failure: {
       unreachable: "The server cannot be reached",
@@ -60,6 +61,7 @@ export const commonMessages = defineMessages(
     megabytes: "{{size}} Mo",
     kilobytes: "{{size}} ko",
     lastUpdated: "Dernière mise à jour : {{time}}",
+    date: { choose: "Choisir une date", clear: "Effacer la date" },
     tabs: { index: "Recherche", map: "Carte", offline: "Hors ligne", you: "Vous" },
     failure: {
       unreachable: "Le serveur est injoignable",
