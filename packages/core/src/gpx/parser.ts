@@ -44,13 +44,19 @@ export function createGpxParser(root: ElementReader): { write(text: string): voi
     if (open.push(reader) > MAX_DEPTH) throw malformed(lastTagLine);
     reader =
       open.length === 1 ? root : reader?.child?.(name.slice(name.indexOf(":") + 1), attributes, lastTagLine);
-    content = "";
+    if (reader?.text) {
+      content = "";
+      // Only here, so that the parser need not cut out the text of everything else.
+      parser.on("text", keepText);
+    }
   });
   parser.on("closetag", () => {
-    reader?.text?.(content);
+    if (reader?.text) {
+      reader.text(content);
+      parser.off("text");
+    }
     reader = open.pop();
   });
-  parser.on("text", keepText);
   parser.on("cdata", keepText);
   parser.on("error", ({ message }) => {
     if (ending && isGpx && !/<\/(\w+:)?gpx>$/.test(tail)) throw new GpxRefusal({ key: "gpx.cutOff" });

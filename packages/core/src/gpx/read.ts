@@ -27,7 +27,10 @@ function* readSteps(
 ): Generator<number, GpxResult> {
   const message = binaryFormat(bytes);
   if (message) return { ok: false, message };
-  const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: "UTF-8" }));
+  const encoding = getEncoding(bytes, { defaultEncoding: "UTF-8" });
+  // The Encoding Standard's name for those that it declines to decode.
+  if (encoding === "replacement") return { ok: false, message: { key: "gpx.notGpx" } };
+  const decoder = new TextDecoder(encoding);
   const collector = createCollector(maxPoints);
   const parser = createGpxParser(collector.root);
   try {

@@ -1,10 +1,13 @@
 import type { CanyonSummary } from "../canyon/summary";
-import { criteriaOf, regionKeys } from "./criteria";
+import { criterionOf } from "./criteria";
 import type { CanyonFilter } from "./filter";
-import { foldedWords } from "./fold";
-import { type Entry, mergeByName } from "./nameOrder";
 import { createRanking, LAST, sortKeyOf } from "./order";
-import { createWordIndex, queryWords } from "./wordIndex";
+import { regionsInUse } from "./regions";
+import { addRow, createTable, orderByName, REMOVED, type Table, updateRow } from "./table";
+import { createWordIndex, queryWords, type WordIndex } from "./wordIndex";
+
+/** With this many names that begin as typed, the person is still typing rather than mistaken. */
+const ENOUGH_MATCHES = 5;
 
 export type SearchOptions = {
   /** Only these canyons, such as the downloaded ones. */
@@ -26,122 +29,120 @@ export type CatalogueIndex = {
   search(filter: CanyonFilter, options?: SearchOptions): CanyonSummary[];
 };
 
-export function createCatalogueIndex(): CatalogueIndex {
-  const byId = new Map<string, Entry>();
-  /** In order of arrival, as the word index numbers them. Removed entries stay until they are the majority. */
-  let slots: Entry[] = [];
-  let words = createWordIndex();
-  let ordered: Entry[] = [];
-  /** Null while `ordered` is up to date. */
-  let unordered: Entry[] | null = null;
+/** Slots, and for each how well it matches, as a sort key. */
+type Matches = { slots: number[]; keys: number[] };
 
-  function byName(): Entry[] {
-    if (unordered) ordered = mergeByName(ordered, unordered);
-    unordered = null;
-    return ordered;
+/** Typos are a last resort: on a map or sorted by time, they would pass for matches. */
+function findWords({ names, ranks }: Table, words: WordIndex, query: string): Matches {
+  const typed = queryWords(query);
+  const phrase = typed.join(" ");
+  const attempt = (typos: boolean): Matches & { anyWhole: boolean } => {
+    const matches = { slots: [] as number[], keys: [] as number[], anyWhole: false };
+    words.match(typed, typos, (slot, score, whole) => {
+      if (ranks[slot] === REMOVED) return;
+      const name = names[slot] as string;
+      matches.anyWhole ||= whole;
+      matches.slots.push(slot);
+      // Among equal matches, the name with the least else in it.
+      matches.keys.push(name === phrase ? 0 : LAST - score * 256 + Math.min(name.length, 255));
+    });
+    return matches;
+  };
+  const strict = attempt(false);
+  return strict.anyWhole || strict.slots.length >= ENOUGH_MATCHES ? strict : attempt(true);
+}
+
+export function createCatalogueIndex(): CatalogueIndex {
+  const slotOf = new Map<string, number>();
+  let table = createTable();
+  let words = createWordIndex();
+  let ordered = true;
+
+  const canyonAt = (slot: number): CanyonSummary => table.canyons[slot] as CanyonSummary;
+
+  function add(canyon: CanyonSummary): void {
+    slotOf.set(canyon.id, addRow(table, canyon));
+    ordered = false;
   }
 
   function drop(id: string): void {
-    const entry = byId.get(id);
-    if (!entry) return;
-    entry.removed = true;
-    byId.delete(id);
-    unordered ??= [];
-    if (slots.length > 2 * byId.size) {
-      slots = slots.filter(({ removed }) => !removed);
-      words = createWordIndex();
-    }
+    const slot = slotOf.get(id);
+    if (slot === undefined) return;
+    table.ranks[slot] = REMOVED;
+    slotOf.delete(id);
+    ordered = false;
+    if (table.canyons.length <= 2 * slotOf.size) return;
+    // Most slots are now dead weight, so start afresh.
+    const kept = [...slotOf.values()].map(canyonAt);
+    table = createTable();
+    words = createWordIndex();
+    kept.forEach(add);
+  }
+
+  function putInOrder(): void {
+    if (!ordered) orderByName(table);
+    ordered = true;
   }
 
   function indexSome(count: number): number {
-    for (const { canyon } of slots.slice(words.size, words.size + count))
-      words.add(canyon.name, canyon.region);
-    return slots.length - words.size;
-  }
-
-  /** Best first by key. Typos are considered only when no canyon has every word as it was typed. */
-  function matching(typed: readonly string[]): { entries: Entry[]; keys: number[] } {
-    indexSome(slots.length);
-    const phrase = typed.join(" ");
-    let entries: Entry[] = [];
-    let keys: number[] = [];
-    let anyWhole = false;
-    const found = (slot: number, score: number, whole: boolean): void => {
-      const entry = slots[slot] as Entry;
-      if (entry.removed) return;
-      anyWhole ||= whole;
-      entries.push(entry);
-      // Among equal matches, the name with the least else in it.
-      keys.push(entry.key === phrase ? 0 : LAST - score * 256 + Math.min(entry.key.length, 255));
-    };
-    words.match(typed, false, found);
-    if (!anyWhole) {
-      entries = [];
-      keys = [];
-      words.match(typed, true, found);
-    }
-    return { entries, keys };
+    for (const { name, region } of table.canyons.slice(words.size, words.size + count))
+      words.add(name, region);
+    return table.canyons.length - words.size;
   }
 
   return {
     get size() {
-      return byId.size;
+      return slotOf.size;
     },
-    get: (id) => byId.get(id)?.canyon,
     indexSome,
+    get: (id) => table.canyons[slotOf.get(id) ?? -1],
     upsert(summaries) {
       for (const canyon of summaries) {
-        const known = byId.get(canyon.id);
-        if (known?.canyon.name === canyon.name && known.canyon.region === canyon.region) {
-          known.canyon = canyon;
-          continue;
+        const slot = slotOf.get(canyon.id);
+        if (
+          slot !== undefined &&
+          canyonAt(slot).name === canyon.name &&
+          canyonAt(slot).region === canyon.region
+        ) {
+          updateRow(table, slot, canyon);
+        } else {
+          drop(canyon.id);
+          add(canyon);
         }
-        drop(canyon.id);
-        const entry = { canyon, key: foldedWords(canyon.name).join(" "), rank: 0, removed: false };
-        byId.set(canyon.id, entry);
-        slots.push(entry);
-        unordered ??= [];
-        unordered.push(entry);
       }
     },
     remove(ids) {
       for (const id of ids) drop(id);
     },
     regions() {
-      const uses = new Map<string, number>();
-      for (const { canyon } of byName()) {
-        if (canyon.region) uses.set(canyon.region, (uses.get(canyon.region) ?? 0) + 1);
-      }
-      // The commonest spelling comes last, and so stays.
-      const rarestFirst = [...uses].sort(([a, aUses], [b, bUses]) => aUses - bUses || (a < b ? -1 : 1));
-      const spellings = new Map(rarestFirst.map(([region]) => [regionKeys(region).join(), region]));
-      return [...spellings].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, region]) => region);
+      putInOrder();
+      return regionsInUse(table);
     },
     search(filter, { ids, limit = Number.POSITIVE_INFINITY } = {}) {
-      const all = byName();
-      const criteria = criteriaOf(filter);
-      if (ids) criteria.unshift(({ id }) => ids.has(id));
-      const passes = criteria.reduce(
-        (before, next) => (canyon) => before(canyon) && next(canyon),
-        () => true,
-      );
-      const sortKey = sortKeyOf(filter);
-      const typed = queryWords(filter.q ?? "");
-      const matches = filter.q?.trim() ? matching(typed) : null;
-      if (!matches && !sortKey) {
+      putInOrder();
+      const { order, ranks } = table;
+      const criterion = criterionOf(table, filter);
+      const passes = ids
+        ? (slot: number): boolean => ids.has(canyonAt(slot).id) && criterion(slot)
+        : criterion;
+      const sortKey = sortKeyOf(table, filter);
+      const query = filter.q?.trim();
+      if (!query && !sortKey) {
         const listed: CanyonSummary[] = [];
-        for (let rank = 0; rank < all.length && listed.length < limit; rank++) {
-          const { canyon } = all[rank] as Entry;
-          if (passes(canyon)) listed.push(canyon);
+        for (let rank = 0; rank < order.length && listed.length < limit; rank++) {
+          if (passes(order[rank] as number)) listed.push(canyonAt(order[rank] as number));
         }
         return listed;
       }
-      const ranking = createRanking(Math.min(limit, all.length));
-      const matchKeys = filter.sort === "name" ? undefined : matches?.keys;
-      (matches?.entries ?? all).forEach(({ canyon, rank }, at) => {
-        if (passes(canyon)) ranking.add(sortKey ? sortKey(canyon) : (matchKeys?.[at] ?? 0), rank);
+      if (query) indexSome(Number.POSITIVE_INFINITY);
+      const { slots, keys } = query ? findWords(table, words, query) : { slots: order, keys: [] };
+      const ranking = createRanking(Math.min(limit, slots.length));
+      slots.forEach((slot, at) => {
+        if (!passes(slot)) return;
+        const key = sortKey ? sortKey(slot) : filter.sort === "name" ? 0 : (keys[at] as number);
+        ranking.add(key, ranks[slot] as number);
       });
-      return ranking.ranks().map((rank) => (all[rank] as Entry).canyon);
+      return ranking.ranks().map((rank) => canyonAt(order[rank] as number));
     },
   };
 }

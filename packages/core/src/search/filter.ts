@@ -27,12 +27,12 @@ function parameter<Value>(
 }
 
 function readNumber(typed: string): number {
-  return /^\s*[-+]?(\d+\.?\d*|\.\d+)(e-\d+)?\s*$/i.test(typed) ? Number(typed) : Number.NaN;
+  return /^\s*[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?\s*$/i.test(typed) ? Number(typed) : Number.NaN;
 }
 
 function readAmount(typed: string): number | null {
   const amount = readNumber(typed);
-  return amount >= 0 ? amount : null;
+  return amount >= 0 && Number.isFinite(amount) ? amount : null;
 }
 
 function readPosition(typed: string): LatLng | null {

@@ -1,31 +1,32 @@
-import type { CanyonSummary } from "../canyon/summary";
 import type { LatLng } from "../geo/position";
 import type { CanyonFilter } from "./filter";
+import type { Table } from "./table";
 
-/** Sort keys are whole numbers up to this one, which puts what is unknown last. */
+/** Sort keys are whole numbers below this one, or NaN for what is unknown, which comes last. */
 export const LAST = 2 ** 28;
 const RADIANS = Math.PI / 180;
 
 /** The chord through the Earth, in steps of about 10 cm: it ranks places as the distance over the ground does. */
-function chordFrom(from: LatLng): (to: LatLng) => number {
+function chordFrom(from: LatLng): (lat: number, lng: number) => number {
   const cosLat = Math.cos(from.lat * RADIANS);
-  return ({ lat, lng }) => {
+  return (lat, lng) => {
     const north = Math.sin(((lat - from.lat) * RADIANS) / 2);
     const east = Math.sin(((lng - from.lng) * RADIANS) / 2);
     return Math.round((Math.sqrt(north * north + cosLat * Math.cos(lat * RADIANS) * east * east) * LAST) / 2);
   };
 }
 
-/** What to sort on, least first. Null when the order is that of the match or the name. */
-export function sortKeyOf({ sort, near }: CanyonFilter): ((canyon: CanyonSummary) => number) | null {
-  if (sort === "time") return ({ totalMin }) => totalMin ?? LAST;
-  if (sort === "report") {
-    return ({ latestReportDate: date }) =>
-      date === null ? LAST : LAST - Number(date.slice(0, 4) + date.slice(5, 7) + date.slice(8, 10));
-  }
+/** What to sort slots on, least first. Null when the order is that of the match or the name. */
+export function sortKeyOf(
+  { figures }: Table,
+  { sort, near }: CanyonFilter,
+): ((slot: number) => number) | null {
+  const { totalMin, reportDay, lat, lng } = figures;
+  if (sort === "time") return (slot) => totalMin[slot] as number;
+  if (sort === "report") return (slot) => LAST - (reportDay[slot] as number);
   if (sort !== "distance" || !near) return null;
   const chord = chordFrom(near);
-  return ({ start }) => (start ? chord(start) : LAST);
+  return (slot) => chord(lat[slot] as number, lng[slot] as number);
 }
 
 const RANKS = 2 ** 24;
@@ -38,7 +39,7 @@ export function createRanking(limit: number): { add(key: number, rank: number): 
   const best = (): number[] => Array.from(Float64Array.from(packed).sort().subarray(0, limit));
   return {
     add(key, rank) {
-      const value = key * RANKS + rank;
+      const value = (Number.isNaN(key) ? LAST : key) * RANKS + rank;
       if (value > worst || packed.push(value) < limit * 4) return;
       packed = best();
       worst = packed[limit - 1] ?? -1;

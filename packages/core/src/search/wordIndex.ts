@@ -7,8 +7,22 @@ const MAX_WORD_LENGTH = 32;
 const MAX_QUERY_WORDS = 24;
 
 /** What a typed word earns, in a name and in a region. */
-const POINTS = { whole: [16, 10], start: [12, 8], oneTypo: [7, 4], twoTypos: [5, 3] } as const;
-type Points = (typeof POINTS)[keyof typeof POINTS];
+const POINTS = {
+  whole: [16, 10],
+  start: [12, 8],
+  // Every letter typed is then right, which makes it likelier than another slip.
+  letterMissed: [9, 5],
+  oneTypo: [7, 4],
+  twoTypos: [5, 3],
+} as const;
+type Award = (postings: readonly number[] | undefined, points: readonly [number, number]) => void;
+
+const OTHER_SPELLING = new Map([
+  ["saint", "st"],
+  ["st", "saint"],
+  ["sainte", "ste"],
+  ["ste", "sainte"],
+]);
 
 export type WordIndex = {
   /** How many canyons were added. They are numbered from 0 in that order. */
@@ -35,6 +49,8 @@ function termsOf(text: string): string[] {
     let joined = "";
     for (const word of compound.includes("-") ? compound.split(/[ -]+/).reverse() : [compound]) {
       terms.push(word.slice(0, MAX_WORD_LENGTH));
+      const spelling = OTHER_SPELLING.get(word);
+      if (spelling) terms.push(spelling);
       const isLast = joined === "";
       joined = (word + joined).slice(0, MAX_WORD_LENGTH);
       if (!isLast) terms.push(joined);
@@ -67,6 +83,29 @@ export function createWordIndex(): WordIndex {
     }
   }
 
+  function forgive(word: string, award: Award): void {
+    for (const [term, [list, edits]] of tree.fuzzyGet(word, typosAllowed(word))) {
+      award(
+        list,
+        edits > 1 ? POINTS.twoTypos : term.length > word.length ? POINTS.letterMissed : POINTS.oneTypo,
+      );
+    }
+    for (let cut = 1; cut < word.length; cut++) {
+      const [head, tail] = [word.slice(0, cut), word.slice(cut)];
+      // Two letters swapped are one slip of the thumb, but two edits to the tree.
+      award(postings.get(head.slice(0, -1) + tail[0] + head.slice(-1) + tail.slice(1)), POINTS.oneTypo);
+      // Two words typed as one.
+      const [first, second] = [postings.get(head), postings.get(tail)];
+      if (first && second) {
+        const seconds = new Set(second);
+        award(
+          first.filter((posting) => seconds.has(posting)),
+          POINTS.letterMissed,
+        );
+      }
+    }
+  }
+
   /** The best that one typed word earns in each canyon, and the canyons where it earns something. */
   function lookUp(
     words: readonly string[],
@@ -76,7 +115,7 @@ export function createWordIndex(): WordIndex {
     const word = words[at] as string;
     const earned = new Uint8Array(size);
     const slots: number[] = [];
-    const award = (list: readonly number[] | undefined, points: Points): void => {
+    const award: Award = (list, points) => {
       for (let index = 0; list && index < list.length; index++) {
         const posting = list[index] as number;
         const slot = posting >> 1;
@@ -97,16 +136,7 @@ export function createWordIndex(): WordIndex {
     if (at > 0) awardTerm(words[at - 1] + word, isLast);
     if (!isLast) awardTerm(word + words[at + 1], at === words.length - 2);
     if (typos && typosAllowed(word) > 0 && (isLast || !common)) {
-      for (const [list, edits] of tree.fuzzyGet(word, typosAllowed(word)).values()) {
-        award(list, edits > 1 ? POINTS.twoTypos : POINTS.oneTypo);
-      }
-      // Two letters swapped are one slip of the thumb, but two edits to the tree.
-      for (let cut = 1; cut < word.length; cut++) {
-        award(
-          postings.get(word.slice(0, cut - 1) + word[cut] + word[cut - 1] + word.slice(cut + 1)),
-          POINTS.oneTypo,
-        );
-      }
+      forgive(word, award);
     }
     return { earned, slots };
   }

@@ -6,7 +6,8 @@ const FLAT_STEP_DEGREES = 0.5;
 
 /** Metres between neighbouring points. A flat ruler is exact enough, and far faster, for all but huge steps. */
 export function stepM(from: LatLng, to: LatLng): number {
-  if (Math.abs(to.lat - from.lat) + Math.abs(to.lng - from.lng) > FLAT_STEP_DEGREES)
+  const east = Math.abs(to.lng - from.lng);
+  if (Math.abs(to.lat - from.lat) + Math.min(east, 360 - east) > FLAT_STEP_DEGREES)
     return distanceM(from, to);
   return new CheapRuler((from.lat + to.lat) / 2, "meters").distance([from.lng, from.lat], [to.lng, to.lat]);
 }
@@ -20,10 +21,7 @@ export function trackParts({ points, breaks }: TrackLine): TrackPoint[][] {
 export function trackLengthM(track: TrackLine): number {
   let length = 0;
   for (const part of trackParts(track)) {
-    part.reduce((from, to) => {
-      length += stepM(from, to);
-      return to;
-    });
+    for (let at = 1; at < part.length; at++) length += stepM(part[at - 1] as LatLng, part[at] as LatLng);
   }
   return length;
 }
