@@ -24,6 +24,9 @@ export type ElementReader = {
   text?(text: string): void;
 };
 
+/** Far more than anyone picks from. A file of nothing else would take twenty times its size in memory. */
+const MAX_WAYPOINTS = 5000;
+
 type Line = Omit<GpxTrack, "waypoints">;
 
 /** Gathers the parts of all tracks, or of all routes, into one line. */
@@ -104,7 +107,7 @@ export function createCollector(maxPoints: number): { root: ElementReader; finis
       child(name, attributes, line) {
         if (name === "trk") return track.startPart();
         if (name === "rte") return route.startPart();
-        if (name !== "wpt") return undefined;
+        if (name !== "wpt" || waypoints.length === MAX_WAYPOINTS) return undefined;
         const position = readPosition(attributes, line);
         if ("key" in position) return undefined;
         const waypoint = { ...position, name: "", symbol: "" };

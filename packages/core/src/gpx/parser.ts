@@ -1,8 +1,9 @@
 import { SaxesParser } from "saxes";
 import { type ElementReader, GpxRefusal } from "./collector";
 
-// Real files stay far below both, and beyond them the parser's memory would be many times the file's size.
+// Real files stay far below these, and beyond them the parser's memory would be many times the file's size.
 const MAX_DEPTH = 64;
+const MAX_TEXT_LENGTH = 100_000;
 const MAX_CHARACTERS_BETWEEN_TAGS = 4_000_000;
 
 const OTHER_ROOTS = new Map([
@@ -27,7 +28,7 @@ export function createGpxParser(root: ElementReader): { write(text: string): voi
   const malformed = (line: number): GpxRefusal =>
     new GpxRefusal(isGpx ? { key: "gpx.malformed", values: { line } } : { key: "gpx.notGpx" });
   const keepText = (text: string): void => {
-    if (reader?.text) content += text;
+    if (reader?.text && content.length < MAX_TEXT_LENGTH) content += text;
   };
 
   parser.on("opentagstart", ({ name }) => {

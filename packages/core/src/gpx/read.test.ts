@@ -90,6 +90,11 @@ describe("the line", () => {
     expect(times).toEqual([...Array(5).fill(Date.UTC(2026, 6, 1, 7)), null, null]);
   });
 
+  test("a flood of waypoints is cut short, and the track is still read", () => {
+    const { waypoints, points } = read(gpx(point(44, "", "wpt").repeat(5001) + WALK));
+    expect([waypoints.length, points.length]).toEqual([5000, 2]);
+  });
+
   test("waypoints keep their name and symbol, and one with no position is left out", () => {
     const spring = point(44, "<ele>810</ele><name> Eau &amp; ombre </name><sym>Drinking Water</sym>", "wpt");
     expect(read(gpx(`${spring}<wpt/>${point(45, "", "wpt")}${WALK}`)).waypoints).toEqual([

@@ -15,7 +15,9 @@ const STEP_BYTES = 32 * 1024;
 function binaryFormat(bytes: Uint8Array): Message | null {
   const head = isomorphicDecode(bytes.subarray(0, 512));
   const isZip = head.startsWith("PK\x03\x04");
-  if (isZip && /\.kml/i.test(head)) return { key: "gpx.otherFormat", values: { format: "KMZ (KML)" } };
+  // A ZIP lists its files at its end.
+  const isKmz = isZip && /\.kml/i.test(isomorphicDecode(bytes.subarray(-16_384)));
+  if (isKmz) return { key: "gpx.otherFormat", values: { format: "KMZ (KML)" } };
   if (isZip || head.startsWith("\x1f\x8b")) return { key: "gpx.archive" };
   return head.startsWith(".FIT", 8) ? { key: "gpx.otherFormat", values: { format: "FIT" } } : null;
 }

@@ -40,7 +40,7 @@ describe("words", () => {
     ],
     ["Weißenbach", ["weissenbach", "WEIẞENBACH", "weisenbah", "weissen bach"]],
     ["Ravin du Bœuf", ["boeuf", "beouf", "barranco del boeuf", "canyon de boeuf", "boeuf ravin"]],
-    ["Saint-Orlin", ["saint orlin", "saintorlin", "saint–orlin", "st orlin", "orlinn"]],
+    ["Saint-Orlin", ["saint orlin", "saintorlin", "saint–orlin", "st orlin", "S. Orlin", "orlinn"]],
     ["Mont Perdrix", ["mont-perdrix", "montperdrix"]],
     ["Pierrefroide", ["pierre-froide", "pierre fr"]],
     ["Rio Val", ["rio val", "val"]],

@@ -59,6 +59,12 @@ function termsOf(text: string): string[] {
   return terms;
 }
 
+/** A lone letter before another word is an article or an initial, as in "S. Martino". */
+function isCommon(words: readonly string[], at: number): boolean {
+  const word = words[at] as string;
+  return COMMON_WORDS.has(word) || (at < words.length - 1 && /^[a-z]$/.test(word));
+}
+
 function typosAllowed(word: string): number {
   if (word.length < 3 || /\d/.test(word)) return 0;
   return word.length < 8 ? 1 : 2;
@@ -130,7 +136,7 @@ export function createWordIndex(): WordIndex {
       if (mayGoOn) for (const list of tree.atPrefix(term).values()) award(list, POINTS.start);
     };
     const isLast = at === words.length - 1;
-    const common = COMMON_WORDS.has(word);
+    const common = isCommon(words, at);
     awardTerm(word, isLast || !common);
     // A gap typed inside what the guide writes as one word.
     if (at > 0) awardTerm(words[at - 1] + word, isLast);
@@ -155,10 +161,10 @@ export function createWordIndex(): WordIndex {
       size++;
     },
     match(words, typos, found) {
-      const allCommon = words.every((word) => COMMON_WORDS.has(word));
-      const lookups = words.map((word, at) => ({
+      const allCommon = words.every((_, at) => isCommon(words, at));
+      const lookups = words.map((_, at) => ({
         ...lookUp(words, at, typos),
-        required: allCommon ? at === words.length - 1 : !COMMON_WORDS.has(word),
+        required: allCommon ? at === words.length - 1 : !isCommon(words, at),
       }));
       const [rarest] = lookups
         .filter(({ required }) => required)
