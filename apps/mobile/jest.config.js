@@ -11,7 +11,6 @@ const ES_MODULES = [
   "encoding-sniffer",
   "flatbush",
   "flatqueue",
-  "github-slugger",
   "marked",
   "standard-navigation",
 ];

@@ -19,7 +19,7 @@ export class Refused extends Error {
 
 /** No usable answer came: no network, a stall, or something that is not our server, such as a hotel's portal. */
 export class Unreachable extends Error {
-  constructor(readonly reason: "unreachable" | "badReply" = "unreachable") {
+  constructor(readonly reason: "unreachable" | "badReply" | "damaged" = "unreachable") {
     super(reason);
   }
 }

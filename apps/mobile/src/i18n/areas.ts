@@ -1,7 +1,19 @@
 import { coreMessages } from "@canyon-topo/core";
+import { accountMessages } from "./messages/account";
 import { commonMessages } from "./messages/common";
+import { detailMessages } from "./messages/detail";
+import { gradeMessages } from "./messages/grades";
+import { libraryMessages } from "./messages/library";
+import { overviewMessages } from "./messages/overview";
+import { searchMessages } from "./messages/search";
 
 export const appMessages = {
   ...coreMessages,
+  account: accountMessages,
   common: commonMessages,
+  detail: detailMessages,
+  grades: gradeMessages,
+  library: libraryMessages,
+  overview: overviewMessages,
+  search: searchMessages,
 };

@@ -14,13 +14,22 @@ type ChipProps = {
   /** A "button" opens something; the others hold a state. */
   role?: "button" | "checkbox" | "radio";
   icon?: string;
+  /** Shares a row's width equally with its neighbours, as the steps of a scale do. */
+  fill?: boolean;
 };
 
 /** Drawn 38 dp high inside a 48 dp target. Selection shows by tick or weight as well as colour. */
-export function Chip({ label, onPress, selected = false, role = "checkbox", icon }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  role = "checkbox",
+  icon,
+  fill,
+}: ChipProps): ReactElement {
   const { palette } = useTheme();
   const color = selected ? palette.onSelected : palette.text;
-  const shownIcon = selected && role === "checkbox" ? mdiCheck : icon;
+  const shownIcon = selected && role === "checkbox" && !fill ? mdiCheck : icon;
   const look = selected
     ? { backgroundColor: palette.selected, borderColor: palette.primary }
     : { borderColor: palette.outline };
@@ -29,10 +38,12 @@ export function Chip({ label, onPress, selected = false, role = "checkbox", icon
       role={role}
       aria-checked={role === "button" ? undefined : selected}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, fill && styles.fill]}
     >
       {({ pressed }) => (
-        <View style={[styles.chip, look, pressed && { backgroundColor: palette.line }]}>
+        <View
+          style={[styles.chip, fill && styles.narrow, look, pressed && { backgroundColor: palette.line }]}
+        >
           {shownIcon ? <Icon path={shownIcon} size={18} color={color} /> : null}
           <Text variant="labelLarge" style={[styles.label, { color, fontWeight: selected ? "700" : "400" }]}>
             {label}
@@ -46,29 +57,31 @@ export function Chip({ label, onPress, selected = false, role = "checkbox", icon
 type ChoicesProps<Value> = {
   label: string;
   options: readonly Value[];
-  name(option: Value): string;
+  name: (option: NoInfer<Value>) => string;
   icon?(option: Value): string;
   /** One value for a single choice, a list for several. */
-  value: Value | null | readonly Value[];
+  value: NoInfer<Value | null | readonly Value[]>;
   /** Gets the option that was pressed, also when it is the chosen one: the caller may then clear it. */
-  onPress(option: Value): void;
+  onPress: (option: NoInfer<Value>) => void;
+  fill?: boolean;
   help?: string;
   error?: string;
 };
 
 export function Choices<Value extends string | number | boolean>(props: ChoicesProps<Value>): ReactElement {
-  const { label, options, name, icon, value, onPress, help, error } = props;
+  const { label, options, name, icon, value, onPress, fill, help, error } = props;
   const several = Array.isArray(value);
   return (
     <View role={several ? "group" : "radiogroup"} aria-label={label}>
       <FieldLabel>{label}</FieldLabel>
-      <View style={styles.options}>
+      <View style={[styles.options, fill && styles.scale]}>
         {options.map((option) => (
           <Chip
             key={String(option)}
             role={several ? "checkbox" : "radio"}
             label={name(option)}
             icon={icon?.(option)}
+            fill={fill}
             selected={several ? value.includes(option) : value === option}
             onPress={() => onPress(option)}
           />
@@ -98,5 +111,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
   },
   label: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0, paddingHorizontal: 2 },
+  narrow: { paddingHorizontal: 0 },
+  scale: { columnGap: 0, marginHorizontal: -2 },
   options: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
 });

@@ -8,13 +8,12 @@ type BoxProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
 /** Centres content and keeps it readable on a laptop. */
 export const readingColumn: ViewStyle = { width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" };
 
+export const pageContent: ViewStyle = { ...readingColumn, padding: 16, gap: 12 };
+
 /** A screen's scrolling body. */
 export function Page({ children, style }: BoxProps): ReactElement {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[readingColumn, styles.page, style]}
-    >
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[pageContent, style]}>
       {children}
     </ScrollView>
   );
@@ -63,7 +62,6 @@ export function Card({
 }
 
 const styles = StyleSheet.create({
-  page: { padding: 16, gap: 12 },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
   spread: { justifyContent: "space-between" },
   shrink: { flexShrink: 1 },

@@ -3,6 +3,7 @@ export * from "./conditions";
 export * from "./extent";
 export * from "./figures";
 export * from "./obstacle";
+export * from "./outdated";
 export * from "./poi";
 export * from "./publishing";
 export * from "./schema";

@@ -44,3 +44,9 @@ function oneOf<const Known extends string>(value: string, known: readonly Known[
 function sizeOf(origin: string): "string" | "array" | "other" {
   return oneOf(origin, ["string", "array"]);
 }
+
+/** What is wrong with a typed value, or undefined when the schema takes it. */
+export function problemIn(schema: z.ZodType, value: unknown, t: Translate): string | undefined {
+  const issue = schema.safeParse(value, { reportInput: true }).error?.issues[0];
+  return issue && describeIssue(issue, t);
+}

@@ -1,2 +1,3 @@
 export * from "./catalogueIndex";
 export * from "./filter";
+export { foldedWords } from "./fold";

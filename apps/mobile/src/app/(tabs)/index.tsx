@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/features/shell/DeadEnds";
+export { SearchScreen as default } from "@/features/search/SearchScreen";

@@ -25,6 +25,7 @@ export const commonMessages = defineMessages(
     failure: {
       unreachable: "The server cannot be reached",
       badReply: "The server’s answer could not be read",
+      damaged: "The download arrived damaged",
       newerData: "A newer version of the app saved this. Update the app to change it",
       device: "This device could not do it. Its storage may be full",
     },
@@ -66,6 +67,7 @@ export const commonMessages = defineMessages(
     failure: {
       unreachable: "Le serveur est injoignable",
       badReply: "La réponse du serveur est illisible",
+      damaged: "Le téléchargement est arrivé endommagé",
       newerData:
         "Une version plus récente de l’application a enregistré ceci. Mettez-la à jour pour le modifier",
       device: "Cet appareil n’a pas pu le faire. Sa mémoire est peut-être pleine",

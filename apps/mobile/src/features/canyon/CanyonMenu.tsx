@@ -1,0 +1,71 @@
+import type { Canyon, Track } from "@canyon-topo/core";
+import { mdiDotsVertical, mdiFileExportOutline, mdiPencilOutline, mdiShareVariant } from "@mdi/js";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { useUser } from "@/api/session";
+import { absoluteUrl } from "@/api/transfer";
+import { useWords } from "@/i18n/words";
+import { shareFile } from "@/platform/shareFile";
+import { shareText } from "@/platform/shareText";
+import { toast } from "@/platform/toast";
+import { attempt } from "@/ui/attempt";
+import { IconButton } from "@/ui/Button";
+import { ListItem } from "@/ui/ListItem";
+import { Sheet } from "@/ui/Sheet";
+
+export function CanyonMenu({ canyon }: { canyon: Canyon }): ReactElement {
+  const { t, measures } = useWords();
+  const user = useUser();
+  const [isOpen, setOpen] = useState(false);
+  const mayEdit = user !== null && (user.id === canyon.authorId || user.role === "moderator");
+
+  const edit = (): void => {
+    setOpen(false);
+    router.push(`/edit/${canyon.id}`);
+  };
+  // The sheet stays open under the system's own: iOS drops one that is presented while another closes.
+  const share = async (): Promise<void> => {
+    if ((await shareText(absoluteUrl(`/canyon/${canyon.id}`))) === "copied") toast(t("detail.linkCopied"));
+  };
+  // Written on the device, so that it works with no signal.
+  const exportGpx = async (track?: Track): Promise<void> => {
+    const { gpxFileName, writeGpx } = await import("@canyon-topo/core/gpx");
+    await shareFile({
+      name: gpxFileName(canyon.name, track?.segment),
+      content: writeGpx(track ? { name: canyon.name, tracks: [track] } : canyon, t),
+      mimeType: "application/gpx+xml",
+      uti: "com.topografix.gpx",
+    });
+  };
+  return (
+    <>
+      <IconButton icon={mdiDotsVertical} label={t("detail.more")} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title={canyon.name} onClose={() => setOpen(false)}>
+          <View>
+            {mayEdit && <ListItem icon={mdiPencilOutline} title={t("common.edit")} onPress={edit} />}
+            {canyon.status === "published" && (
+              <ListItem icon={mdiShareVariant} title={t("detail.share")} onPress={() => attempt(share)} />
+            )}
+            <ListItem
+              icon={mdiFileExportOutline}
+              title={t("detail.gpx.outing")}
+              detail={t("detail.gpx.outingDetail")}
+              onPress={() => attempt(exportGpx)}
+            />
+            {canyon.tracks.map((track) => (
+              <ListItem
+                key={track.segment}
+                icon={mdiFileExportOutline}
+                title={t(`detail.gpx.${track.segment}`)}
+                detail={measures.distance(track.lengthM)}
+                onPress={() => attempt(() => exportGpx(track))}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

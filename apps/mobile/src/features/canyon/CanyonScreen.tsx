@@ -1,0 +1,84 @@
+import type { Canyon } from "@canyon-topo/core";
+import { mdiMapMarkerOffOutline } from "@mdi/js";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ComponentType, ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { isTemporary } from "@/api/failure";
+import { DownloadButton } from "@/features/library/DownloadButton";
+import { FavouriteButton } from "@/features/search/favourites";
+import { useWords } from "@/i18n/words";
+import { Button } from "@/ui/Button";
+import { deferred } from "@/ui/deferred";
+import { Screen } from "@/ui/Screen";
+import { Empty, Failed, Loading } from "@/ui/states";
+import { TopTabs } from "@/ui/TopTabs";
+import { CanyonMenu } from "./CanyonMenu";
+import { CopyNotice } from "./CopyNotice";
+import { OverviewTab } from "./OverviewTab";
+import { type CanyonView, useCanyon } from "./useCanyon";
+
+const TABS = {
+  overview: OverviewTab,
+  description: deferred(async () => (await import("./DescriptionTab")).DescriptionTab),
+} satisfies Record<string, ComponentType<{ canyon: Canyon }>>;
+
+type Tab = keyof typeof TABS;
+const TAB_NAMES = Object.keys(TABS) as Tab[];
+
+export function CanyonScreen(): ReactElement {
+  const { t } = useWords();
+  const params = useLocalSearchParams<{ id: string; tab?: string }>();
+  const view = useCanyon(params.id.toLowerCase());
+  const { canyon } = view;
+  if (!canyon) return <NoCanyon view={view} />;
+
+  const tab = TAB_NAMES.find((name) => name === params.tab) ?? "overview";
+  const Content = TABS[tab];
+  const isListed = canyon.status === "published" && !view.withdrawn;
+  return (
+    <Screen
+      title={canyon.name}
+      subtitle={canyon.region}
+      actions={
+        <>
+          <FavouriteButton canyonId={canyon.id} />
+          <CanyonMenu canyon={canyon} />
+        </>
+      }
+      footer={
+        tab === "overview" &&
+        isListed && (
+          <DownloadButton canyon={canyon} latestVersion={view.latestVersion} style={styles.action} />
+        )
+      }
+    >
+      <TopTabs
+        tabs={TAB_NAMES}
+        current={tab}
+        name={(name) => t(`detail.tabs.${name}`)}
+        onChange={(name) => router.setParams({ tab: name })}
+      />
+      <CopyNotice canyon={canyon} view={view} />
+      <Content canyon={canyon} />
+    </Screen>
+  );
+}
+
+function NoCanyon({ view: { error, refreshing, refresh } }: { view: CanyonView }): ReactElement {
+  const { t } = useWords();
+  return (
+    <Screen title={t("detail.title")}>
+      {!error ? (
+        <Loading />
+      ) : isTemporary(error) ? (
+        <Failed error={error} body={t("detail.notDownloaded")} retrying={refreshing} onRetry={refresh} />
+      ) : (
+        <Empty icon={mdiMapMarkerOffOutline} title={t("detail.gone.title")} body={t("detail.gone.body")}>
+          <Button mode="filled" label={t("common.notFound.action")} onPress={() => router.navigate("/")} />
+        </Empty>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 140 } });

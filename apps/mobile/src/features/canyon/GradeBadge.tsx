@@ -1,0 +1,34 @@
+import type { Canyon } from "@canyon-topo/core";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { useTheme } from "@/ui/theme";
+
+export type Grade = Pick<Canyon, "vertical" | "aquatic" | "commitment">;
+
+export const GRADE_AXES = ["vertical", "aquatic", "commitment"] as const;
+export const GRADE_PREFIX = { vertical: "v", aquatic: "a", commitment: "" };
+
+/** The difficulty code, such as v4 a3 III. */
+export function GradeBadge({ grade, large }: { grade: Grade; large?: boolean }): ReactElement {
+  const { palette } = useTheme();
+  return (
+    <View style={styles.badge}>
+      {GRADE_AXES.map((axis) => (
+        <Text
+          key={axis}
+          variant={large ? "titleLarge" : "titleSmall"}
+          style={[large ? styles.largeCell : styles.cell, { backgroundColor: palette.grade[axis] }]}
+        >
+          {GRADE_PREFIX[axis] + (grade[axis] ?? "?")}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexDirection: "row", borderRadius: 6, overflow: "hidden" },
+  cell: { paddingHorizontal: 7, paddingVertical: 2 },
+  largeCell: { paddingHorizontal: 9, paddingVertical: 3 },
+});

@@ -1,0 +1,40 @@
+import { type Canyon, formatDuration, SEGMENTS } from "@canyon-topo/core";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { useWords } from "@/i18n/words";
+import { Card, Muted, Row } from "@/ui/layout";
+import { useTheme } from "@/ui/theme";
+
+/** The day's length and how it splits. */
+export function TimeCard({ canyon }: { canyon: Canyon }): ReactElement {
+  const { t } = useWords();
+  const { palette } = useTheme();
+  const say = (minutes: number | null): string =>
+    minutes === null ? t("common.unknown") : formatDuration(minutes);
+  return (
+    <Card title={t("overview.totalTime")} aside={<Text variant="headlineSmall">{say(canyon.totalMin)}</Text>}>
+      {canyon.totalMin ? (
+        <View style={styles.bar}>
+          {SEGMENTS.filter((leg) => canyon[`${leg}Min`]).map((leg) => (
+            <View
+              key={leg}
+              style={[styles.leg, { flex: canyon[`${leg}Min`] ?? 0, backgroundColor: palette.leg[leg] }]}
+            />
+          ))}
+        </View>
+      ) : null}
+      <Row style={styles.names}>
+        {SEGMENTS.map((leg) => (
+          <Muted key={leg}>{`${t(`canyon.segment.${leg}`)} ${say(canyon[`${leg}Min`])}`}</Muted>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", gap: 3 },
+  leg: { height: 9, minWidth: 9, borderRadius: 5 },
+  names: { justifyContent: "space-between", rowGap: 0 },
+});

@@ -1,0 +1,39 @@
+import { canyonSchema } from "@canyon-topo/core";
+import * as z from "zod";
+import { createCollection } from "@/storage/collection";
+import { createFolder } from "@/storage/folder";
+import type { Format } from "@/storage/format";
+
+const MOST_KEPT = 30;
+
+const copySchema = z.object({ canyon: canyonSchema, fetchedAt: z.number() });
+/** A canyon as the server gave it at one time. */
+export type CanyonCopy = z.infer<typeof copySchema>;
+
+export const viewedFormat: Format<CanyonCopy> = { name: "viewed", version: 1, schema: copySchema };
+export const viewedAtFormat: Format<{ at: number }> = {
+  name: "viewed-at",
+  version: 1,
+  schema: z.object({ at: z.number() }),
+};
+
+const copies = createFolder(viewedFormat);
+const viewedAt = createCollection(viewedAtFormat);
+
+/** The latest canyons that were opened stay readable when the server fails, downloaded or not. */
+export const readViewed = copies.read;
+
+export async function dropViewed(id: string): Promise<void> {
+  await copies.remove(id);
+  viewedAt.remove(id);
+}
+
+/** Only published canyons: a draft is private, and this outlives a session. */
+export async function keepViewed(copy: CanyonCopy): Promise<void> {
+  const { id, status } = copy.canyon;
+  if (status !== "published") return dropViewed(id);
+  viewedAt.put(id, { at: copy.fetchedAt });
+  await copies.write(id, copy);
+  const newestFirst = Object.entries(viewedAt.read()).sort(([, a], [, b]) => b.at - a.at);
+  for (const [oldId] of newestFirst.slice(MOST_KEPT)) await dropViewed(oldId);
+}

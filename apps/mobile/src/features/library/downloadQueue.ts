@@ -1,0 +1,51 @@
+import { create } from "zustand";
+import { describeFailure } from "@/api/failure";
+import { currentWords } from "@/i18n/words";
+import { toast } from "@/platform/toast";
+import { downloadCanyon } from "./downloadCanyon";
+
+/** `share` is null while waiting for a turn or for the size. */
+type Job = { share: number | null; cancel(): void };
+type MapQuestion = { name: string; failure: unknown; answer(save: boolean): void };
+
+/** The downloads under way, by canyon id. They go on whichever screen is open. */
+export const useDownloadJobs = create<Record<string, Job | undefined>>(() => ({}));
+export const useMapQuestion = create<{ question: MapQuestion | null }>(() => ({ question: null }));
+
+let queue = Promise.resolve();
+
+function askAboutMap(name: string, failure: unknown): Promise<boolean> {
+  return new Promise((resolve) => {
+    const answer = (save: boolean): void => {
+      useMapQuestion.setState({ question: null });
+      resolve(save);
+    };
+    useMapQuestion.setState({ question: { name, failure, answer } });
+  });
+}
+
+/** One canyon at a time: on a poor link, a few whole packages are worth more than many halves. */
+export function startDownload(canyonId: string, name: string): void {
+  if (useDownloadJobs.getState()[canyonId]) return;
+  const job = new AbortController();
+  const { signal } = job;
+  const end = (): void => {
+    if (!signal.aborted) useDownloadJobs.setState({ [canyonId]: undefined });
+    job.abort();
+  };
+  const onProgress = (share: number | null): void => {
+    if (!signal.aborted) useDownloadJobs.setState({ [canyonId]: { share, cancel: end } });
+  };
+  onProgress(null);
+  queue = queue.then(async () => {
+    const { t } = currentWords();
+    try {
+      const confirmWithoutMap = (failure: unknown): Promise<boolean> => askAboutMap(name, failure);
+      const saved = await downloadCanyon(canyonId, { signal, onProgress, confirmWithoutMap });
+      if (saved) toast(t("library.saved", { name }));
+    } catch (error) {
+      if (!signal.aborted) toast(t("library.failed", { name, reason: describeFailure(error) }), "error");
+    }
+    end();
+  });
+}

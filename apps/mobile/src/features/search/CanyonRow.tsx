@@ -1,0 +1,95 @@
+import { type CanyonSummary, formatDuration } from "@canyon-topo/core";
+import { mdiCarabiner, mdiCheckCircle, mdiClockOutline, mdiStar } from "@mdi/js";
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import { AccessTag, isRegulated } from "@/features/canyon/access";
+import { GradeBadge } from "@/features/canyon/GradeBadge";
+import { describeRope } from "@/features/canyon/rope";
+import { downloads } from "@/features/library/downloads";
+import { useWords } from "@/i18n/words";
+import { Icon } from "@/ui/Icon";
+import { Muted, Row, readingColumn } from "@/ui/layout";
+import { useTheme } from "@/ui/theme";
+import { favourites } from "./favourites";
+
+/** A canyon in a list. A tap opens it. */
+export const CanyonRow = memo(function CanyonRow({ canyon }: { canyon: CanyonSummary }): ReactElement {
+  const words = useWords();
+  const { t, dates } = words;
+  const { palette } = useTheme();
+  const isDownloaded = downloads.use((all) => canyon.id in all);
+  const isFavourite = favourites.use((all) => canyon.id in all);
+  return (
+    <TouchableRipple
+      role="link"
+      onPress={() => router.push(`/canyon/${canyon.id}`)}
+      style={[readingColumn, styles.row, { borderColor: palette.line }]}
+    >
+      <View style={styles.lines}>
+        <View>
+          <View style={styles.top}>
+            <Text variant="titleMedium" style={styles.name}>
+              {canyon.name}
+            </Text>
+            {isFavourite && (
+              <View role="img" aria-label={t("search.isFavourite")}>
+                <Icon path={mdiStar} size={18} color={palette.leg.approach} />
+              </View>
+            )}
+            {isDownloaded && (
+              <Figure small icon={mdiCheckCircle} text={t("library.downloaded")} color={palette.primary} />
+            )}
+          </View>
+          <Muted small>{canyon.region ?? t("search.unknownRegion")}</Muted>
+        </View>
+        <Row style={styles.figures}>
+          <GradeBadge grade={canyon} />
+          <Figure
+            icon={mdiClockOutline}
+            text={canyon.totalMin === null ? t("common.unknown") : formatDuration(canyon.totalMin)}
+          />
+          <Figure icon={mdiCarabiner} text={describeRope(canyon, words)} />
+        </Row>
+        <Row>
+          {isRegulated(canyon) && <AccessTag canyon={canyon} />}
+          <Muted small>
+            {canyon.latestReportDate ? dates.day(canyon.latestReportDate) : t("search.noReports")}
+          </Muted>
+        </Row>
+      </View>
+    </TouchableRipple>
+  );
+});
+
+function Figure({
+  icon,
+  text,
+  color,
+  small,
+}: {
+  icon: string;
+  text: string;
+  color?: string;
+  small?: boolean;
+}): ReactElement {
+  const { palette } = useTheme();
+  return (
+    <View style={styles.figure}>
+      <Icon path={icon} size={small ? 16 : 18} color={color ?? palette.muted} />
+      <Text variant={small ? "bodySmall" : "bodyLarge"} style={{ color: color ?? palette.text }}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { borderTopWidth: 1, paddingHorizontal: 16, paddingVertical: 12 },
+  lines: { gap: 7 },
+  top: { flexDirection: "row", alignItems: "center", gap: 8 },
+  name: { flex: 1 },
+  figures: { columnGap: 12, rowGap: 4 },
+  figure: { flexDirection: "row", alignItems: "center", gap: 4 },
+});

@@ -1,0 +1,78 @@
+import { mdiClose, mdiMagnify, mdiTuneVariant } from "@mdi/js";
+import { type ReactElement, useState } from "react";
+import { ScrollView, StyleSheet, TextInput, View } from "react-native";
+import { useWords } from "@/i18n/words";
+import { IconButton } from "@/ui/Button";
+import { Chip } from "@/ui/Chip";
+import { Icon } from "@/ui/Icon";
+import { readingColumn } from "@/ui/layout";
+import { useTheme } from "@/ui/theme";
+import { FilterSheet } from "./FilterSheet";
+import { activeFilters } from "./filterNames";
+import { setFilters, useFilters, useFiltersInAddress } from "./filters";
+
+const QUICK = ["downloaded", "favourites"] as const;
+
+/** The search box and the filters, on Search and on the Map. */
+export function FilterBar(): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const { palette, fonts } = useTheme();
+  const filters = useFilters();
+  const [isOpen, setOpen] = useState(false);
+  useFiltersInAddress();
+  const active = activeFilters(filters, words);
+  return (
+    <View style={readingColumn}>
+      <View style={[styles.box, { backgroundColor: palette.bar }]}>
+        <View style={styles.glass}>
+          <Icon path={mdiMagnify} color={palette.muted} />
+        </View>
+        <TextInput
+          role="searchbox"
+          aria-label={t("search.placeholder")}
+          placeholder={t("search.placeholder")}
+          placeholderTextColor={palette.muted}
+          value={filters.q ?? ""}
+          onChangeText={(q) => setFilters({ q })}
+          maxLength={200}
+          autoCorrect={false}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          style={[styles.input, { color: palette.text, fontFamily: fonts.bodyLarge.fontFamily }]}
+        />
+        {filters.q ? (
+          <IconButton
+            icon={mdiClose}
+            label={t("search.clearText")}
+            onPress={() => setFilters({ q: undefined })}
+            style={styles.clear}
+          />
+        ) : null}
+      </View>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip role="button" icon={mdiTuneVariant} label={t("search.filters")} onPress={() => setOpen(true)} />
+        {active.map(({ name, label }) => (
+          <Chip key={name} selected label={label} onPress={() => setFilters({ [name]: undefined })} />
+        ))}
+        {QUICK.filter((name) => !filters[name]).map((name) => (
+          <Chip key={name} label={t(`search.only.${name}`)} onPress={() => setFilters({ [name]: true })} />
+        ))}
+      </ScrollView>
+      {isOpen && <FilterSheet onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { justifyContent: "center", borderRadius: 28, marginHorizontal: 16, marginTop: 14 },
+  glass: { position: "absolute", left: 16, pointerEvents: "none" },
+  input: { minHeight: 52, borderRadius: 28, paddingHorizontal: 50, fontSize: 17 },
+  clear: { position: "absolute", right: 4 },
+  chips: { gap: 8, paddingHorizontal: 16, paddingVertical: 6 },
+});

@@ -1,0 +1,72 @@
+import type { CanyonSummary } from "@canyon-topo/core";
+import { mdiImageFilterHdr, mdiMagnify, mdiPlus } from "@mdi/js";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef } from "react";
+import { useUser } from "@/api/session";
+import { addCanyon } from "@/features/account/addCanyon";
+import { requireSignIn } from "@/features/account/requireSignIn";
+import { CatalogueStatus } from "@/features/catalogue/CatalogueStatus";
+import { syncCatalogue, useCatalogue } from "@/features/catalogue/catalogue";
+import { useWords } from "@/i18n/words";
+import { Button } from "@/ui/Button";
+import { Screen } from "@/ui/Screen";
+import { Empty, Failed, Loading } from "@/ui/states";
+import { CanyonRow } from "./CanyonRow";
+import { FilterBar } from "./FilterBar";
+import { useFilters } from "./filters";
+import { useSearchResults } from "./useSearchResults";
+
+export function SearchScreen(): ReactElement {
+  const results = useSearchResults();
+  const hasNothing = useCatalogue(({ canyons, mark }) => canyons.index.size === 0 && !mark);
+  const list = useRef<FlashListRef<CanyonSummary>>(null);
+  // A new search starts from its best match.
+  useEffect(
+    () => useFilters.subscribe(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
+    [],
+  );
+  return (
+    <Screen main>
+      <FilterBar />
+      <CatalogueStatus quiet={hasNothing} />
+      {results.length === 0 ? (
+        <NoRows />
+      ) : (
+        <FlashList
+          ref={list}
+          data={results}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <CanyonRow canyon={item} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+        />
+      )}
+    </Screen>
+  );
+}
+
+function NoRows(): ReactElement {
+  const { t } = useWords();
+  const user = useUser();
+  const { canyons, mark, error, syncing } = useCatalogue();
+  // With part of the catalogue, "nothing matches" might not be true.
+  if (!mark && !error) return <Loading />;
+  if (canyons.index.size > 0) {
+    return (
+      <Empty icon={mdiMagnify} title={t("search.noMatch.title")} body={t("search.noMatch.body")}>
+        <Button label={t("search.noMatch.action")} onPress={() => useFilters.setState({}, true)} />
+      </Empty>
+    );
+  }
+  if (!mark)
+    return <Failed error={error} body={t("search.neverSynced")} retrying={syncing} onRetry={syncCatalogue} />;
+  return (
+    <Empty icon={mdiImageFilterHdr} title={t("search.empty.title")} body={t("search.empty.body")}>
+      {user ? (
+        <Button mode="filled" icon={mdiPlus} label={t("account.addCanyon")} onPress={addCanyon} />
+      ) : (
+        <Button label={t("search.empty.signIn")} onPress={requireSignIn} />
+      )}
+    </Empty>
+  );
+}
