@@ -20,6 +20,14 @@ const light = {
   error: "#B3261E",
   grade: { vertical: "#F3DFCF", aquatic: "#D3E7F8", commitment: "#E4E6E0" },
   leg: { approach: "#D9731A", descent: "#1F7FD1", return: "#7A4BB0" },
+  topo: {
+    rock: "#E6DCC9",
+    strata: "#D5C8AF",
+    edge: "#453A2B",
+    water: "#3F92D8",
+    rope: "#D9531A",
+    danger: "#B3261E",
+  },
   tone: {
     neutral: { background: "#E4E6E0", text: "#2B3533" },
     good: { background: "#DCEFE2", text: "#17632F" },
@@ -45,6 +53,14 @@ const dark: typeof light = {
   error: "#FFB4AB",
   grade: { vertical: "#523722", aquatic: "#1B3E5C", commitment: "#353E3B" },
   leg: { approach: "#F29A4A", descent: "#5FB0F2", return: "#B793E6" },
+  topo: {
+    rock: "#38342B",
+    strata: "#4B4538",
+    edge: "#D9CDB4",
+    water: "#4FA3E8",
+    rope: "#FF9457",
+    danger: "#FF8A80",
+  },
   tone: {
     neutral: { background: "#313A38", text: "#DCE3E0" },
     good: { background: "#193D26", text: "#A5E3B8" },

@@ -3,6 +3,7 @@ import { fieldMessages } from "../contract/messages";
 import { gpxMessages } from "../gpx/messages";
 import { reportMessages } from "../report/messages";
 import { filterMessages } from "../search/messages";
+import { topoMessages } from "../topo/messages";
 
 /** The messages that server and app share. */
 export const coreMessages = {
@@ -11,4 +12,5 @@ export const coreMessages = {
   report: reportMessages,
   filter: filterMessages,
   gpx: gpxMessages,
+  topo: topoMessages,
 };
