@@ -6,5 +6,6 @@ export * from "./map";
 export * from "./messages";
 export * from "./moderation";
 export * from "./report";
+export * from "./route";
 export * from "./search";
 export * from "./track";

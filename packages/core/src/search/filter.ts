@@ -35,7 +35,7 @@ function readAmount(typed: string): number | null {
   return amount >= 0 && Number.isFinite(amount) ? amount : null;
 }
 
-function readPosition(typed: string): LatLng | null {
+export function readPositionParam(typed: string): LatLng | null {
   const [lat, lng, ...rest] = typed.split(",").map(readNumber);
   return rest.length > 0 ? null : (latLngSchema.safeParse({ lat, lng }).data ?? null);
 }
@@ -89,7 +89,7 @@ export const canyonFilterSchema = z.object({
     "field.format.date",
     "YYYY-MM-DD: leaves out what is known to be closed that day",
   ),
-  near: parameter(readPosition, "filter.near", "lat,lng from which sort=distance measures"),
+  near: parameter(readPositionParam, "filter.near", "lat,lng from which sort=distance measures"),
   sort: parameter(
     (typed) => CANYON_SORTS.find((sort) => sort === typed) ?? null,
     "filter.sort",
