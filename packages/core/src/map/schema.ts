@@ -26,6 +26,8 @@ export const packageManifestSchema = z.object({
   files: z.array(packageFileSchema),
   /** The area is so large that the closest zooms were left out. */
   reducedDetail: z.boolean(),
+  /** The server's map sources end inside the area, so a part of it is blank or has contours only. */
+  partlyCovered: z.boolean().optional(),
 });
 export type PackageManifest = z.infer<typeof packageManifestSchema>;
 
