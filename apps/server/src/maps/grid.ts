@@ -3,7 +3,7 @@ import type { Bbox } from "@canyon-topo/core";
 export type TileAddress = { z: number; x: number; y: number };
 export type Zooms = { minZoom: number; maxZoom: number };
 
-export const MAX_MERCATOR_LAT = 85.051128;
+const MAX_MERCATOR_LAT = 85.051128;
 
 function tileAt(lng: number, lat: number, z: number): { x: number; y: number } {
   const sine = Math.sin((Math.min(Math.max(lat, -MAX_MERCATOR_LAT), MAX_MERCATOR_LAT) * Math.PI) / 180);

@@ -1,7 +1,7 @@
 import { setMaxListeners } from "node:events";
 import { join } from "node:path";
+import { createPackages, type Packages } from "./cutting/packages";
 import { createDiskCache, type DiskCache } from "./diskCache";
-import { createPackages, type Packages } from "./packages/packages";
 import type { SourceName } from "./sources/archive";
 import { rangeReader } from "./sources/ranges";
 import { createSource } from "./sources/source";

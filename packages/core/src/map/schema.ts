@@ -24,7 +24,7 @@ export const packageManifestSchema = z.object({
   bbox: bboxSchema,
   sizeBytes: z.int(),
   files: z.array(packageFileSchema),
-  /** The area is so large that the closest zooms were left out. */
+  /** The closest zooms were left out: the area is too large, or the server's basemap has none. */
   reducedDetail: z.boolean(),
   /** The server's map sources end inside the area, so a part of it is blank or has contours only. */
   partlyCovered: z.boolean().optional(),

@@ -67,6 +67,8 @@ export async function openArchive(name: SourceName, head: Range, read: RangeRead
   const reader = new PMTiles({ getKey: () => name, getBytes }, directories, decompress);
 
   const header = await reader.getHeader();
+  if (header.tileDataOffset + (header.tileDataLength ?? 0) > head.archiveBytes)
+    throw new Error("it is cut short");
   const { types, named } = TILE_TYPES[name];
   if (!types.includes(header.tileType)) throw new Error(`it does not hold ${named}`);
   const metadata = metadataSchema.parse(await reader.getMetadata());

@@ -1,7 +1,7 @@
 import { open } from "node:fs/promises";
 
 /** `validator` changes when the archive is replaced. `data` is short only at the archive's end. */
-export type Range = { data: Uint8Array<ArrayBuffer>; validator: string };
+export type Range = { data: Uint8Array<ArrayBuffer>; validator: string; archiveBytes: number };
 export type RangeReader = (offset: number, length: number) => Promise<Range>;
 
 /** Opened anew for each read, so that a file moved over the old one is noticed. */
@@ -12,7 +12,7 @@ function fileReader(path: string, stopped: AbortSignal): RangeReader {
     try {
       const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, offset);
       const { size, mtimeMs } = await file.stat();
-      return { data: buffer.subarray(0, bytesRead), validator: `${size} ${mtimeMs}` };
+      return { data: buffer.subarray(0, bytesRead), validator: `${size} ${mtimeMs}`, archiveBytes: size };
     } finally {
       await file.close();
     }
@@ -39,6 +39,7 @@ function urlReader(url: string, timeoutMs: number, stopped: AbortSignal): RangeR
       return {
         data: new Uint8Array(await response.arrayBuffer()),
         validator: `${size} ${headers.get("etag") ?? headers.get("last-modified")}`,
+        archiveBytes: Number(size),
       };
     } finally {
       clearTimeout(timer);

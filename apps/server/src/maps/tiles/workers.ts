@@ -2,6 +2,8 @@ import { createRequire } from "node:module";
 import { availableParallelism } from "node:os";
 import { pathToFileURL } from "node:url";
 import { Piscina } from "piscina";
+// With glibc, sharp needs loading here too, or its libraries are unloaded when a worker ends.
+import "sharp";
 import type { VectorJob } from "./tiles.worker";
 
 /** Tiles are drawn off the event loop, and at a low priority, so that they delay no other request. */

@@ -2,7 +2,7 @@ import type { ArchiveKind, Bbox } from "@canyon-topo/core";
 import { tilesIn, type Zooms } from "../grid";
 import { TOP_ZOOM } from "../tiles/tileSets";
 
-export const MAX_PACKAGE_TILES = 5000;
+const MAX_PACKAGE_TILES = 5000;
 const FIRST_ZOOM = 10;
 
 export type PackagePlan = { zooms: Record<ArchiveKind, Zooms> | null; reducedDetail: boolean };

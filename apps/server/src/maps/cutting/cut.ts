@@ -2,7 +2,7 @@ import { type Bbox, packageFileSchema, packageManifestSchema } from "@canyon-top
 import * as z from "zod";
 import type { DiskCache } from "../diskCache";
 import { fingerprint } from "../fingerprint";
-import { MAP_FORMAT_VERSION, type TileEdition, type TileSet } from "../tiles/tileSets";
+import { MAP_FORMAT_VERSION, type TileEdition, type TileSet, TOP_ZOOM } from "../tiles/tileSets";
 import type { TileStore } from "../tiles/tileStore";
 import { planPackage } from "./plan";
 import { writeArchive } from "./writeArchive";
@@ -29,6 +29,10 @@ function covers([west, south, east, north]: Bbox, area: Bbox): boolean {
   return west <= area[0] && south <= area[1] && east >= area[2] && north >= area[3];
 }
 
+function overlaps([west, south, east, north]: Bbox, area: Bbox): boolean {
+  return west < area[2] && south < area[3] && east > area[0] && north > area[1];
+}
+
 /** Cuts every tile from one edition of the sources, or fails. Nothing of this server goes into the bytes. */
 export async function cutArea(
   bbox: Bbox,
@@ -38,7 +42,7 @@ export async function cutArea(
   const { zooms, reducedDetail } = planPackage(bbox);
   const files: Cut["files"] = [];
   for (const { set, edition } of opened) {
-    if (!zooms) break;
+    if (!zooms || !edition.bounds.some((bounds) => overlaps(bounds, bbox))) continue;
     const { kind } = set;
     const maxZoom = Math.min(zooms[kind].maxZoom, edition.maxZoom);
     const minZoom = Math.min(Math.max(zooms[kind].minZoom, edition.minZoom), maxZoom);
@@ -63,5 +67,12 @@ export async function cutArea(
   if ((await openSets(sets)).stamp !== stamp) throw new Error("A map source was replaced during the cut");
   const partlyCovered =
     files.length > 0 && opened.some(({ edition }) => edition.bounds.some((bounds) => !covers(bounds, bbox)));
-  return { formatVersion: MAP_FORMAT_VERSION, stamp, files, reducedDetail, partlyCovered };
+  const stopsShort = files.some(({ kind, maxZoom }) => kind === "vector" && maxZoom < TOP_ZOOM.vector);
+  return {
+    formatVersion: MAP_FORMAT_VERSION,
+    stamp,
+    files,
+    reducedDetail: reducedDetail || stopsShort,
+    partlyCovered,
+  };
 }

@@ -1,0 +1,57 @@
+import { createHash } from "node:crypto";
+import { existsSync } from "node:fs";
+import { mkdir, mkdtemp, readdir, readFile, rename, rm } from "node:fs/promises";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import type { CanyonDocument } from "./guide/story";
+import type { RoadNetwork } from "./ways/network";
+
+export type SampleIsland = {
+  /** Paths of PMTiles archives, for BASEMAP and TERRAIN. */
+  basemap: string;
+  terrain: string;
+  /** Each can be posted to `/canyons/{id}` as it is. */
+  canyons: CanyonDocument[];
+  roads: RoadNetwork;
+};
+
+const ROOT = fileURLToPath(new URL("../..", import.meta.url));
+/** The generator, and the server's code with which it writes archives. */
+const INPUTS = ["tools/sample-island", "apps/server/src/maps"];
+
+async function inputsHash(): Promise<string> {
+  const hash = createHash("sha256");
+  for (const folder of INPUTS) {
+    const names = await readdir(join(ROOT, folder), { recursive: true });
+    for (const name of names.filter((file) => /(?<!\.test)\.ts$/.test(file)).sort()) {
+      hash.update(await readFile(join(ROOT, folder, name)));
+    }
+  }
+  return hash.digest("hex").slice(0, 16);
+}
+
+/** Takes a few seconds the first time, and reads its cache after that. Safe to call from several processes. */
+export async function sampleIsland(): Promise<SampleIsland> {
+  const cache = join(ROOT, "node_modules/.cache/sample-island");
+  const folder = join(cache, await inputsHash());
+  if (!existsSync(folder)) {
+    await mkdir(cache, { recursive: true });
+    const draft = await mkdtemp(`${folder}-`);
+    try {
+      const { generateIsland } = await import("./generate");
+      await generateIsland(draft);
+      await rename(draft, folder);
+    } catch (error) {
+      await rm(draft, { recursive: true, force: true });
+      // Another process may have finished the same island first.
+      if (!existsSync(folder)) throw error;
+    }
+  }
+  const { canyons, roads } = JSON.parse(await readFile(join(folder, "island.json"), "utf8"));
+  return {
+    basemap: join(folder, "basemap.pmtiles"),
+    terrain: join(folder, "terrain.pmtiles"),
+    canyons,
+    roads,
+  };
+}
