@@ -13,8 +13,10 @@ import {
   monthRuns,
   publishProblems,
   reverseTrack,
+  withFresherSummary,
 } from "..";
 import { canyonBody, canyonInput, line, places } from "../testing/canyons";
+import { summary } from "../testing/summaries";
 
 const t = createTranslator(coreMessages, "en");
 const sentences = (problems) => problems.map(({ message }) => t(message.key, message.values));
@@ -136,4 +138,17 @@ test("the box's margin is in metres", () => {
   const [west, south] = canyonBbox(canyonInput(), 2000);
   expect(distanceM({ lat: south, lng: 7.1 }, places.departureParking)).toBeCloseTo(2000, -1);
   expect(distanceM({ lat: 44.1, lng: west }, places.departureParking)).toBeCloseTo(2000, -1);
+});
+
+test("a stored canyon takes a closure and a longer rope from a fresher summary, but not a shorter rope", () => {
+  const stored = { ...summary("Echo", { access: "open", ropeM: 60 }), accessNote: "Free access" };
+  expect(withFresherSummary(stored, summary("Echo", { access: "closed", ropeM: 80 }))).toMatchObject({
+    access: "closed",
+    accessNote: null,
+    ropeM: 80,
+  });
+  expect(withFresherSummary(stored, summary("Echo", { access: "open", ropeM: 40 }))).toMatchObject({
+    accessNote: "Free access",
+    ropeM: 60,
+  });
 });

@@ -75,6 +75,8 @@ function inline(token: MarkedToken, depth: number): ReactNode {
       return token.tokens ? each(token.tokens, inline, depth) : decode(token.text, { scope: "strict" });
     case "strong":
     case "em":
+      // "2*30 m or 2*40 m" is a product, and must not read as 230 m.
+      if (/^\*\d.*\d\*$/s.test(token.raw)) return token.raw;
       return <Span style={styles[token.type]}>{each(token.tokens, inline, depth)}</Span>;
     case "del":
       // "~10 m, then ~20 m" means roughly, and must not strike a height out.

@@ -1,0 +1,74 @@
+import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
+
+async function downloadWithoutMap(page) {
+  await button(page, /^Download/).click();
+  await button(page, "Save without the map").click();
+  await expect(button(page, "Downloaded, no map")).toBeVisible();
+}
+
+test("acceptance 10: an edit shows Update available on a device that downloaded the canyon", async ({
+  server,
+  openApp,
+}) => {
+  const author = await server.signIn();
+  const canyon = await server.addCanyon(author);
+  const page = await openApp(`/canyon/${canyon.id}`);
+  await downloadWithoutMap(page);
+  await button(page, "Back").click();
+  await expect(page.getByRole("link", { name: canyon.name })).toContainText("Downloaded");
+
+  await server.editCanyon(author, canyon, { statedRopeM: 80, access: "closed", dropM: 333 });
+  await openTab(page, "Offline");
+  await expect(shown(page, "Update available")).toBeVisible();
+
+  // The closure and the longer rope show before the update, with no signal.
+  await goOffline(page);
+  await page.getByRole("link", { name: /kB · saved/ }).click();
+  await expect(shown(page, "has been edited since")).toBeVisible();
+  await expect(page.getByRole("group", { name: "Rope" })).toContainText("80 m");
+  await expect(page.getByRole("alert").filter({ hasText: "Closed" })).toBeVisible();
+  await expect(page.getByRole("group", { name: "Drop" })).toContainText("210 m");
+
+  await button(page, "Back").click();
+  await page.context().setOffline(false);
+  await button(page, "Update all").click();
+  await expect(shown(page, "Update available")).toHaveCount(0);
+  await goOffline(page);
+  await page.goto(`/canyon/${canyon.id}`);
+  await expect(page.getByRole("group", { name: "Drop" })).toContainText("333 m");
+});
+
+test("with no network the app reloads at any address, and a withdrawn canyon stays readable until deleted", async ({
+  server,
+  openApp,
+}) => {
+  const author = await server.signIn();
+  const canyon = await server.addCanyon(author);
+  const other = await server.addCanyon(author, { name: "Never opened" });
+  const page = await openApp(`/canyon/${canyon.id}`);
+  await downloadWithoutMap(page);
+  const devtools = await page.context().newCDPSession(page);
+  const { installabilityErrors } = await devtools.send("Page.getInstallabilityErrors");
+  // A test's browser context is private, which is the only reason that it cannot install.
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito")).toEqual([]);
+
+  await server.call("DELETE", `/canyons/${canyon.id}`, author);
+  await page.reload();
+  await expect(shown(page, "Withdrawn")).toBeVisible();
+  await page.goto("/offline");
+  await expect(shown(page, "Withdrawn")).toBeVisible();
+
+  await goOffline(page);
+  await page.goto(`/canyon/${canyon.id}?tab=description`);
+  await expect(shown(page, "limestone gorge")).toBeVisible();
+  await expect(shown(page, "Withdrawn")).toBeVisible();
+  await page.goto(`/canyon/${other.id}`);
+  await expect(shown(page, "not on your device")).toBeVisible();
+  await page.goto("/?q=never");
+  await expect(page.getByRole("link")).toHaveText([/Never opened/]);
+
+  await page.goto("/offline");
+  await button(page, `Delete ${canyon.name}`).click();
+  await button(page, "Delete").click();
+  await expect(shown(page, "Nothing downloaded yet")).toBeVisible();
+});
