@@ -1,0 +1,46 @@
+import { canyonInputSchema } from "@canyon-topo/core";
+import { and, eq, inArray, ne, or, sql } from "drizzle-orm";
+import type { Queries } from "../db/engine";
+import { only } from "../db/revision";
+import { canyons, cases, reports, tracks } from "../db/schema";
+import { markChanged } from "./changed";
+import { NO_CONDITIONS } from "./save";
+import { factsOf } from "./summary";
+
+/** Leaves only the canyon's id and name, by which the authors of its reports still know them. */
+export async function deleteCanyon(tx: Queries, id: string, at: Date): Promise<void> {
+  const { name } = only(
+    await tx.select({ name: sql<string>`facts ->> 'name'` }).from(canyons).where(eq(canyons.id, id)),
+  );
+  const { status: _, ...blank } = canyonInputSchema.parse({ name });
+  const guide = { ...blank, obstacles: [], pois: [] };
+  await tx
+    .update(canyons)
+    .set({
+      status: "deleted",
+      updatedAt: at,
+      guide,
+      facts: factsOf(guide),
+      conditions: NO_CONDITIONS,
+      hold: null,
+    })
+    .where(eq(canyons.id, id));
+  await tx.delete(tracks).where(eq(tracks.canyonId, id));
+  const itsReports = and(eq(reports.canyonId, id), ne(reports.state, "deleted"));
+  await tx
+    .update(reports)
+    .set({ state: "hidden", hiddenBy: "canyon_deleted", obstacleId: null })
+    .where(itsReports);
+  await tx
+    .delete(cases)
+    .where(
+      or(
+        and(eq(cases.targetType, "canyon"), eq(cases.targetId, id)),
+        and(
+          eq(cases.targetType, "report"),
+          inArray(cases.targetId, tx.select({ id: reports.id }).from(reports).where(itsReports)),
+        ),
+      ),
+    );
+  await markChanged(tx, [id]);
+}

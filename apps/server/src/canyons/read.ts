@@ -1,0 +1,103 @@
+import {
+  type Canyon,
+  type CanyonStatus,
+  canyonFigures,
+  SEGMENTS,
+  type Track,
+  type TrackInput,
+} from "@canyon-topo/core";
+import { eq, getTableColumns, sql } from "drizzle-orm";
+import type { Account } from "../accounts/users";
+import type { Queries } from "../db/engine";
+import { canyons, tracks, users } from "../db/schema";
+import { refuse } from "../http/refusal";
+
+export type StoredTrack = TrackInput & { lengthM: number };
+export type StoredCanyon = typeof canyons.$inferSelect & {
+  authorNickname: string | null;
+  tracks: StoredTrack[];
+};
+/** Enough of a canyon to say who may see it. */
+export type CanyonState = Pick<
+  StoredCanyon,
+  "id" | "status" | "authorId" | "revision" | "conditions" | "hold"
+>;
+export type Viewer = Pick<Account, "id" | "role"> | null;
+
+/** One statement, so that the guide and its tracks are of the same version. */
+export async function findCanyon(db: Queries, id: string): Promise<StoredCanyon | undefined> {
+  const [canyon] = await db
+    .select({
+      ...getTableColumns(canyons),
+      authorNickname: users.nickname,
+      tracks: sql<StoredTrack[]>`(
+        select coalesce(json_agg(json_build_object(
+          'segment', segment, 'points', points, 'breaks', breaks, 'lengthM', length_m
+        )), '[]') from ${tracks} where canyon_id = ${id})`,
+    })
+    .from(canyons)
+    .leftJoin(users, eq(users.id, canyons.authorId))
+    .where(eq(canyons.id, id));
+  return canyon && { ...canyon, tracks: inOutingOrder(canyon.tracks) };
+}
+
+export async function findCanyonState(db: Queries, canyonId: string): Promise<CanyonState | undefined> {
+  const { id, status, authorId, revision, conditions, hold } = canyons;
+  const [state] = await db
+    .select({ id, status, authorId, revision, conditions, hold })
+    .from(canyons)
+    .where(eq(id, canyonId));
+  return state;
+}
+
+export function inOutingOrder<Leg extends Pick<Track, "segment">>(legs: readonly Leg[]): Leg[] {
+  return SEGMENTS.flatMap((segment) => legs.filter((leg) => leg.segment === segment));
+}
+
+export function mayEdit({ authorId }: CanyonState, viewer: Viewer): boolean {
+  return viewer !== null && (viewer.id === authorId || viewer.role === "moderator");
+}
+
+type Live<Found> = Found & { status: CanyonStatus };
+
+/** Refuses a canyon that is missing, deleted, or not this viewer's to see. */
+export function visible<Found extends CanyonState>(canyon: Found | undefined, viewer: Viewer): Live<Found> {
+  if (canyon?.status === "deleted") throw refuse("gone", "guide.deleted");
+  if (canyon && (canyon.status === "published" || mayEdit(canyon, viewer))) return canyon as Live<Found>;
+  throw refuse("not_found", "guide.notFound");
+}
+
+export function editable<Found extends CanyonState>(canyon: Found | undefined, viewer: Viewer): Live<Found> {
+  const seen = visible(canyon, viewer);
+  if (!mayEdit(seen, viewer)) throw refuse("forbidden", "guide.notYours");
+  return seen;
+}
+
+/** The document of a canyon that this viewer may see. */
+export async function readCanyon(db: Queries, id: string, viewer: Viewer): Promise<Canyon> {
+  return toDocument(visible(await findCanyon(db, id), viewer));
+}
+
+export function toDocument(canyon: StoredCanyon): Canyon {
+  const { id: canyonId, guide } = canyon;
+  return {
+    id: canyonId,
+    version: canyon.version,
+    status: canyon.status as CanyonStatus,
+    authorId: canyon.authorId,
+    authorNickname: canyon.authorNickname,
+    updatedAt: canyon.updatedAt.toISOString(),
+    moderationReason: canyon.hold?.reason ?? null,
+    ...canyonFigures(guide),
+    ...canyon.conditions,
+    ...guide,
+    obstacles: guide.obstacles.map((obstacle, index) => ({ ...obstacle, canyonId, order: index + 1 })),
+    pois: guide.pois.map((poi) => ({ ...poi, canyonId })),
+    tracks: canyon.tracks.map((track) => toTrack(canyonId, track)),
+  };
+}
+
+export function toTrack(canyonId: string, track: StoredTrack): Track {
+  const gpxUrl = `/canyons/${canyonId}/tracks/${track.segment}.gpx`;
+  return { id: `${canyonId}:${track.segment}`, canyonId, gpxUrl, ...track };
+}

@@ -1,0 +1,20 @@
+import { Command } from "commander";
+import packageJson from "../../../../package.json";
+import { rootCause } from "../http/logging";
+import { serveCommand } from "./serve";
+
+const program = new Command("canyon-topo").description(packageJson.description).version(packageJson.version);
+
+const commands = [serveCommand()];
+for (const command of commands) {
+  program.addCommand(
+    command.option("--data <dir>", "the folder for the embedded database, maps and roads", "data"),
+  );
+}
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const cause = error instanceof Error ? rootCause(error).message : String(error);
+  program.error(`canyon-topo: ${cause}`);
+}

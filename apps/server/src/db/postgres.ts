@@ -1,0 +1,46 @@
+import { drizzle } from "drizzle-orm/node-postgres";
+import pg from "pg";
+import { DatabaseDown, type Engine } from "./engine";
+
+/** Less than the ten seconds after which the app gives up, so that it hears why. */
+const PATIENCE_MS = 8000;
+
+export function openPostgres(url: string): Engine {
+  const readers = createPool({ connectionString: url, max: 10, query_timeout: PATIENCE_MS });
+  // Writes take turns anyway. With a connection of their own, those that wait never starve the readers.
+  const writer = createPool({
+    connectionString: url,
+    max: 1,
+    // A server that froze in mid-write must not hold up the others for ever.
+    idle_in_transaction_session_timeout: 60_000,
+  });
+  return {
+    read: drizzle(readers, { casing: "snake_case" }),
+    // Given a pool, Drizzle never returns a connection on which BEGIN failed, as after a restart.
+    async transaction(work) {
+      const client = await writer.connect().catch((error: unknown) => {
+        throw new DatabaseDown(error);
+      });
+      try {
+        return await drizzle(client, { casing: "snake_case" }).transaction(work);
+      } finally {
+        client.release();
+      }
+    },
+    async close() {
+      await Promise.all([readers.end(), writer.end()]);
+    },
+  };
+}
+
+function createPool(options: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({
+    ...options,
+    connectionTimeoutMillis: PATIENCE_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
+  // A lost connection fails its query and leaves the pool. Its error event, unheard, would end the process.
+  const ignore = (): void => {};
+  return pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+}
