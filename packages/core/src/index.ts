@@ -1,6 +1,7 @@
 export * from "./account";
 export * from "./canyon";
 export * from "./contract";
+export * from "./entry";
 export * from "./geo";
 export * from "./map";
 export * from "./messages";
