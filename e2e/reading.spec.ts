@@ -25,7 +25,7 @@ test("acceptance 4: rappels of 12 m and 28 m show a longest rappel of 28 m and a
   const canyon = await server.addCanyon(author, { obstacles });
   const page = await openApp(`/canyon/${canyon.id}`);
   await expect(page.getByRole("group", { name: "Longest rappel" })).toHaveText(/^Longest rappel28 m/);
-  await expect(page.getByRole("group", { name: "Rope" })).toHaveText(/^Rope60 m2 × 30, minimum/);
+  await expect(page.getByRole("group", { name: "Rope" })).toHaveText(/^Rope60 m2 × 30 minimum/);
 
   await server.editCanyon(author, canyon, { obstacles: [...obstacles, { type: "rappel", heightM: null }] });
   await page.reload();
@@ -139,8 +139,10 @@ test("sign-in names its faults, takes a nickname and returns to where it began",
   await page.getByLabel("Nickname").fill("Rope bag");
   await button(page, "Save").click();
   await expect(button(page, "Add a canyon")).toBeVisible();
+  await expect(page).toHaveURL("/");
 
-  await page.reload();
+  // The session is kept, so there is nothing more to do at this address.
+  await page.goto("/sign-in");
   await openTab(page, "You");
   await expect(page.getByRole("heading", { name: "Rope bag" })).toBeVisible();
   await button(page, "Sign out").click();

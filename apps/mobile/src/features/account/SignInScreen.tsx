@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { describeFailure, isTemporary, Refused } from "@/api/failure";
+import { session } from "@/api/session";
 import { currentWords, useWords } from "@/i18n/words";
 import { toast } from "@/platform/toast";
 import { Button } from "@/ui/Button";
@@ -23,7 +24,11 @@ function describe(error: unknown): string {
 export function SignInScreen(): ReactElement {
   const { t } = useWords();
   const [step, setStep] = useState<Step>({ name: "email", email: "" });
-  useEffect(() => onSignInClosed, []);
+  useEffect(() => {
+    // Reached by the browser's history or a link, with nothing left to do.
+    if (session.get().token) goBack();
+    return onSignInClosed;
+  }, []);
 
   const sendCode = async (email: string): Promise<void> => {
     await requestCode(email);
