@@ -6,6 +6,7 @@ jest.mock("burnt", () => ({ toast: jest.fn() }));
 jest.mock("expo/fetch", () => ({
   fetch: jest.fn(() => Promise.reject(new TypeError("Network request failed"))),
 }));
+jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock.js"),

@@ -4,6 +4,7 @@ import { entryMessages } from "../entry/messages";
 import { gpxMessages } from "../gpx/messages";
 import { reportMessages } from "../report/messages";
 import { filterMessages } from "../search/messages";
+import { sheetMessages } from "../sheet/messages";
 import { topoMessages } from "../topo/messages";
 
 /** The messages that server and app share. */
@@ -14,5 +15,6 @@ export const coreMessages = {
   report: reportMessages,
   filter: filterMessages,
   gpx: gpxMessages,
+  sheet: sheetMessages,
   topo: topoMessages,
 };

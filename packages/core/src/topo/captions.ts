@@ -10,7 +10,7 @@ import type { ObstacleInput } from "../canyon/obstacle";
 import { OBSTACLE_ICONS } from "./icons";
 import { box, disc, type Ink, icon, type Label, type Picture, type Point } from "./marks";
 import type { ObstacleWords } from "./words";
-import { wrap } from "./wrap";
+import { wrap, wrapPhrases } from "./wrap";
 
 /** The part of a row that holds words. */
 export type Column = { left: number; right: number; fontScale: number };
@@ -45,7 +45,10 @@ const STYLES = {
   strong: { size: 13.5, bold: true },
   small: { size: 12.5, bold: false },
 };
-type Run = [text: string | null, style: keyof typeof STYLES];
+/** Running text, or phrases with what joins them. */
+type Run = [text: string | string[] | null, style: keyof typeof STYLES, joint?: string];
+
+const clauses = (text: string): string[] => text.replace(/, /g, ",\n").split("\n");
 
 /** Stacks one obstacle's words down the column, from y = 0. Nothing overlaps because nothing shares a line. */
 export function layoutCaption(request: CaptionRequest, { left, right, fontScale }: Column): Caption {
@@ -56,10 +59,11 @@ export function layoutCaption(request: CaptionRequest, { left, right, fontScale 
   let y = 3;
 
   /** Returns the middle of the first line. */
-  function write([text, style]: Run, ink: Ink, x = textX, end = right): number {
-    if (!text) return y;
+  function write([text, style, joint = " · "]: Run, ink: Ink, x = textX, end = right): number {
+    if (!text || text.length === 0) return y;
     const font = { size: STYLES[style].size * fontScale, bold: STYLES[style].bold };
-    const lines = wrap(text, end - x, font);
+    const lines =
+      typeof text === "string" ? wrap(text, end - x, font) : wrapPhrases(text, joint, end - x, font);
     const label: Label = {
       ...font,
       x,
@@ -75,7 +79,7 @@ export function layoutCaption(request: CaptionRequest, { left, right, fontScale 
   }
 
   function flag(run: Run, path: string, ink: Ink): void {
-    if (!run[0]) return;
+    if (!run[0]?.length) return;
     y += 2;
     const middle = write(run, ink, textX + iconSize + 4);
     shapes.push(icon(path, [textX + iconSize / 2, middle], iconSize, ink));
@@ -84,17 +88,22 @@ export function layoutCaption(request: CaptionRequest, { left, right, fontScale 
   function banner(runs: Run[], path: string, fill: Ink, ink: Ink): Point {
     const top = y + 4;
     y = top + PADDING;
-    const [middle = y] = runs.map((run) => write(run, ink, textX, right - PADDING));
+    const [middle = y] = runs.map((run, index) => {
+      if (index > 0) y += 2;
+      return write(run, ink, textX, right - PADDING);
+    });
     y += PADDING;
     shapes.push(
       {
         ...box([left, top], right - left, y - top, 12, fill),
-        stroke: fill === "alarm" ? fill : ink,
-        width: 0.75,
+        // The last exit is ringed in the colour of the drop that it avoids.
+        ...(fill === "escape" || fill === "alarm"
+          ? { stroke: "alarm", width: 3 }
+          : { stroke: ink, width: 0.75 }),
       },
       icon(path, [left + BADGE_RADIUS + 3, middle], iconSize + 3, ink),
     );
-    y += 2;
+    y += 3;
     return [left, middle];
   }
 
@@ -103,7 +112,7 @@ export function layoutCaption(request: CaptionRequest, { left, right, fontScale 
     const { title, note, lastExit } = words.escape;
     const runs: Run[] = [
       [lastExit, "strong"],
-      [title, "strong"],
+      [clauses(title), "strong", " "],
       [note, "body"],
     ];
     const said = runs.filter(([text]) => text);
@@ -116,11 +125,11 @@ export function layoutCaption(request: CaptionRequest, { left, right, fontScale 
   const above = obstacle.escapeAt === "above" ? escapeBanner() : null;
 
   // The anchor is drawn above the lip, and needs room of its own when no distance is written there.
-  const top = Math.max(y + (above ? 6 : 1), obstacle.fromBelay ? 0 : 12);
+  const top = Math.max(y + (above ? 6 : 1), 12);
   y = top + 4;
   const foldedNote = words.note !== null && !showNote;
   const lipY = write(
-    [`${words.number} · ${words.title}`, "title"],
+    [clauses(`${words.number} · ${words.title}`), "title", " "],
     "text",
     textX,
     right - (foldedNote ? iconSize + 2 : 0),
@@ -147,9 +156,9 @@ export function layoutCaption(request: CaptionRequest, { left, right, fontScale 
       "onAlarm",
     );
   }
-  write([words.details.join(" · "), "body"], "muted");
+  write([words.details, "body"], "muted");
   flag([words.caution, "body"], mdiEyeOutline, "caution");
-  flag([words.hazards.join(" · "), "strong"], mdiAlert, "danger");
+  flag([words.hazards, "strong"], mdiAlert, "danger");
   flag([reports, "strong"], mdiCommentTextOutline, "primary");
   if (showNote && words.note) {
     y += 3;

@@ -22,7 +22,7 @@ export type Placement = {
 };
 
 /** A bed steeper than this, across for down, would pass for a drop. */
-const STEEPEST_BED = 0.3;
+const STEEPEST_BED = 0.26;
 const MARGIN = 12;
 
 export function placeSteps(steps: readonly Step[], width: number): Placement[] {

@@ -51,7 +51,7 @@ export function drawProfile(row: ProfileRow): Picture {
   const lip: Point = [ledgeX + relief.ledge, caption.lipY];
   const foot: Point = [lip[0] + relief.run, lip[1] + relief.fall];
   const rim: Point = [foot[0] + relief.basinWidth, foot[1]];
-  const anchor: Point = obstacle.fromBelay && !row.first ? [lip[0] + 8, lip[1] - 5] : [lip[0], lip[1] - 10];
+  const anchor: Point = [lip[0] + (obstacle.fromBelay ? 3 : 0), lip[1] - 10];
   const anchored = obstacle.type === "rappel" || !["unknown", "none"].includes(obstacle.anchor);
   const leaderX = isDrop(obstacle.type) ? Math.max(lip[0] + 20, foot[0] + 8) : rim[0] + 8;
   const leader: Point[] = [
@@ -84,7 +84,7 @@ function drawGround(row: ProfileRow, lip: Point, foot: Point, rim: Point): Shape
   const above: Point[] = first
     ? [[-BLEED, lip[1] - 2], [ledgeX, lip[1]], lip]
     : sheerAbove
-      ? [[entryX, -BLEED], [entryX, lip[1]], [entryX + 4, lip[1]], lip]
+      ? [[entryX, -BLEED], [entryX, lip[1]], lip]
       : [...bedBetween([entryX, 0], [ledgeX, lip[1]]), lip];
   const below: Point[] = last
     ? [rim, [width, rim[1] + 1.5]]
@@ -99,10 +99,11 @@ function drawGround(row: ProfileRow, lip: Point, foot: Point, rim: Point): Shape
         [-BLEED, -BLEED],
         [entryX, -BLEED],
       ];
+  const base = Math.min(height, rim[1] + relief.depth + 34);
   const end: Point[] = last
     ? [
-        [width, height - 6],
-        [-BLEED, height - 2],
+        [width, base - 6],
+        [-BLEED, base - 2],
       ]
     : [
         [exitX, height + BLEED],

@@ -19,6 +19,7 @@ export type Relief = {
 /** Lower than this, a drop's shape could not be told. */
 const LOWEST_FALL = 12;
 const UNKNOWN_FALL = 40;
+const BELAY_LEDGE = 9;
 const DEPTHS: Record<Basin, number> = { deep: 14, shallow: 6, unknown: 10, boulders: 0, flat: 0, belay: 0 };
 
 export const FACE: Stroke = { stroke: "edge", width: 2.75 };
@@ -32,12 +33,13 @@ export function reliefOf(obstacle: ObstacleInput, next: ObstacleInput | undefine
   const drawn = heightM === null ? UNKNOWN_FALL : Math.max(LOWEST_FALL, heightM * perMetre);
   const fall = isDrop(type) ? drawn : 0;
   const basin = next?.fromBelay ? "belay" : basinOf(obstacle);
-  // A pitch takes no width, however many follow it.
-  if (basin === "belay") return { ledge: fromBelay ? 0 : 12, run: 0, fall, basin, basinWidth: 0, depth: 0 };
+  // A middle pitch overhangs by as much as its belay juts out, so that any number of them fit.
+  const [beforeLip, overhang] = fromBelay ? [BELAY_LEDGE, -BELAY_LEDGE] : [12, 0];
+  if (basin === "belay") return { ledge: beforeLip, run: overhang, fall, basin, basinWidth: 0, depth: 0 };
   const slope = Math.min(22, 8 + fall * 0.3);
   const run = { rappel: 2, jump: -3, slide: slope, downclimb: slope, swim: 0, walk: 0 }[type];
   const basinWidth = isDrop(type) ? (DEPTHS[basin] > 0 ? 24 : 17) : 34;
-  const ledge = fromBelay ? 0 : handline ? 18 : isDrop(type) ? 8 : 2;
+  const ledge = fromBelay ? BELAY_LEDGE : handline ? 18 : isDrop(type) ? 8 : 2;
   return { ledge, run, fall, basin, basinWidth, depth: DEPTHS[basin] };
 }
 

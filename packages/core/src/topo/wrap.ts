@@ -29,42 +29,38 @@ export function textWidth(text: string, { size, bold }: Font): number {
   return ems * size * (bold ? BOLD : 1);
 }
 
-/** Breaks text into lines no wider than `width`. A figure keeps its unit, and a separator never starts a line. */
+/** Breaks text into lines no wider than `width`. A figure keeps its unit. */
 export function wrap(text: string, width: number, font: Font): string[] {
-  const space = textWidth(" ", font);
   return text.split(/\r\n?|\n/).flatMap((paragraph) => {
-    const lines: string[] = [];
-    let line = "";
-    let used = 0;
-    for (const word of paragraph.match(/[^ \t]+(?: (?:m|ft|km|mi)\b,?)?(?: ·)?(?![^ \t])/g) ?? []) {
-      for (const piece of pieces(word, width, font)) {
-        const needed = textWidth(piece, font);
-        const fits = line !== "" && used + space + needed <= width;
-        if (!fits && line !== "") lines.push(line);
-        line = fits ? `${line} ${piece}` : piece;
-        used = fits ? used + space + needed : needed;
-      }
-    }
-    return [...lines, line];
+    const words = paragraph.match(/[^ \t]+(?: (?:m|ft|km|mi)[,.]?(?![^ \t]))?/g) ?? [];
+    const parts = words.flatMap((word) => cut(word, width, font));
+    return pack(parts, " ", width, font);
   });
 }
 
-/** A word too long for any line, such as a link, is cut where the line ends. */
-function pieces(word: string, width: number, font: Font): string[] {
-  if (textWidth(word, font) <= width) return [word];
-  if (word.includes(" ")) return word.split(" ").flatMap((part) => pieces(part, width, font));
-  const cut: string[] = [];
-  let piece = "";
+/** Breaks between phrases where it can, so that "no pool" is never read as "pool". */
+export function wrapPhrases(phrases: readonly string[], joint: string, width: number, font: Font): string[] {
+  return pack(phrases, joint, width, font).flatMap((line) => wrap(line, width, font));
+}
+
+function pack(parts: readonly string[], joint: string, width: number, font: Font): string[] {
+  const gap = textWidth(joint, font);
+  const lines: string[] = [];
+  let line = "";
   let used = 0;
-  for (const letter of word) {
-    const needed = textWidth(letter, font);
-    if (used + needed > width && piece !== "") {
-      cut.push(piece);
-      piece = "";
-      used = 0;
-    }
-    piece += letter;
-    used += needed;
+  for (const part of parts) {
+    const needed = textWidth(part, font);
+    const fits = line !== "" && used + gap + needed <= width;
+    if (!fits && line !== "") lines.push(line);
+    line = fits ? line + joint + part : part;
+    used = fits ? used + gap + needed : needed;
   }
-  return [...cut, piece];
+  return [...lines, line];
+}
+
+/** A word too long for any line, such as a link, is cut where the line ends. */
+function cut(word: string, width: number, font: Font): string[] {
+  if (textWidth(word, font) <= width) return [word];
+  if (word.includes(" ")) return word.split(" ").flatMap((part) => cut(part, width, font));
+  return pack([...word], "", width, font);
 }

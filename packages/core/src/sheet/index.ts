@@ -1,0 +1,2 @@
+export type { SheetFacts } from "./front";
+export { sheetHtml } from "./sheet";

@@ -1,0 +1,56 @@
+import { encode } from "html-entities";
+import type { Ink, Label, Picture, Shape } from "../topo/marks";
+
+/** Colours that stay apart as greys: words are black or near it, fills are pale, and an alarm is white on dark. */
+const INKS: Record<Ink, string> = {
+  paper: "#fff",
+  text: "#000",
+  muted: "#222",
+  faint: "#666",
+  rock: "#f1ebdf",
+  strata: "#d8cfbb",
+  edge: "#000",
+  water: "#62a8e2",
+  shallows: "#e6f1fb",
+  rope: "#a33400",
+  primary: "#06363c",
+  onPrimary: "#fff",
+  badge: "#e0eeee",
+  escape: "#0b431d",
+  escapeFill: "#eaf6ee",
+  caution: "#3d2300",
+  cautionFill: "#fff5e3",
+  danger: "#82100a",
+  alarm: "#82100a",
+  onAlarm: "#fff",
+};
+
+function path({ d, fill, stroke, width, dash, transform }: Shape): string {
+  const outline = stroke ? ` stroke="${INKS[stroke]}" stroke-width="${width}"` : "";
+  const extras = (dash ? ` stroke-dasharray="${dash}"` : "") + (transform ? ` transform="${transform}"` : "");
+  return `<path d="${d}" fill="${fill ? INKS[fill] : "none"}"${outline}${extras}/>`;
+}
+
+function text({ x, y, lines, size, lineHeight, bold, ink }: Label): string {
+  const font = `font-size="${size}" font-weight="${bold ? 700 : 400}" fill="${INKS[ink]}"`;
+  const baseline = (index: number): string => (y + (index + 0.5) * lineHeight + size * 0.35).toFixed(1);
+  return lines
+    .map((line, index) => `<text x="${x}" y="${baseline(index)}" ${font}>${encode(line)}</text>`)
+    .join("");
+}
+
+/** Pictures one under the other, each cut to its own height as on screen, then scaled by `zoom`. */
+export function stackSvg(
+  pictures: readonly (Picture & { height: number })[],
+  width: number,
+  zoom: number,
+): string {
+  let y = 0;
+  const rows = pictures.map(({ shapes, labels, height }) => {
+    y += height;
+    // Half a unit of overlap keeps a hairline of paper from showing between two rows.
+    return `<svg y="${y - height}" width="${width}" height="${height + 0.5}">${shapes.map(path).join("")}${labels.map(text).join("")}</svg>`;
+  });
+  const size = `width="${(width * zoom).toFixed(1)}" height="${(y * zoom).toFixed(1)}"`;
+  return `<svg ${size} viewBox="0 0 ${width} ${y}" stroke-linecap="round" stroke-linejoin="round">${rows.join("")}</svg>`;
+}
