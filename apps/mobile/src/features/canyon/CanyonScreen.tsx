@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { isTemporary } from "@/api/failure";
 import { DownloadButton } from "@/features/library/DownloadButton";
 import { FavouriteButton } from "@/features/search/favourites";
+import { PrintButton } from "@/features/topo/PrintButton";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { deferred } from "@/ui/deferred";
@@ -20,6 +21,7 @@ import { type CanyonView, useCanyon } from "./useCanyon";
 const TABS = {
   overview: OverviewTab,
   description: deferred(async () => (await import("./DescriptionTab")).DescriptionTab),
+  topo: deferred(async () => (await import("@/features/topo/TopoTab")).TopoTab),
 } satisfies Record<string, ComponentType<{ canyon: Canyon }>>;
 
 type Tab = keyof typeof TABS;
@@ -42,6 +44,7 @@ export function CanyonScreen(): ReactElement {
       actions={
         <>
           <FavouriteButton canyonId={canyon.id} />
+          {tab === "topo" && <PrintButton canyon={canyon} view={view} />}
           <CanyonMenu canyon={canyon} />
         </>
       }

@@ -65,15 +65,18 @@ function waterFact({ catchmentKm2, damUpstream }: Canyon, { t, measures }: Words
   return sentences.length > 0 ? [mdiWaves, sentences.join(" · ")] : null;
 }
 
+export function factsOf(canyon: Canyon, words: Words): Fact[] {
+  return [escapeFact, hazardFact, carFact, seasonFact, closedFact, accessFact, waterFact]
+    .map((factOf) => factOf(canyon, words))
+    .filter((fact) => fact !== null);
+}
+
 export function Facts({ canyon }: { canyon: Canyon }): ReactElement {
   const words = useWords();
   const { palette } = useTheme();
-  const facts = [escapeFact, hazardFact, carFact, seasonFact, closedFact, accessFact, waterFact]
-    .map((factOf) => factOf(canyon, words))
-    .filter((fact) => fact !== null);
   return (
     <Card title={words.t("overview.facts")}>
-      {facts.map(([icon, sentence]) => (
+      {factsOf(canyon, words).map(([icon, sentence]) => (
         <View key={icon} style={styles.fact}>
           <Icon path={icon} size={20} color={palette.primary} />
           <Text variant="bodyMedium" style={styles.sentence}>

@@ -42,13 +42,16 @@ function dropFigure({ dropM, tracks }: Canyon, { t, measures }: Words): Figure {
 }
 
 /** The three figures on which a rope is chosen. */
+export function figuresOf(canyon: Canyon, words: Words): Figure[] {
+  return [rappelFigure, ropeFigure, dropFigure].map((figureOf) => figureOf(canyon, words));
+}
+
 export function Figures({ canyon }: { canyon: Canyon }): ReactElement {
   const words = useWords();
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.figures}>
-      {[rappelFigure, ropeFigure, dropFigure].map((figureOf) => {
-        const { name, value, atLeast, detail } = figureOf(canyon, words);
+      {figuresOf(canyon, words).map(({ name, value, atLeast, detail }) => {
         return (
           <View
             key={name}

@@ -10,7 +10,7 @@ import { Empty } from "@/ui/states";
 import { Legend } from "./Legend";
 import { type ObstacleReports, TopoDrawing } from "./TopoDrawing";
 
-type Props = { canyon: Pick<Canyon, "obstacles">; reports?: ObstacleReports };
+type Props = { canyon: Canyon; reports?: ObstacleReports };
 
 export function TopoTab({ canyon: { obstacles }, reports }: Props): ReactElement {
   const reader = useWords();
