@@ -20,6 +20,7 @@ import { useRateLimits } from "./http/rateLimits";
 import { useSecurityHeaders } from "./http/security";
 import { useValidation } from "./http/validation";
 import { serveWebApp } from "./http/webApp";
+import { mapRoutes } from "./maps/routes";
 import type { Api, Services } from "./services";
 import { siteRoutes } from "./siteRoutes";
 
@@ -30,6 +31,7 @@ const AREAS: ((app: Api, services: Services) => Promise<void> | void)[] = [
   canyonRoutes,
   gpxRoutes,
   catalogueRoutes,
+  mapRoutes,
 ];
 
 export type AppOptions = { config: Config; db: Database; now?: () => Date; logStream?: LogStream };

@@ -11,6 +11,7 @@ import Negotiator from "negotiator";
 import { accountMessages } from "./accounts/messages";
 import { guideMessages } from "./canyons/messages";
 import { httpMessages } from "./http/messages";
+import { mappingMessages } from "./maps/messages";
 import { moderationMessages } from "./moderation/messages";
 import { postingMessages } from "./reports/messages";
 
@@ -19,6 +20,7 @@ export const serverMessages = {
   account: accountMessages,
   guide: guideMessages,
   http: httpMessages,
+  mapping: mappingMessages,
   moderation: moderationMessages,
   posting: postingMessages,
 };

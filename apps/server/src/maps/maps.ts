@@ -1,10 +1,12 @@
 import { setMaxListeners } from "node:events";
 import { join } from "node:path";
+import type { TileSources } from "@canyon-topo/core";
 import { createPackages, type Packages } from "./cutting/packages";
 import { createDiskCache, type DiskCache } from "./diskCache";
 import type { SourceName } from "./sources/archive";
 import { rangeReader } from "./sources/ranges";
 import { createSource } from "./sources/source";
+import { describeSets } from "./tiles/describeSets";
 import { createTileSets, type MapSources, type TileSet } from "./tiles/tileSets";
 import { createTileStore, type TileStore } from "./tiles/tileStore";
 import { createTileWorkers } from "./tiles/workers";
@@ -23,8 +25,8 @@ export type MapOptions = {
 };
 
 export type Maps = {
-  sources: MapSources;
   sets: TileSet[];
+  describe(): Promise<TileSources>;
   tiles: TileStore;
   packages: Packages;
   archives: DiskCache;
@@ -56,8 +58,8 @@ export function createMaps(options: MapOptions): Maps {
   const archives = createDiskCache(join(cacheDir, "packages"), cacheBytes);
   const packages = createPackages({ sets, tiles, cache: archives, warn });
   return {
-    sources,
     sets,
+    describe: describeSets(sets, warn),
     tiles,
     packages,
     archives,

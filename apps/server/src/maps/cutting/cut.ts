@@ -2,6 +2,7 @@ import { type Bbox, packageFileSchema, packageManifestSchema } from "@canyon-top
 import * as z from "zod";
 import type { DiskCache } from "../diskCache";
 import { fingerprint } from "../fingerprint";
+import { SourceFailure } from "../sources/source";
 import { MAP_FORMAT_VERSION, type TileEdition, type TileSet, TOP_ZOOM } from "../tiles/tileSets";
 import type { TileStore } from "../tiles/tileStore";
 import { planPackage } from "./plan";
@@ -64,7 +65,8 @@ export async function cutArea(
     if (tileCount > 0) files.push({ kind, sha256, sizeBytes, minZoom, maxZoom });
   }
   // On a host that marks no reply with its edition, only the archive's head shows a change.
-  if ((await openSets(sets)).stamp !== stamp) throw new Error("A map source was replaced during the cut");
+  if ((await openSets(sets)).stamp !== stamp)
+    throw new SourceFailure("BASEMAP or TERRAIN", "it was replaced during a cut");
   const partlyCovered =
     files.length > 0 && opened.some(({ edition }) => edition.bounds.some((bounds) => !covers(bounds, bbox)));
   const stopsShort = files.some(({ kind, maxZoom }) => kind === "vector" && maxZoom < TOP_ZOOM.vector);

@@ -9,9 +9,11 @@ import type { TileStore } from "../tiles/tileStore";
 import { within } from "../within";
 import { archiveName, type Cut, cutArea, cutSchema, openSets } from "./cut";
 
+type AreaMap = Omit<Cut, "formatVersion" | "stamp">;
+
 export type Packages = {
   /** The area's archives, or undefined when they are still being cut after `waitMs`. Rejects if the cut failed. */
-  ask(bbox: Bbox, waitMs: number): Promise<Cut | undefined>;
+  ask(bbox: Bbox, waitMs: number): Promise<AreaMap | undefined>;
   /** Cuts ahead of the first download, unless the server is already busy cutting. */
   prepare(bbox: Bbox): void;
   /** Resolves once no cut is writing. */
@@ -57,7 +59,8 @@ export function createPackages(parts: Parts): Packages {
     });
   }
 
-  async function ask(bbox: Bbox, waitMs: number): Promise<Cut | undefined> {
+  async function ask(bbox: Bbox, waitMs: number): Promise<AreaMap | undefined> {
+    if (sets.length === 0) return { files: [], reducedDetail: false };
     const name = recordName(bbox);
     const last = await kept(name).catch(warn);
     if (last) {

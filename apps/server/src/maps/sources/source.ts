@@ -1,19 +1,18 @@
+import { rootCause } from "../../http/logging";
 import { singleFlight } from "../singleFlight";
 import { type Archive, editionOf, HEAD_BYTES, openArchive, type SourceName } from "./archive";
 import type { RangeReader } from "./ranges";
 
 /** Its message names the setting, never its value: a URL may hold a key. */
 export class SourceFailure extends Error {
-  constructor(name: SourceName, cause: unknown) {
-    super(`${name} cannot be read: ${cause instanceof Error ? cause.message : cause}`, { cause });
+  constructor(name: string, cause: unknown) {
+    super(`${name} cannot be read: ${cause instanceof Error ? rootCause(cause).message : cause}`);
   }
 }
 
 export type Source = {
   /** The current edition. The source is asked again unless it answered within `maxAgeMs`. */
   open(maxAgeMs: number): Promise<Archive>;
-  /** The edition that was last seen, without asking. */
-  known(): Archive | undefined;
 };
 
 export function createSource(name: SourceName, read: RangeReader): Source {
@@ -38,7 +37,6 @@ export function createSource(name: SourceName, read: RangeReader): Source {
   }
 
   return {
-    known: () => archive,
     async open(maxAgeMs) {
       if (archive && performance.now() - checkedAt < maxAgeMs) return archive;
       return shared(name, () => check().catch(fail));

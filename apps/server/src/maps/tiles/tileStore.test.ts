@@ -50,7 +50,7 @@ test("a source that is replaced is followed without a failed request, in cached 
 test("a tile is never served without its contours because the terrain failed", async () => {
   const [basemap, terrain] = [await rangeHost(await basemapBytes()), await rangeHost(await terrainBytes())];
   const maps = await testMaps({ basemap: basemap.url, terrain: terrain.url });
-  await maps.sources.terrain.open(0);
+  await maps.sets[0].open(0);
   terrain.fault = (offset) => (offset > 0 ? "error" : undefined);
   await expect(maps.tile("vector", TILE)).rejects.toThrow("TERRAIN cannot be read: HTTP 500");
   terrain.fault = () => undefined;
