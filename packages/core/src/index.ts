@@ -9,4 +9,5 @@ export * from "./moderation";
 export * from "./report";
 export * from "./route";
 export * from "./search";
+export * from "./shorthand";
 export * from "./track";

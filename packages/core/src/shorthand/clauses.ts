@@ -1,0 +1,80 @@
+import type { Name, Term } from "./terms";
+import type { Link } from "./vocabulary";
+
+/** A stretch of a line that names at most one obstacle. */
+export type Clause = {
+  /** What joins it to the clause before: nothing but a space, the start of the line, or a link. */
+  lead: Link | "space" | "line";
+  link?: Term;
+  /** In brackets. */
+  aside: boolean;
+  /** It holds words that fill no field. */
+  prose: boolean;
+  terms: Term[];
+};
+
+const PLAIN_KINDS = ["name", "length", "bank", "anchor", "handline", "filler", "about", "times"];
+
+/** From here on, a clause is a sentence: its words are quoted, and no longer taken one by one. */
+export function startsProse(term: Term): boolean {
+  return !PLAIN_KINDS.includes(term.kind);
+}
+
+export function isMeasuredRappel(term: Term): term is Name {
+  return term.kind === "name" && term.type === "rappel" && term.figure !== undefined;
+}
+
+/** The terms at the end of a clause that belong to the obstacle after it: "MC 5m", "2x". */
+function prefixLength(terms: readonly Term[]): number {
+  const kinds = terms.slice(-3).map(({ kind }) => kind);
+  const prefix = /(length times|handline( length)?( bank)?)$/.exec(kinds.join(" "));
+  return prefix ? prefix[0].split(" ").length : 0;
+}
+
+function startsObstacle(term: Term, clause: Clause, lineHasObstacle: boolean): boolean {
+  const previous = clause.terms.at(-1)?.kind;
+  if (!previous || clause.aside) return false;
+  // "vue sur la C30", "pas de S5" and "après C12" speak of an obstacle without adding one.
+  if ((clause.prose && previous === "filler") || previous === "negation" || previous === "level")
+    return false;
+  if (term.kind === "foreign") return true;
+  if (term.kind !== "name") return false;
+  if (!term.figure) return term.type === "swim" && !clause.prose && lineHasObstacle && previous !== "length";
+  return term.code === true || (term.type === "rappel" && !(clause.prose && lineHasObstacle));
+}
+
+export function splitClauses(terms: readonly Term[]): Clause[] {
+  let clause: Clause = { lead: "line", aside: false, prose: false, terms: [] };
+  const clauses = [clause];
+  let lineHasObstacle = false;
+  // A bracket that never closes must not swallow the obstacles after it.
+  const lastClose = terms.map((term) => term.kind === "link" && term.link === "close").lastIndexOf(true);
+
+  terms.forEach((term, at) => {
+    if (term.kind === "link") {
+      const aside = term.link === "open" ? at < lastClose : clause.aside && term.link !== "close";
+      if (clause.terms.length > 0) {
+        clause = { lead: term.link, link: term, aside, prose: false, terms: [] };
+        clauses.push(clause);
+      } else {
+        clause.aside = aside;
+        // In ", ou" and "(ou" it is the word that counts.
+        const stronger = clause.lead !== "line" && !["comma", "open", "close"].includes(term.link);
+        if (stronger || clause.lead === "close") Object.assign(clause, { lead: term.link, link: term });
+      }
+      return;
+    }
+    if (startsObstacle(term, clause, lineHasObstacle)) {
+      const onlyPrefix = !clause.prose && !clause.terms.some(({ kind }) => kind === "name");
+      if (!onlyPrefix) {
+        const prefix = clause.terms.splice(clause.terms.length - prefixLength(clause.terms));
+        clause = { lead: "space", aside: false, prose: false, terms: prefix };
+        clauses.push(clause);
+      }
+    }
+    clause.terms.push(term);
+    clause.prose ||= startsProse(term);
+    lineHasObstacle ||= term.kind === "name" && !clause.prose;
+  });
+  return clauses.filter(({ terms }) => terms.length > 0);
+}

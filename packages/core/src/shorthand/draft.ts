@@ -1,0 +1,65 @@
+import type { Anchor, Bank, Hazard, ObstacleInput } from "../canyon/obstacle";
+import type { Figure, Name } from "./terms";
+import type { Span } from "./tokenizer";
+
+/** One way past an obstacle, with every number that may be its height. */
+export type Way = {
+  name: Name;
+  /** `sure` stands alone, `soft` leads a remark ("25m overhanging"), `mention` sits inside one. */
+  lengths: {
+    figure: Figure;
+    weight: "sure" | "soft" | "mention";
+    /** It stands between two obstacles, so it may be a distance. */
+    between?: true;
+  }[];
+};
+
+/** All that the text says of one obstacle, before contradictions are settled. */
+export type Draft = {
+  ways: [Way, ...Way[]];
+  spans: Span[];
+  copies: number;
+  distance?: Figure | undefined;
+  /** A length on the next line, which is a distance unless this obstacle turns out to lack a height. */
+  followedBy?: Figure;
+  banks: (Span & { bank: Bank })[];
+  anchors: (Span & { anchor: Anchor })[];
+  hazards: Hazard[];
+  note: Span[];
+  escapeNote: Span[];
+  fields: Partial<
+    Pick<ObstacleInput, "handline" | "fromBelay" | "pool" | "escapeRoute" | "escapeAt" | "escapeBank">
+  >;
+};
+
+export function createDraft(name: Name): Draft {
+  return {
+    ways: [{ name, lengths: [] }],
+    spans: [],
+    copies: 1,
+    banks: [],
+    anchors: [],
+    hazards: [],
+    note: [],
+    escapeNote: [],
+    fields: {},
+  };
+}
+
+export function lastWay(draft: Draft): Way {
+  return draft.ways.at(-1) as Way;
+}
+
+/** The spans as they were typed, in order. A comma stands for whatever was taken out between them. */
+export function quote(text: string, spans: readonly Span[]): string {
+  let quoted = "";
+  let end = -1;
+  for (const span of [...spans].sort((a, b) => a.start - b.start)) {
+    if (span.end <= end) continue;
+    const gap = end < 0 ? "" : text.slice(end, span.start);
+    quoted +=
+      (/[\p{L}\p{N}()[\]\n\r]/u.test(gap) ? ", " : gap) + text.slice(Math.max(span.start, end), span.end);
+    end = span.end;
+  }
+  return quoted.replace(/\s+/g, " ");
+}

@@ -1,0 +1,141 @@
+import type { Clause } from "./clauses";
+import { readDetails } from "./details";
+import { createDraft, type Draft, lastWay } from "./draft";
+import { findHead, type Head, loneLength, spanOf } from "./heads";
+import type { Figure } from "./terms";
+import type { Span } from "./tokenizer";
+
+export type Reading = { drafts: Draft[]; unread: Span[] };
+
+type State = Reading & {
+  /** The obstacle that details now belong to. None after something unread, which they may belong to instead. */
+  current?: Draft | undefined;
+  /** Clauses that come before their obstacle, such as a handline. */
+  ahead: Clause[];
+  distance?: Figure | undefined;
+};
+
+const DETAIL_KINDS = ["bank", "anchor", "hazard", "pool", "escape"];
+
+function giveUp(state: State, span?: Span): void {
+  for (const clause of state.ahead) state.unread.push(spanOf(clause));
+  if (state.distance) state.unread.push(state.distance);
+  if (span) state.unread.push(span);
+  Object.assign(state, { ahead: [], distance: undefined, current: undefined });
+}
+
+function addDetails(draft: Draft, clause: Clause, head?: Head): void {
+  draft.spans.push(spanOf(clause));
+  readDetails(draft, clause, head?.name);
+}
+
+function addObstacle(state: State, clause: Clause, head: Head): Draft {
+  const draft = createDraft(head.name);
+  if (head.distance && state.distance) state.unread.push(state.distance);
+  draft.distance = head.distance ?? state.distance;
+  for (const early of state.ahead) addDetails(draft, early);
+  addDetails(draft, { ...clause, terms: clause.terms.filter((term) => term !== head.distance) }, head);
+  state.drafts.push(draft);
+  Object.assign(state, { current: draft, ahead: [], distance: undefined });
+  return draft;
+}
+
+/** "C10/S10" is one obstacle with two ways, "C4/C4" is two, and "C10 ou C12" has two heights. */
+function addWay(draft: Draft, clause: Clause, head: Head): boolean {
+  const { name } = head;
+  const same = draft.ways.find((way) => way.name.type === name.type);
+  if (!same) draft.ways.push({ name, lengths: [] });
+  else if (clause.lead === "or" && name.figure && same === lastWay(draft)) {
+    same.lengths.push({ figure: name.figure, weight: "sure" });
+    // Both numbers are heights, or the first would be taken for a rank.
+    same.name = { ...same.name, ranked: undefined };
+  } else return false;
+  addDetails(draft, clause, head);
+  return true;
+}
+
+/** In "C70 = C30 + C40" the fall gives way to its pitches, and stays in the first one's note. */
+function replaceByPitch(state: State, fall: Draft, clause: Clause, head: Head): void {
+  const { name, lengths } = fall.ways[0];
+  fall.note.push(name, ...lengths.map(({ figure }) => figure));
+  fall.ways = [{ name: head.name, lengths: [] }];
+  addDetails(fall, clause, head);
+  state.current = fall;
+}
+
+/** A length alone is the way to the next obstacle, unless the last one may still be waiting for its height. */
+function readLoneLength(state: State, clause: Clause, length: Figure, obstacleFollows: boolean): void {
+  const way = state.current && lastWay(state.current);
+  const isDrop = way !== undefined && way.name.type !== "walk" && way.name.type !== "swim";
+  const stated = way?.lengths.some(({ weight }) => weight !== "mention");
+  const lacksHeight = isDrop && !stated && (!way.name.figure || way.name.ranked) && length.unit !== "km";
+  const between = obstacleFollows && ["comma", "then"].includes(clause.lead) && !clause.aside;
+  if (
+    clause.lead !== "line" &&
+    state.current &&
+    (!between || !length.unit || (lacksHeight && clause.lead !== "then"))
+  ) {
+    addDetails(state.current, clause);
+    const last = way?.lengths.at(-1);
+    if (between && last) last.between = true;
+  } else if (!length.unit || length.doubtful || state.distance) giveUp(state, spanOf(clause));
+  else {
+    state.distance = length;
+    if (lacksHeight && state.current) state.current.followedBy = length;
+  }
+}
+
+function readLine(state: State, clauses: readonly Clause[]): void {
+  const heads = clauses.map((clause, at) => findHead(clause, clauses[at - 1]));
+  const isObstacle = heads.map((head) => typeof head === "object");
+  const [firstObstacle, lastObstacle] = [isObstacle.indexOf(true), isObstacle.lastIndexOf(true)];
+  let inPitches = false;
+
+  clauses.forEach((clause, at) => {
+    const { lead, terms } = clause;
+    const head = heads[at];
+    const { current } = state;
+    const length = loneLength(clause);
+    const isHandline = terms[0]?.kind === "handline" && !clause.prose && !clause.aside;
+
+    if (head === "unreadable") giveUp(state, spanOf(clause));
+    else if (head) {
+      const joins = current && at > firstObstacle && state.ahead.length === 0 && !state.distance;
+      const isRappel = head.name.type === "rappel";
+      const morePitches = clauses[at + 1]?.lead === "then" && isObstacle[at + 1];
+      if (joins && lead === "equals" && isRappel && morePitches && current.ways.length === 1) {
+        replaceByPitch(state, current, clause, head);
+        inPitches = true;
+      } else if (!(joins && (lead === "slash" || lead === "or") && addWay(current, clause, head))) {
+        inPitches &&= lead === "then" && isRappel;
+        addObstacle(state, clause, head).fields.fromBelay = inPitches;
+      }
+    } else if (length) readLoneLength(state, clause, length, at < lastObstacle);
+    else if (at < firstObstacle || (isHandline && (lead === "line" || isObstacle[at + 1])))
+      state.ahead.push(clause);
+    else if (
+      current &&
+      !state.distance &&
+      state.ahead.length === 0 &&
+      (lead !== "line" || isDetailLine(clause))
+    ) {
+      addDetails(current, clause);
+    } else giveUp(state, spanOf(clause));
+  });
+}
+
+/** A line with no obstacle adds to the one before only if it plainly is a detail. */
+function isDetailLine({ terms, aside }: Clause): boolean {
+  const [first] = terms;
+  // On a line of its own, "échappatoire avant" may be above the last obstacle or the next.
+  if (first?.kind === "escape") return !terms.some((term) => term.kind === "level" && term.level === "above");
+  const isOption = first?.kind === "name" && terms.some(({ kind }) => kind === "option");
+  return aside || isOption || DETAIL_KINDS.includes(first?.kind ?? "");
+}
+
+export function readLines(lines: readonly Clause[][]): Reading {
+  const state: State = { drafts: [], unread: [], ahead: [] };
+  for (const clauses of lines) readLine(state, clauses);
+  giveUp(state);
+  return state;
+}

@@ -1,0 +1,87 @@
+import { MAX_HEIGHT_M, type ObstacleType } from "../canyon/obstacle";
+import { METRES_PER } from "../entry/number";
+import { type Clause, isMeasuredRappel, startsProse } from "./clauses";
+import type { Length, Name, Term } from "./terms";
+import type { Span } from "./tokenizer";
+
+/** The obstacle that a clause names, and the distance written before it. */
+export type Head = { name: Name; distance?: Length | undefined };
+
+/** Beyond these a number is more likely a road ("D66") or a slip than a height. */
+export const GREATEST_HEIGHT_M: Partial<Record<ObstacleType, number>> = {
+  rappel: MAX_HEIGHT_M,
+  jump: 25,
+  slide: 50,
+  downclimb: 20,
+};
+
+export function spanOf({ terms, link }: Clause): Span {
+  const isWord = link !== undefined && link.end - link.start > 1;
+  return { start: (isWord ? link : (terms[0] as Term)).start, end: (terms.at(-1) as Term).end };
+}
+
+export function loneLength({ terms }: Clause): Length | undefined {
+  const [term, ...others] = terms.filter(({ kind }) => kind !== "about" && kind !== "filler");
+  return term?.kind === "length" && others.length === 0 ? term : undefined;
+}
+
+function isPlausible({ type, figure, ranked }: Name): boolean {
+  const [value] = figure?.values ?? [];
+  if (!figure || value === undefined || ranked || figure.doubtful) return true;
+  const metres = value * METRES_PER[figure.unit ?? "m"];
+  return value > 0 && metres <= (GREATEST_HEIGHT_M[type] ?? Number.POSITIVE_INFINITY);
+}
+
+/** A jump or slide is added only when nothing suggests that the words are a remark, or a warning against it. */
+function judgeJump(
+  name: Name,
+  clause: Clause,
+  previous: Clause | undefined,
+): "head" | "remark" | "unreadable" {
+  const { terms, lead } = clause;
+  const isAlternative = lead === "slash" || lead === "or";
+  const forbidden = terms.some(
+    (term) =>
+      term.kind === "negation" ||
+      (term.kind === "hazard" && term.hazard === "no_jump" && name.type === "jump"),
+  );
+  if (forbidden)
+    return lead === "line" || lead === "then" || (name.code && !isAlternative) ? "unreadable" : "remark";
+  if (isAlternative) return previous?.prose ? "remark" : "head";
+  const measured = name.figure !== undefined || terms.some((term) => term.kind === "length" && term.unit);
+  if (terms.some(({ kind }) => kind === "option")) return measured && lead === "line" ? "head" : "remark";
+  if (lead === "space" && previous?.prose) return "unreadable";
+  if (lead === "line" || lead === "then") return measured || !clause.prose ? "head" : "unreadable";
+  if (name.code && measured) return "head";
+  if (clause.prose) return name.figure ? "unreadable" : "remark";
+  return measured ? "head" : "unreadable";
+}
+
+/** Nothing for a clause of details, and "unreadable" for one that may be an obstacle but cannot be trusted. */
+export function findHead(clause: Clause, previous: Clause | undefined): Head | "unreadable" | undefined {
+  const { terms, lead, aside } = clause;
+  const at = terms.findIndex((term) => term.kind === "name" || startsProse(term));
+  const name = terms[at];
+  if (aside || !name) return undefined;
+  if (name.kind === "foreign") return "unreadable";
+  if (name.kind !== "name") return lead === "then" && terms.some(isMeasuredRappel) ? "unreadable" : undefined;
+  if (!isPlausible(name)) return "unreadable";
+
+  const lengths = terms.filter((term) => term.kind === "length");
+  if (name.type === "rappel") {
+    // "C12, rappel guidé" is still about the C12.
+    const isRemark =
+      !name.figure && lengths.length === 0 && clause.prose && lead !== "line" && lead !== "then";
+    if (isRemark) return undefined;
+  } else if (name.type !== "swim" && name.type !== "walk") {
+    const verdict = judgeJump(name, clause, previous);
+    if (verdict !== "head") return verdict === "remark" ? undefined : verdict;
+  }
+
+  const [first] = terms;
+  const leads = first?.kind === "length" && terms[1]?.kind !== "times" && terms[1]?.kind !== "filler";
+  if (!leads || !name.figure) return { name };
+  if (!first.unit || first.doubtful) return "unreadable";
+  // "200m C25" is a distance and a height, while "25m R1" is a height and a rank.
+  return { name, distance: !name.ranked || lengths.length > 1 ? first : undefined };
+}

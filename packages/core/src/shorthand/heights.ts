@@ -1,0 +1,116 @@
+import { METRES_PER } from "../entry/number";
+import type { Way } from "./draft";
+import { GREATEST_HEIGHT_M } from "./heads";
+import type { Figure } from "./terms";
+import type { Span } from "./tokenizer";
+import type { Notation } from "./vocabulary";
+
+export type Height = {
+  heightM: number | null;
+  /** What the author may pick from, when the height is unknown. */
+  candidatesM: number[];
+  /** Numbers that did not become the height, for the note. */
+  leftOver: Span[];
+};
+
+/** A rank this small needs no explaining in an English list, even one that starts part-way. */
+const SMALL_RANK = 9;
+
+export function toMetres(value: number, unit: Figure["unit"]): number {
+  return unit === "ft"
+    ? Math.round(value * METRES_PER.ft * 10) / 10
+    : Number((value * METRES_PER[unit ?? "m"]).toFixed(2));
+}
+
+const numberOf = ({ name }: Way): number => name.figure?.values[0] ?? 0;
+const statesLength = ({ lengths }: Way): boolean =>
+  lengths.some(({ weight, between }) => weight === "sure" && !between);
+
+/** Whether the number after each name is its height, its rank, or either. */
+function judgeNumbers(ways: readonly Way[], notation: Notation): Map<Way, "rank" | "either"> {
+  const verdicts = new Map<Way, "rank" | "either">();
+  const rs = ways.filter(({ name }) => name.ranked);
+  const numbers = rs.map(numberOf);
+  const steps = numbers.filter((number, at) => number - 1 === numbers[at - 1]).length;
+  const counting = numbers[0] === 1 || (steps > 0 && steps * 2 >= rs.length - 1);
+  const usesRanks = notation === "en" || counting || rs.some(statesLength);
+
+  let last = 0;
+  for (const way of rs) {
+    const number = numberOf(way);
+    const stated = way.lengths.filter(({ weight }) => weight !== "mention");
+    const inCount = number === 1 || (last > 0 && number >= last && number <= last + 2);
+    const plainRank =
+      inCount || statesLength(way) || (notation === "en" && (number <= SMALL_RANK || stated.length > 0));
+    // "R7 34m plein vide" is a rank, but "R17 5m plein vide" may be a height and a remark.
+    const outgrown = stated.some(({ figure, between }) =>
+      between ? counting : (figure.values[0] ?? 0) > number,
+    );
+    if (plainRank || outgrown) {
+      verdicts.set(way, "rank");
+      last = number;
+    } else if (usesRanks || stated.length > 0) verdicts.set(way, "either");
+  }
+
+  // Any other letter is ranked only when it counts from one and gives each its length: "C1 25m, C2 12m".
+  const counts: Record<string, number> = {};
+  for (const way of ways) {
+    const { type, figure } = way.name;
+    if (verdicts.has(way) || !figure || figure.unit || numberOf(way) !== (counts[type] ?? 0) + 1) continue;
+    if (!way.lengths.some(({ figure, weight, between }) => figure.unit && weight !== "mention" && !between))
+      continue;
+    counts[type] = numberOf(way);
+    verdicts.set(way, "rank");
+  }
+  return verdicts;
+}
+
+/** Gives the height of any of a text's ways. They are judged together, since a list numbers all its rappels or none. */
+export function createHeightReader(ways: readonly Way[], notation: Notation): (way: Way) => Height {
+  const verdicts = judgeNumbers(ways, notation);
+  const usesFeet =
+    notation === "en" &&
+    ways.some(
+      ({ name, lengths }) => name.figure?.unit === "ft" || lengths.some(({ figure }) => figure.unit === "ft"),
+    );
+
+  return (way) => {
+    const { name, lengths } = way;
+    const verdict = verdicts.get(way);
+    const ranked = verdict === "rank";
+    const own = name.figure && !ranked ? [name.figure] : [];
+    const weighing = (wanted: string): Figure[] =>
+      lengths.filter(({ weight }) => weight === wanted).map(({ figure }) => figure);
+    const every = [...own, ...lengths.map(({ figure }) => figure)];
+    const leftOver = own.length > 0 ? [name, ...every] : every;
+    const greatest = GREATEST_HEIGHT_M[name.type];
+    if (greatest === undefined) return { heightM: null, candidatesM: [], leftOver: every };
+
+    // Where other heights are in feet, one without a unit may be too. In "10-12m" both ends share the unit.
+    const sharedUnit = every.find(({ unit }) => unit)?.unit;
+    const readings = ({ values, unit = sharedUnit }: Figure): number[] =>
+      values.flatMap((value) => (!unit && usesFeet ? [toMetres(value, "ft"), value] : toMetres(value, unit)));
+    const firm = [...own, ...weighing("sure")];
+    const claims = firm.length > 0 && verdict !== "either" ? firm : [...firm, ...weighing("soft")];
+    const claimed = claims.flatMap(readings);
+    const tallest = claimed.reduce((a, b) => Math.max(a, b), 0);
+    // A remark may give a part of the drop, but a greater length in it may be the drop's true height.
+    const rivals = every.flatMap(readings).filter((metres) => metres > tallest && metres <= greatest);
+    const all = [...new Set([...claimed, ...rivals])].sort((a, b) => a - b);
+    const candidatesM = all.filter((metres) => metres > 0 && metres <= greatest);
+
+    // "25 m (80 ft)" is one height, rounded twice.
+    const converted =
+      new Set(claims.map(({ unit }) => unit)).size === claims.length && claims.every(({ unit }) => unit);
+    const agree = all.length === 1 || (converted && rivals.length === 0 && (all[0] ?? 0) >= tallest * 0.95);
+    const settled = claims.length > 0 && verdict !== "either" && !claims.some(({ doubtful }) => doubtful);
+    if (settled && agree && candidatesM.length === all.length) {
+      return {
+        heightM: tallest,
+        candidatesM: [],
+        leftOver: every.filter((figure) => !claims.includes(figure)),
+      };
+    }
+    return { heightM: null, candidatesM, leftOver };
+  };
+}

@@ -1,0 +1,2 @@
+export * from "./parse";
+export { NOTATIONS, type Notation } from "./vocabulary";

@@ -1,0 +1,106 @@
+import { type LengthUnit, lengthUnitNamed, readNumber } from "../entry/number";
+import type { Span, Token } from "./tokenizer";
+import { type Meaning, type Notation, phraseAt } from "./vocabulary";
+
+/** A number as it was written. `doubtful` when it has another reading, so that only the author can settle it. */
+export type Figure = Span & { values: number[]; unit: LengthUnit | undefined; doubtful: boolean };
+
+export type Name = Span & Extract<Meaning, { kind: "name" }> & { figure?: Figure };
+export type Length = Figure & { kind: "length" };
+/** A letter and a number that this notation does not have, such as "S5" in English. */
+type Foreign = Span & { kind: "foreign" };
+export type Term = Name | Length | Foreign | (Span & Exclude<Meaning, { kind: "name" }>);
+
+type Line = { tokens: readonly Token[]; notation: Notation };
+
+const OTHER_UNITS =
+  /^(min|mn|mins|minutes?|h|hrs?|heures?|hours?|mm|cm|%|°|"|'|l|mi|miles?|yds?|yards?|er|ere|e|eme|st|nd|th)$/;
+const FIGURE_LEADS = /^(de|of|[-:.#=])$/;
+
+function boltsAt({ tokens, notation }: Line, at: number): Term | undefined {
+  const count = tokens[at];
+  const wordAt = at + (tokens[at + 1]?.key === "x" ? 2 : 1);
+  const meaning = phraseAt(tokens, wordAt, notation)?.meaning;
+  if (!count || !/^[1-4]$/.test(count.key) || meaning?.kind !== "anchor" || !meaning.countable)
+    return undefined;
+  const span = { start: count.start, end: (tokens[wordAt] as Token).end };
+  const anchor = count.key === "1" ? "bolt" : "double_bolt";
+  return { kind: "anchor", anchor, ...span, ...(Number(count.key) > 2 && { quoted: true }) };
+}
+
+/** The number at a token, unless it counts minutes, centimetres or the like. */
+function figureAt({ tokens, notation }: Line, at: number): Figure | undefined {
+  const [number, next] = [tokens[at], tokens[at + 1]];
+  if (number?.kind !== "number") return undefined;
+  // In a French notebook 10' is ten minutes.
+  const unit = next && !(notation === "fr" && next.key === "'") ? lengthUnitNamed(next.key) : undefined;
+  if (!unit && next && OTHER_UNITS.test(next.key)) return undefined;
+  const read = readNumber(number.key);
+  // "10,12" may be two numbers, and the "1O" of "C1O" a slip for ten.
+  const listed = !read.ok || (!unit && /,\d\d/.test(number.key));
+  const slip = !unit && next?.glued === true && next.kind === "word" && /^[oil]+$|^om$/.test(next.key);
+  return {
+    start: number.start,
+    end: (unit || slip ? (next as Token) : number).end,
+    values: !read.ok || slip ? [] : listed ? number.key.split(",").map(Number) : [read.value],
+    unit,
+    doubtful: listed || slip,
+  };
+}
+
+function nameAt(line: Line, name: Name, after: number): Term {
+  const { tokens } = line;
+  const lead = tokens[after];
+  const at = lead && FIGURE_LEADS.test(lead.key) && (lead.glued || lead.key !== "-") ? after + 1 : after;
+  const figure = tokens[at]?.glued || !boltsAt(line, at) ? figureAt(line, at) : undefined;
+  if (!figure) return name.needsNumber ? { ...name, kind: "word" } : name;
+  const [value = 0] = figure.values;
+  const ranked = name.ranked && !/^(de|of)$/.test(lead?.key ?? "");
+  if (ranked && !Number.isInteger(value)) {
+    // "R1,25m" may be the first rappel, of 25 m.
+    const decimals = (tokens[at] as Token).key.split(/[.,]/)[1] ?? "";
+    if (figure.unit || decimals.length > 1) {
+      Object.assign(figure, { values: [value, Number(decimals)], doubtful: true });
+    }
+  }
+  // The "a" of "R2a" is part of the rank.
+  const suffix = tokens[at + 1];
+  const lettered = ranked && suffix?.glued && /^[abc]$/.test(suffix.key) && tokens[at + 2]?.glued !== true;
+  const sure = figure.unit !== undefined || figure.doubtful || !Number.isInteger(value);
+  return { ...name, end: (lettered ? suffix : figure).end, figure, ranked: (ranked && !sure) || undefined };
+}
+
+function termAt(line: Line, at: number): Term {
+  const { tokens, notation } = line;
+  const token = tokens[at] as Token;
+  const next = tokens[at + 1];
+  const { start, end } = token;
+  if (token.kind === "number") {
+    const figure = figureAt(line, at);
+    const otherQuantity: Term = { kind: "word", start, end: next?.end ?? end };
+    return boltsAt(line, at) ?? (figure ? { ...figure, kind: "length" } : otherQuantity);
+  }
+  const phrase = phraseAt(tokens, at, notation);
+  const isCode = token.kind === "word" && token.key.length <= 2 && next?.kind === "number" && next.glued;
+  if (!phrase) return isCode ? { kind: "foreign", start, end: next.end } : { kind: "word", start, end };
+  const after = at + phrase.keys.length;
+  const term = { ...phrase.meaning, start, end: (tokens[after - 1] as Token).end };
+  // A dash that touches both its neighbours makes a range or a compound word, and parts nothing.
+  if (token.key === "-" && token.glued && next?.glued && next.kind === "number")
+    return { ...term, kind: "filler" };
+  // "C30+" is a height of at least 30 m.
+  if (token.key === "+" && token.glued && !next) return { ...term, kind: "word" };
+  return term.kind === "name" ? nameAt(line, term, after) : term;
+}
+
+/** A line as what its words mean. */
+export function readTerms(tokens: readonly Token[], notation: Notation): Term[] {
+  const line = { tokens, notation };
+  const terms: Term[] = [];
+  for (let at = 0; at < tokens.length; ) {
+    const term = termAt(line, at);
+    terms.push(term);
+    while ((tokens[at]?.start ?? term.end) < term.end) at += 1;
+  }
+  return terms;
+}

@@ -1,0 +1,45 @@
+import { fold } from "../search/fold";
+
+/** A stretch of the text, so that notes can quote it as it was typed. */
+export type Span = { start: number; end: number };
+
+export type Token = Span & {
+  kind: "word" | "number" | "mark";
+  /** Without case or accents. */
+  key: string;
+  /** No space parts it from the token before. */
+  glued: boolean;
+};
+
+// A word keeps the apostrophe of an elision, so that the "d" of "d'eau" is not a downclimb.
+const TOKEN = /(\d+(?:[.,]\d+)*)|(\p{L}[\p{L}\p{M}]*(?:['’](?=\p{L}))?)|[-=]+>|\S/gu;
+const LINE = /[^\n\r\v\f\u0085\u2028\u2029]+/g;
+const SAME_MARK: Record<string, string> = { "’": "'", "′": "'", "‘": "'", "´": "'", "×": "x", "≈": "~" };
+
+/** Without what cannot be seen or stored, and with full-width digits and letters as ordinary ones. */
+export function visibleText(text: string): string {
+  return text
+    .replace(/\p{Cf}|\ufe0f/gu, "")
+    .replace(/[\0\p{Cs}]/gu, " ")
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize("NFKC"));
+}
+
+function keyOf(text: string, kind: Token["kind"]): string {
+  if (kind === "word") return fold(text);
+  if (/^[-=]+>$|^[→⇒]$/.test(text)) return "->";
+  return /^[\p{Pd}−]$/u.test(text) ? "-" : (SAME_MARK[text] ?? text);
+}
+
+/** The tokens of each line. */
+export function tokenize(text: string): Token[][] {
+  return [...text.matchAll(LINE)].map((line) => {
+    let previousEnd = -1;
+    return [...line[0].matchAll(TOKEN)].map(({ 0: typed, 1: number, 2: word, index }): Token => {
+      const kind = number ? "number" : word ? "word" : "mark";
+      const start = line.index + index;
+      const glued = start === previousEnd;
+      previousEnd = start + typed.length;
+      return { kind, key: keyOf(typed, kind), start, end: previousEnd, glued };
+    });
+  });
+}
