@@ -5,8 +5,10 @@ import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { generateSW } from "workbox-build";
 import { expo } from "./expo";
+import { copyMapWorker } from "./map-worker";
 
 const OUT = resolve("dist/web");
+const VIEWED_TILES = 1000;
 
 /** The first step of every address that the app, not the API, answers. */
 async function appRoutes(): Promise<string[]> {
@@ -26,6 +28,18 @@ async function writeServiceWorker(): Promise<void> {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     navigateFallback: "/index.html",
     navigateFallbackAllowlist: [new RegExp(`^/(${(await appRoutes()).join("|")})?([/?]|$)`)],
+    // Tiles that were viewed stay at hand offline. Beyond the bound, the least recently used go.
+    runtimeCaching: [
+      {
+        urlPattern: ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith("/tiles/"),
+        handler: "StaleWhileRevalidate",
+        options: {
+          cacheName: "viewed-tiles",
+          cacheableResponse: { statuses: [200, 204] },
+          expiration: { maxEntries: VIEWED_TILES, purgeOnQuotaError: true },
+        },
+      },
+    ],
     // A new version waits until the old one's tabs are closed: they may still need its deferred code.
     clientsClaim: true,
     inlineWorkboxRuntime: true,
@@ -46,9 +60,10 @@ export async function buildWeb(): Promise<void> {
   await rm(OUT, { recursive: true, force: true });
   const [code] = await once(expo(["export", "--platform", "web", "--output-dir", OUT]), "exit");
   if (code !== 0) throw new Error("The web app failed to build");
+  await copyMapWorker(OUT);
   await writeServiceWorker();
   const files = await readdir(OUT, { recursive: true });
   await Promise.all(
-    files.filter((file) => /\.(m?js|css|html)$/.test(file)).map((file) => precompress(join(OUT, file))),
+    files.filter((file) => /\.(m?js|css|html|pbf)$/.test(file)).map((file) => precompress(join(OUT, file))),
   );
 }

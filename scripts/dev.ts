@@ -1,7 +1,10 @@
 import { spawn } from "node:child_process";
 import { expo } from "./expo";
+import { copyMapWorker } from "./map-worker";
 
 const PORT = "8080";
+
+await copyMapWorker("apps/mobile/public");
 
 // The server restarts and the app reloads whenever their source changes.
 const serve = ["apps/server/src/cli/main.ts", "serve", "--dev", "--port", PORT];

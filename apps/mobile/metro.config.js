@@ -3,6 +3,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
+// The map's label font.
+config.resolver.assetExts.push("pbf");
+
 config.resolver.resolveRequest = (context, name, platform) => {
   // Paper draws every icon with this package's font. Ours are SVG, which spares the 479 kB font.
   if (name === "@react-native-vector-icons/material-design-icons") {

@@ -4,6 +4,7 @@ import { commonMessages } from "./messages/common";
 import { detailMessages } from "./messages/detail";
 import { gradeMessages } from "./messages/grades";
 import { libraryMessages } from "./messages/library";
+import { mapMessages } from "./messages/map";
 import { overviewMessages } from "./messages/overview";
 import { searchMessages } from "./messages/search";
 
@@ -14,6 +15,7 @@ export const appMessages = {
   detail: detailMessages,
   grades: gradeMessages,
   library: libraryMessages,
+  map: mapMessages,
   overview: overviewMessages,
   search: searchMessages,
 };

@@ -1,1 +1,3 @@
-export { NotFoundScreen as default } from "@/features/shell/DeadEnds";
+import { deferred } from "@/ui/deferred";
+
+export default deferred(async () => (await import("@/features/map/MapScreen")).MapScreen);

@@ -22,6 +22,7 @@ const TABS = {
   overview: OverviewTab,
   description: deferred(async () => (await import("./DescriptionTab")).DescriptionTab),
   topo: deferred(async () => (await import("@/features/topo/TopoTab")).TopoTab),
+  map: deferred(async () => (await import("@/features/map/MapTab")).MapTab),
 } satisfies Record<string, ComponentType<{ canyon: Canyon }>>;
 
 type Tab = keyof typeof TABS;

@@ -1,0 +1,84 @@
+import type { Bbox, LatLng } from "@canyon-topo/core";
+import { cameraFraming, MAX_MAP_ZOOM, type MapCamera, type Size } from "@canyon-topo/core/mapStyle";
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
+import { createStore, type StoreApi } from "zustand";
+import type { MapSurfaceHandle } from "@/platform/mapView.types";
+
+const WHOLE_WORLD: Bbox = [-130, -45, 150, 62];
+const WALKING_ZOOM = 15;
+
+export type Camera = {
+  surface: RefObject<MapSurfaceHandle | null>;
+  /** Changes at every frame of a move, so only the scale bar listens. */
+  live: StoreApi<MapCamera>;
+  /** Where it last stopped. */
+  resting: MapCamera;
+  onMove(camera: MapCamera, byHand: boolean): void;
+  onRest(camera: MapCamera): void;
+  show(box: Bbox): void;
+  showOwn(position: LatLng): void;
+  zoomBy(levels: number, center?: LatLng): void;
+};
+
+/** `followed` is the position to keep in the middle, if any. */
+export function useCamera(frame: Bbox | null, followed: LatLng | null, size: Size): Camera {
+  const surface = useRef<MapSurfaceHandle>(null);
+  const [resting, setResting] = useState(() =>
+    followed ? { center: followed, zoom: WALKING_ZOOM } : cameraFraming(frame ?? WHOLE_WORLD, size),
+  );
+  const [live] = useState(() => createStore(() => resting));
+  // Who last placed the camera. A person's choice is not undone by a new layout or a new fix.
+  const placedBy = useRef<"frame" | "position" | "person">(followed ? "position" : "frame");
+  const framed = useRef(String(frame));
+  const aim = useRef(resting);
+
+  const rest = (camera: MapCamera): void => {
+    live.setState(camera);
+    setResting(camera);
+  };
+  const moveTo = (camera: MapCamera, by: typeof placedBy.current): void => {
+    placedBy.current = by;
+    aim.current = camera;
+    if (surface.current) surface.current.moveTo(camera);
+    else rest(camera);
+  };
+  const centreOn = ({ lat, lng }: LatLng, closer: boolean): void =>
+    moveTo({ center: { lat, lng }, zoom: Math.max(aim.current.zoom, closer ? WALKING_ZOOM : 0) }, "position");
+
+  const reframe = useEffectEvent((key: string, within: Size) => {
+    const isNew = key !== framed.current;
+    framed.current = key;
+    if (frame && !followed && (isNew || placedBy.current === "frame"))
+      moveTo(cameraFraming(frame, within), "frame");
+  });
+  const frameKey = String(frame);
+  useEffect(() => reframe(frameKey, size), [frameKey, size]);
+
+  const follow = useEffectEvent((position: LatLng) => {
+    if (placedBy.current !== "person") centreOn(position, placedBy.current === "frame");
+  });
+  useEffect(() => void (followed && follow(followed)), [followed]);
+
+  return {
+    surface,
+    live,
+    resting,
+    onMove(camera, byHand) {
+      live.setState(camera);
+      if (!byHand) return;
+      placedBy.current = "person";
+      aim.current = camera;
+    },
+    onRest(camera) {
+      if (placedBy.current === "person") aim.current = camera;
+      rest(camera);
+    },
+    show: (box) => moveTo(cameraFraming(box, size), "person"),
+    showOwn: (position) => centreOn(position, true),
+    zoomBy(levels, center) {
+      const keepsFollowing = !center && placedBy.current === "position";
+      const zoom = Math.max(0, Math.min(MAX_MAP_ZOOM, aim.current.zoom + levels));
+      moveTo({ center: center ?? aim.current.center, zoom }, keepsFollowing ? "position" : "person");
+    },
+  };
+}
