@@ -128,6 +128,6 @@ CREATE INDEX "canyons_catalogue_revision_index" ON "canyons" USING btree ("catal
 CREATE INDEX "flags_reporter_id_index" ON "flags" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_canyon_id_created_at_index" ON "reports" USING btree ("canyon_id","created_at");--> statement-breakpoint
 CREATE INDEX "reports_canyon_id_visit_date_created_at_index" ON "reports" USING btree ("canyon_id","visit_date","created_at");--> statement-breakpoint
-CREATE INDEX "reports_warnings_index" ON "reports" USING btree ("canyon_id","visit_date","created_at") WHERE warning or water_level = 'dangerous';--> statement-breakpoint
+CREATE INDEX "reports_warnings_index" ON "reports" USING btree ("canyon_id","visit_date","created_at") WHERE (warning or water_level = 'dangerous');--> statement-breakpoint
 CREATE INDEX "reports_author_id_index" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_updated_at_index" ON "sign_ins" USING btree ("updated_at");

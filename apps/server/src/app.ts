@@ -21,6 +21,9 @@ import { useSecurityHeaders } from "./http/security";
 import { useValidation } from "./http/validation";
 import { serveWebApp } from "./http/webApp";
 import { mapRoutes } from "./maps/routes";
+import { moderationRoutes } from "./moderation/routes";
+import { reportListRoutes } from "./reports/listRoutes";
+import { reportRoutes } from "./reports/routes";
 import type { Api, Services } from "./services";
 import { siteRoutes } from "./siteRoutes";
 
@@ -31,6 +34,9 @@ const AREAS: ((app: Api, services: Services) => Promise<void> | void)[] = [
   canyonRoutes,
   gpxRoutes,
   catalogueRoutes,
+  reportRoutes,
+  reportListRoutes,
+  moderationRoutes,
   mapRoutes,
 ];
 

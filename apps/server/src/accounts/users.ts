@@ -45,3 +45,10 @@ export async function findOrCreateUser(
       .returning(),
   );
 }
+
+/** Null for someone who is not signed in. */
+export type Viewer = Pick<Account, "id" | "role"> | null;
+
+export function isAuthorOrModerator({ authorId }: { authorId: string | null }, viewer: Viewer): boolean {
+  return viewer !== null && (viewer.id === authorId || viewer.role === "moderator");
+}

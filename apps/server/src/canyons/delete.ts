@@ -1,8 +1,9 @@
 import { canyonInputSchema } from "@canyon-topo/core";
-import { and, eq, inArray, ne, or, sql } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
 import type { Queries } from "../db/engine";
 import { only } from "../db/revision";
-import { canyons, cases, reports, tracks } from "../db/schema";
+import { canyons, reports, tracks } from "../db/schema";
+import { dropCases } from "../moderation/cases";
 import { markChanged } from "./changed";
 import { NO_CONDITIONS } from "./save";
 import { factsOf } from "./summary";
@@ -31,16 +32,7 @@ export async function deleteCanyon(tx: Queries, id: string, at: Date): Promise<v
     .update(reports)
     .set({ state: "hidden", hiddenBy: "canyon_deleted", obstacleId: null })
     .where(itsReports);
-  await tx
-    .delete(cases)
-    .where(
-      or(
-        and(eq(cases.targetType, "canyon"), eq(cases.targetId, id)),
-        and(
-          eq(cases.targetType, "report"),
-          inArray(cases.targetId, tx.select({ id: reports.id }).from(reports).where(itsReports)),
-        ),
-      ),
-    );
+  await dropCases(tx, "canyon", [id]);
+  await dropCases(tx, "report", tx.select({ id: reports.id }).from(reports).where(itsReports));
   await markChanged(tx, [id]);
 }

@@ -7,7 +7,7 @@ import {
   type TrackInput,
 } from "@canyon-topo/core";
 import { eq, getTableColumns, sql } from "drizzle-orm";
-import type { Account } from "../accounts/users";
+import { isAuthorOrModerator, type Viewer } from "../accounts/users";
 import type { Queries } from "../db/engine";
 import { canyons, tracks, users } from "../db/schema";
 import { refuse } from "../http/refusal";
@@ -22,7 +22,6 @@ export type CanyonState = Pick<
   StoredCanyon,
   "id" | "status" | "authorId" | "revision" | "conditions" | "hold"
 >;
-export type Viewer = Pick<Account, "id" | "role"> | null;
 
 /** One statement, so that the guide and its tracks are of the same version. */
 export async function findCanyon(db: Queries, id: string): Promise<StoredCanyon | undefined> {
@@ -54,22 +53,19 @@ export function inOutingOrder<Leg extends Pick<Track, "segment">>(legs: readonly
   return SEGMENTS.flatMap((segment) => legs.filter((leg) => leg.segment === segment));
 }
 
-export function mayEdit({ authorId }: CanyonState, viewer: Viewer): boolean {
-  return viewer !== null && (viewer.id === authorId || viewer.role === "moderator");
-}
-
 type Live<Found> = Found & { status: CanyonStatus };
 
 /** Refuses a canyon that is missing, deleted, or not this viewer's to see. */
 export function visible<Found extends CanyonState>(canyon: Found | undefined, viewer: Viewer): Live<Found> {
   if (canyon?.status === "deleted") throw refuse("gone", "guide.deleted");
-  if (canyon && (canyon.status === "published" || mayEdit(canyon, viewer))) return canyon as Live<Found>;
+  if (canyon && (canyon.status === "published" || isAuthorOrModerator(canyon, viewer)))
+    return canyon as Live<Found>;
   throw refuse("not_found", "guide.notFound");
 }
 
 export function editable<Found extends CanyonState>(canyon: Found | undefined, viewer: Viewer): Live<Found> {
   const seen = visible(canyon, viewer);
-  if (!mayEdit(seen, viewer)) throw refuse("forbidden", "guide.notYours");
+  if (!isAuthorOrModerator(seen, viewer)) throw refuse("forbidden", "guide.notYours");
   return seen;
 }
 

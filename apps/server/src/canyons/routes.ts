@@ -7,11 +7,12 @@ import {
   idSchema,
 } from "@canyon-topo/core";
 import * as z from "zod";
+import { isAuthorOrModerator } from "../accounts/users";
 import { prepare, sendPrepared } from "../http/prepared";
 import type { Api, Services } from "../services";
 import { createCanyonCache } from "./cache";
 import { deleteCanyon } from "./delete";
-import { editable, findCanyonState, mayEdit, readCanyon } from "./read";
+import { editable, findCanyonState, readCanyon } from "./read";
 import { createCanyon, updateCanyon } from "./save";
 
 export const canyonParams = z.object({ id: idSchema });
@@ -71,7 +72,7 @@ export function canyonRoutes(app: Api, { db, sessions, catalogueHead, events, no
     async ({ params: { id }, caller }) => {
       await db.write(async (tx) => {
         const canyon = await findCanyonState(tx, id);
-        const isRepeat = canyon?.status === "deleted" && mayEdit(canyon, caller);
+        const isRepeat = canyon?.status === "deleted" && isAuthorOrModerator(canyon, caller);
         if (!isRepeat) await deleteCanyon(tx, editable(canyon, caller).id, now());
       });
       return { version: API_VERSION };

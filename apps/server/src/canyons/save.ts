@@ -9,21 +9,13 @@ import {
   trackLengthM,
 } from "@canyon-topo/core";
 import { and, eq, inArray } from "drizzle-orm";
-import type { Account } from "../accounts/users";
+import { type Account, isAuthorOrModerator } from "../accounts/users";
 import type { Queries } from "../db/engine";
 import { only } from "../db/revision";
 import { canyons, type Guide, reports, tracks } from "../db/schema";
 import { brokenRules, refuse } from "../http/refusal";
 import { markChanged } from "./changed";
-import {
-  editable,
-  findCanyon,
-  inOutingOrder,
-  mayEdit,
-  type StoredCanyon,
-  type StoredTrack,
-  toDocument,
-} from "./read";
+import { editable, findCanyon, inOutingOrder, type StoredCanyon, type StoredTrack, toDocument } from "./read";
 import { factsOf } from "./summary";
 
 /** Who changes which canyon, and when. */
@@ -35,7 +27,7 @@ export async function createCanyon(tx: Queries, edit: Edit, input: CanyonInput):
   const stored = await findCanyon(tx, edit.id);
   if (!stored) return store(tx, edit, input);
   if (stored.status === "deleted") throw refuse("gone", "guide.deleted");
-  if (mayEdit(stored, edit.editor) && changesNothing(input, stored)) return toDocument(stored);
+  if (isAuthorOrModerator(stored, edit.editor) && changesNothing(input, stored)) return toDocument(stored);
   throw refuse("id_taken", "guide.idTaken");
 }
 

@@ -131,6 +131,9 @@ export const tracks = pgTable(
   (table) => [primaryKey({ columns: [table.canyonId, table.segment] })],
 );
 
+/** Core's `warningKind`, for the reports table. A query uses the index only if it says it in the same words. */
+export const IS_WARNING = sql`(warning or water_level = 'dangerous')`;
+
 export const reports = pgTable(
   "reports",
   {
@@ -157,9 +160,7 @@ export const reports = pgTable(
   (table) => [
     index().on(table.canyonId, table.createdAt),
     index().on(table.canyonId, table.visitDate, table.createdAt),
-    index("reports_warnings_index")
-      .on(table.canyonId, table.visitDate, table.createdAt)
-      .where(sql`warning or water_level = 'dangerous'`),
+    index("reports_warnings_index").on(table.canyonId, table.visitDate, table.createdAt).where(IS_WARNING),
     index().on(table.authorId),
   ],
 );

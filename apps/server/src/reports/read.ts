@@ -1,11 +1,15 @@
 import type { PlacedReport, Report } from "@canyon-topo/core";
-import { and, desc, eq, getTableColumns, ne, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, max, ne, type SQL, sql } from "drizzle-orm";
+import { isAuthorOrModerator, type Viewer } from "../accounts/users";
 import type { Queries } from "../db/engine";
+import { only } from "../db/revision";
 import { canyons, flags, photos, reports, users } from "../db/schema";
+import { refuse } from "../http/refusal";
 
-export const NEWEST_FIRST = [desc(reports.visitDate), desc(reports.createdAt)];
+export const NEWEST_FIRST = [desc(reports.visitDate), desc(reports.createdAt), desc(reports.id)];
 
-export type Selection = { where: SQL | undefined; orderBy?: SQL[]; limit?: number };
+export type ReportRow = typeof reports.$inferSelect;
+type Selection = { where: SQL | undefined; orderBy?: SQL[]; limit?: number };
 
 /** Never a deleted one. */
 export async function readPlacedReports(
@@ -42,4 +46,26 @@ export async function readPlacedReports(
 
 export async function readReports(db: Queries, selection: Selection): Promise<Report[]> {
   return (await readPlacedReports(db, selection)).map(({ canyonName: _, ...report }) => report);
+}
+
+export async function findReport(db: Queries, id: string): Promise<ReportRow | undefined> {
+  const [report] = await db.select().from(reports).where(eq(reports.id, id));
+  return report;
+}
+
+/** Refuses a report that is missing, deleted, or hidden from this viewer. */
+export function visibleReport(report: ReportRow | undefined, viewer: Viewer): ReportRow {
+  if (report?.state === "deleted") throw refuse("gone", "posting.deleted");
+  if (report && (report.state === "published" || isAuthorOrModerator(report, viewer))) return report;
+  throw refuse("not_found", "posting.notFound");
+}
+
+/** Of any report that the canyon ever had. */
+export async function lastPostedAt(db: Queries, canyonId: string): Promise<Date | null> {
+  return only(
+    await db
+      .select({ at: max(reports.createdAt) })
+      .from(reports)
+      .where(eq(reports.canyonId, canyonId)),
+  ).at;
 }

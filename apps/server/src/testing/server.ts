@@ -5,6 +5,7 @@ import { buildApp } from "../app";
 import { readConfig } from "../config";
 import { openDatabase } from "../db/database";
 import { emptyStore } from "./database";
+import { reportBody } from "./reports";
 
 export const MODERATOR = "moderator@example.test";
 export const OFFLINE = { BASEMAP: "off", TERRAIN: "off", WEATHER_URL: "off" };
@@ -73,6 +74,8 @@ export async function startServer({ settings = {}, dev = true, beside, webDir } 
       ok("POST", `/canyons/${randomUUID()}`, { as, body: canyonBody(changes) }),
     editCanyon: (as, canyon, changes) =>
       ok("PUT", `/canyons/${canyon.id}`, { as, body: { ...canyon, ...changes } }),
+    addReport: (as, canyon, changes = {}) =>
+      ok("POST", `/canyons/${canyon.id}/reports`, { as, body: reportBody(changes) }),
     async close() {
       await app.close();
       if (db !== beside?.db) await db.close();
