@@ -72,3 +72,39 @@ test("with no network the app reloads at any address, and a withdrawn canyon sta
   await button(page, "Delete").click();
   await expect(shown(page, "Nothing downloaded yet")).toBeVisible();
 });
+
+test("the list sorts by distance, Overview offers a plan B, and the favourites download in one go", async ({
+  server,
+  openApp,
+}) => {
+  const author = await server.signIn();
+  const at = (name, lat) => {
+    const start = { lat, lng: 7.1 };
+    const end = { lat: lat - 0.005, lng: 7.1 };
+    return server.addCanyon(author, {
+      name,
+      start,
+      end,
+      tracks: [{ segment: "descent", points: [start, end] }],
+    });
+  };
+  await Promise.all([at("Alpha", 46), at("Bravo", 44.3), at("Charlie", 44.1)]);
+  const page = await openApp("/", {
+    permissions: ["geolocation"],
+    geolocation: { latitude: 44, longitude: 7.1 },
+  });
+  await page.getByRole("checkbox", { name: "Near me" }).click();
+  await expect(page.getByRole("link")).toHaveText([/Charlie.*11 km/, /Bravo.*33 km/, /Alpha.*223 km/]);
+
+  await page.getByRole("link", { name: "Charlie" }).click();
+  await button(page, "Add to favourites").click();
+  await expect(page.getByRole("link")).toHaveText([/Bravo.*22 km/]);
+  await page.getByRole("link").click();
+  await expect(page.getByRole("heading", { name: "Bravo" })).toBeVisible();
+  await button(page, "Add to favourites").click();
+
+  await page.goto("/?favourites=true");
+  await button(page, "Download these 2 canyons").click();
+  await button(page, "Save without the map").click();
+  await expect(page.getByRole("link")).toHaveText([/Bravo.*Downloaded/, /Charlie.*Downloaded/]);
+});

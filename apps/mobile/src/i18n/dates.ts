@@ -9,6 +9,8 @@ export type Dates = {
   month(month: number): string;
   /** An instant, in the device's time zone. */
   moment(instant: string | number): string;
+  /** Its time of day alone. */
+  time(instant: number): string;
 };
 
 /** The calendar date where the device is, as YYYY-MM-DD. */
@@ -39,6 +41,7 @@ export function createDates(language: Language): Dates {
     day: (date) => (isThisYear(date) ? day : dayAndYear)(Date.parse(date)),
     monthDay: (monthDay) => day(Date.parse(`2000-${monthDay}`)),
     month: (number) => month(Date.UTC(2000, number - 1)),
+    time: formatter(time),
     moment(instant) {
       const date = new Date(instant);
       return (isThisYear(today(date)) ? moment : momentAndYear)(date.getTime());

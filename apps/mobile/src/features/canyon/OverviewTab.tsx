@@ -10,6 +10,7 @@ import { AccessNotice, AccessTag, isRegulated } from "./access";
 import { Facts } from "./Facts";
 import { Figures } from "./Figures";
 import { GradeHelp } from "./GradeHelp";
+import { Nearby } from "./Nearby";
 import { TimeCard } from "./TimeCard";
 
 export function OverviewTab({ canyon }: { canyon: Canyon }): ReactElement {
@@ -37,6 +38,7 @@ export function OverviewTab({ canyon }: { canyon: Canyon }): ReactElement {
       <Figures canyon={canyon} />
       <Equipment items={canyon.equipment} />
       <Facts canyon={canyon} />
+      {canyon.start && <Nearby canyonId={canyon.id} start={canyon.start} />}
       <Muted small>
         {canyon.authorNickname
           ? `${t("overview.author", { nickname: canyon.authorNickname })} · ${edition}`

@@ -2,13 +2,17 @@ import { type Canyon, formatDuration, SEGMENTS } from "@canyon-topo/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { getTimes } from "suncalc";
 import { useWords } from "@/i18n/words";
 import { Card, Muted, Row } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
 
 /** The day's length and how it splits. */
 export function TimeCard({ canyon }: { canyon: Canyon }): ReactElement {
-  const { t } = useWords();
+  const { t, dates } = useWords();
+  // From noon, since just after midnight the sun's day is still yesterday. Null in a polar day or night.
+  const noon = new Date(new Date().setHours(12));
+  const sunset = canyon.start && getTimes(noon, canyon.start.lat, canyon.start.lng).sunset;
   const { palette } = useTheme();
   const say = (minutes: number | null): string =>
     minutes === null ? t("common.unknown") : formatDuration(minutes);
@@ -29,6 +33,7 @@ export function TimeCard({ canyon }: { canyon: Canyon }): ReactElement {
           <Muted key={leg}>{`${t(`canyon.segment.${leg}`)} ${say(canyon[`${leg}Min`])}`}</Muted>
         ))}
       </Row>
+      {sunset && <Muted small>{t("overview.sunset", { time: dates.time(sunset.getTime()) })}</Muted>}
     </Card>
   );
 }

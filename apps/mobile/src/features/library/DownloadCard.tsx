@@ -20,7 +20,7 @@ export function DownloadCard({ download, standing, onDelete }: Props): ReactElem
   const { canyonId, name, region, mapMissing } = download;
   const isBusy = useDownloadJobs((jobs) => Boolean(jobs[canyonId]));
   const start = (): void => startDownload(canyonId, name);
-  const hasTags = standing !== "current" || mapMissing || download.reducedDetail;
+  const hasTags = standing !== "current" || mapMissing || download.reducedDetail || download.partlyCovered;
   return (
     <Card>
       <View style={styles.top}>
@@ -54,6 +54,9 @@ export function DownloadCard({ download, standing, onDelete }: Props): ReactElem
               icon={mdiMapOutline}
               label={t(download.maps.length > 0 ? "library.oldMap" : "library.withoutMap")}
             />
+          )}
+          {download.partlyCovered && (
+            <Tag tone="caution" icon={mdiMapOutline} label={t("library.partlyCovered")} />
           )}
           {download.reducedDetail && <Tag icon={mdiMapOutline} label={t("library.reducedDetail")} />}
         </Row>

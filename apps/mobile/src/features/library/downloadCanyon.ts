@@ -15,7 +15,7 @@ export type DownloadHooks = {
   confirmWithoutMap(failure: unknown): Promise<boolean>;
 };
 
-type MapPart = Pick<Download, "tileRegion" | "maps" | "mapMissing" | "reducedDetail">;
+type MapPart = Pick<Download, "tileRegion" | "maps" | "mapMissing" | "reducedDetail" | "partlyCovered">;
 type FetchedMap = MapPart & { newFiles: Map<string, Uint8Array<ArrayBuffer>> };
 
 const heldMaps = (): Set<string> =>
@@ -40,6 +40,7 @@ async function fetchMap(canyon: Canyon, { signal, onProgress }: DownloadHooks): 
     tileRegion: manifest.bbox,
     mapMissing: !covers(manifest.bbox, canyon),
     reducedDetail: manifest.reducedDetail,
+    partlyCovered: manifest.partlyCovered ?? false,
   };
 }
 
@@ -57,11 +58,11 @@ async function withoutNewMap(
   hooks: DownloadHooks,
 ): Promise<FetchedMap | null> {
   const old = downloads.read()[canyon.id];
-  const { tileRegion = null, maps = [], reducedDetail = false } = old ?? {};
+  const { tileRegion = null, maps = [], reducedDetail = false, partlyCovered = false } = old ?? {};
   const mapMissing = !covers(tileRegion, canyon);
   const agreedBefore = old?.mapMissing && old.version !== canyon.version;
   if (mapMissing && !agreedBefore && !(await hooks.confirmWithoutMap(failure))) return null;
-  return { tileRegion, maps, reducedDetail, mapMissing, newFiles: new Map() };
+  return { tileRegion, maps, reducedDetail, partlyCovered, mapMissing, newFiles: new Map() };
 }
 
 function store(

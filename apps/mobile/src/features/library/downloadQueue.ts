@@ -3,6 +3,7 @@ import { describeFailure } from "@/api/failure";
 import { currentWords } from "@/i18n/words";
 import { toast } from "@/platform/toast";
 import { downloadCanyon } from "./downloadCanyon";
+import { downloads } from "./downloads";
 
 /** `share` is null while waiting for a turn or for the size. */
 type Job = { share: number | null; cancel(): void };
@@ -13,11 +14,15 @@ export const useDownloadJobs = create<Record<string, Job | undefined>>(() => ({}
 export const useMapQuestion = create<{ question: MapQuestion | null }>(() => ({ question: null }));
 
 let queue = Promise.resolve();
+/** One yes serves the downloads that are waiting with it. */
+let agreedWithoutMap = false;
 
 function askAboutMap(name: string, failure: unknown): Promise<boolean> {
+  if (agreedWithoutMap) return Promise.resolve(true);
   return new Promise((resolve) => {
     const answer = (save: boolean): void => {
       useMapQuestion.setState({ question: null });
+      agreedWithoutMap = save;
       resolve(save);
     };
     useMapQuestion.setState({ question: { name, failure, answer } });
@@ -27,6 +32,7 @@ function askAboutMap(name: string, failure: unknown): Promise<boolean> {
 /** One canyon at a time: on a poor link, a few whole packages are worth more than many halves. */
 export function startDownload(canyonId: string, name: string): void {
   if (useDownloadJobs.getState()[canyonId]) return;
+  if (!Object.values(useDownloadJobs.getState()).some(Boolean)) agreedWithoutMap = false;
   const job = new AbortController();
   const { signal } = job;
   const end = (): void => {
@@ -42,7 +48,10 @@ export function startDownload(canyonId: string, name: string): void {
     try {
       const confirmWithoutMap = (failure: unknown): Promise<boolean> => askAboutMap(name, failure);
       const saved = await downloadCanyon(canyonId, { signal, onProgress, confirmWithoutMap });
-      if (saved) toast(t("library.saved", { name }));
+      if (saved)
+        toast(
+          t(downloads.read()[canyonId]?.mapMissing ? "library.savedWithoutMap" : "library.saved", { name }),
+        );
     } catch (error) {
       if (!signal.aborted) toast(t("library.failed", { name, reason: describeFailure(error) }), "error");
     }

@@ -24,6 +24,7 @@ const downloadSchema = z.object({
   /** Saved without a map, or with that of an earlier version which covered another area. */
   mapMissing: z.boolean(),
   reducedDetail: z.boolean(),
+  partlyCovered: z.boolean(),
 });
 /** An offline package. Storing this record is the one step that makes a download count. */
 export type Download = z.infer<typeof downloadSchema>;

@@ -1,20 +1,27 @@
 import { type PackageFile, type PackageManifest, packageManifestSchema } from "@canyon-topo/core";
 import { Unreachable } from "@/api/failure";
 import { parseReply, path, send } from "@/api/request";
-import { transfer } from "@/api/transfer";
+import { type Received, transfer } from "@/api/transfer";
 import { sha256 } from "@/platform/crypto";
 
 const LONGEST_CUT_MS = 180_000;
 
-/** Waits while the server cuts the archives. */
-export async function fetchManifest(canyonId: string, signal: AbortSignal): Promise<PackageManifest> {
+/** Asks again for as long as the server says, with `busyStatus` and Retry-After, that it is cutting the archives. */
+async function onceCut(busyStatus: number, ask: () => Promise<Received>): Promise<Received> {
   for (const deadline = Date.now() + LONGEST_CUT_MS; Date.now() < deadline; ) {
-    const reply = await send(path`/canyons/${canyonId}/package`, { signal });
-    if (reply.status !== 202) return parseReply(reply, packageManifestSchema);
-    const seconds = Math.min(Number(reply.headers.get("retry-after")) || 1, 5);
+    const reply = await ask();
+    const seconds = Number(reply.headers.get("retry-after"));
+    if (reply.status !== busyStatus || !(seconds > 0 && seconds <= 5)) return reply;
     await new Promise((resolve) => setTimeout(resolve, seconds * 1000));
   }
   throw new Unreachable();
+}
+
+export async function fetchManifest(canyonId: string, signal: AbortSignal): Promise<PackageManifest> {
+  return parseReply(
+    await onceCut(202, () => send(path`/canyons/${canyonId}/package`, { signal })),
+    packageManifestSchema,
+  );
 }
 
 /** Resolves only to bytes that match the manifest's hash. */
@@ -23,7 +30,8 @@ export async function fetchArchive(
   signal: AbortSignal,
   onProgress: (receivedBytes: number) => void,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const { status, bytes } = await transfer(file.url, { signal, onProgress });
+  // Behind a balancer, the server that gets this request may not have cut its own copy yet.
+  const { status, bytes } = await onceCut(503, () => transfer(file.url, { signal, onProgress }));
   if (status !== 200) throw new Unreachable();
   if ((await sha256(bytes)) !== file.sha256) throw new Unreachable("damaged");
   return bytes;

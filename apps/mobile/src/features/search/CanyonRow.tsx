@@ -1,4 +1,4 @@
-import { type CanyonSummary, formatDuration } from "@canyon-topo/core";
+import { type CanyonSummary, distanceM, formatDuration, type LatLng } from "@canyon-topo/core";
 import { mdiCarabiner, mdiCheckCircle, mdiClockOutline, mdiStar } from "@mdi/js";
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
@@ -14,8 +14,10 @@ import { Muted, Row, readingColumn } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
 import { favourites } from "./favourites";
 
+type Props = { canyon: CanyonSummary /** Where its distance is measured from. */; from?: LatLng };
+
 /** A canyon in a list. A tap opens it. */
-export const CanyonRow = memo(function CanyonRow({ canyon }: { canyon: CanyonSummary }): ReactElement {
+export const CanyonRow = memo(function CanyonRow({ canyon, from }: Props): ReactElement {
   const words = useWords();
   const { t, dates } = words;
   const { palette } = useTheme();
@@ -42,7 +44,10 @@ export const CanyonRow = memo(function CanyonRow({ canyon }: { canyon: CanyonSum
               <Figure small icon={mdiCheckCircle} text={t("library.downloaded")} color={palette.primary} />
             )}
           </View>
-          <Muted small>{canyon.region ?? t("search.unknownRegion")}</Muted>
+          <Muted small>
+            {canyon.region ?? t("search.unknownRegion")}
+            {from && canyon.start && ` · ${words.measures.distance(distanceM(from, canyon.start))}`}
+          </Muted>
         </View>
         <Row style={styles.figures}>
           <GradeBadge grade={canyon} />

@@ -10,6 +10,7 @@ import { useTheme } from "@/ui/theme";
 import { FilterSheet } from "./FilterSheet";
 import { activeFilters } from "./filterNames";
 import { setFilters, useFilters, useFiltersInAddress } from "./filters";
+import { sortByDistance } from "./whereabouts";
 
 const QUICK = ["downloaded", "favourites"] as const;
 
@@ -60,6 +61,7 @@ export function FilterBar(): ReactElement {
         {active.map(({ name, label }) => (
           <Chip key={name} selected label={label} onPress={() => setFilters({ [name]: undefined })} />
         ))}
+        {filters.sort !== "distance" && <Chip label={t("search.sort.distance")} onPress={sortByDistance} />}
         {QUICK.filter((name) => !filters[name]).map((name) => (
           <Chip key={name} label={t(`search.only.${name}`)} onPress={() => setFilters({ [name]: true })} />
         ))}

@@ -8,6 +8,7 @@ import { Sheet } from "@/ui/Sheet";
 import { type Filters, SWITCHES, setFilters, useFilters } from "./filters";
 import { RegionFilter } from "./RegionFilter";
 import { useSearchResults } from "./useSearchResults";
+import { sortByDistance } from "./whereabouts";
 
 const TIMES = [120, 180, 240, 300, 360, 480, 600];
 const ROPES = {
@@ -16,7 +17,7 @@ const ROPES = {
 };
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 const ONLY = ["oneCar", ...SWITCHES] as const;
-const SORTS = ["match", "report", "time"] as const;
+const SORTS = ["match", "distance", "report", "time"] as const;
 
 export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t, measures, dates, units } = useWords();
@@ -91,7 +92,9 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactElement {
         options={SORTS}
         name={(sort) => t(`search.sort.${sort}`)}
         value={SORTS.find((sort) => sort === filters.sort) ?? "match"}
-        onPress={(sort) => setFilters({ sort: sort === "match" ? undefined : sort })}
+        onPress={(sort) =>
+          sort === "distance" ? sortByDistance() : setFilters({ sort: sort === "match" ? undefined : sort })
+        }
       />
     </Sheet>
   );

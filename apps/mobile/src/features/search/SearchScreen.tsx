@@ -1,12 +1,13 @@
 import type { CanyonSummary } from "@canyon-topo/core";
 import { mdiImageFilterHdr, mdiMagnify, mdiPlus } from "@mdi/js";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef } from "react";
+import { FlatList } from "react-native";
 import { useUser } from "@/api/session";
 import { addCanyon } from "@/features/account/addCanyon";
 import { requireSignIn } from "@/features/account/requireSignIn";
 import { CatalogueStatus } from "@/features/catalogue/CatalogueStatus";
 import { syncCatalogue, useCatalogue } from "@/features/catalogue/catalogue";
+import { DownloadAll } from "@/features/library/DownloadAll";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Screen } from "@/ui/Screen";
@@ -15,11 +16,14 @@ import { CanyonRow } from "./CanyonRow";
 import { FilterBar } from "./FilterBar";
 import { useFilters } from "./filters";
 import { useSearchResults } from "./useSearchResults";
+import { recallWhereabouts, useWhereabouts } from "./whereabouts";
 
 export function SearchScreen(): ReactElement {
   const results = useSearchResults();
   const hasNothing = useCatalogue(({ canyons, mark }) => canyons.index.size === 0 && !mark);
-  const list = useRef<FlashListRef<CanyonSummary>>(null);
+  const { near } = useWhereabouts();
+  useEffect(recallWhereabouts, []);
+  const list = useRef<FlatList<CanyonSummary>>(null);
   // A new search starts from its best match.
   useEffect(
     () => useFilters.subscribe(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
@@ -32,12 +36,14 @@ export function SearchScreen(): ReactElement {
       {results.length === 0 ? (
         <NoRows />
       ) : (
-        <FlashList
+        // Not a recycling list: that leaves rows out of order for the keyboard and screen readers.
+        <FlatList
           ref={list}
           data={results}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <CanyonRow canyon={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => <CanyonRow canyon={item} from={near} />}
+          ListFooterComponent={<DownloadAll canyons={results} />}
+          windowSize={7}
           keyboardShouldPersistTaps="handled"
         />
       )}

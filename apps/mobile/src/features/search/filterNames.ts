@@ -10,7 +10,7 @@ const span = ({ min, max }: GradeRange<number | string>): string =>
 
 /** The filters that are set, each in a few words. */
 export function activeFilters(filters: Filters, { t, measures, dates }: Words): ActiveFilter[] {
-  const { maxTotalMin, maxRopeM, month, region, oneCar } = filters;
+  const { maxTotalMin, maxRopeM, month, region, oneCar, sort } = filters;
   const labels: [keyof Filters, string | false | undefined][] = [
     ...GRADE_AXES.map((axis): [keyof Filters, string | undefined] => [
       axis,
@@ -18,6 +18,7 @@ export function activeFilters(filters: Filters, { t, measures, dates }: Words): 
     ]),
     ["maxTotalMin", maxTotalMin !== undefined && t("search.upTo", { limit: formatDuration(maxTotalMin) })],
     ["region", region],
+    ["sort", sort && sort !== "name" && t(`search.sort.${sort}`)],
     ["maxRopeM", maxRopeM !== undefined && t("search.withRope", { length: measures.height(maxRopeM) })],
     ["month", month !== undefined && t("search.inMonth", { month: dates.month(month) })],
     ["oneCar", oneCar && t("search.only.oneCar")],

@@ -5,17 +5,22 @@ import { downloads } from "@/features/library/downloads";
 import { today } from "@/i18n/dates";
 import { favourites } from "./favourites";
 import { useFilters } from "./filters";
+import { useWhereabouts } from "./whereabouts";
 
 /** The canyons that pass the filters, in their order, from the device's own catalogue. */
 export function useSearchResults(): CanyonSummary[] {
   const canyons = useCatalogue((catalogue) => catalogue.canyons);
   // The typed letter shows first, and the list follows.
   const filters = useDeferredValue(useFilters());
+  const near = useWhereabouts((whereabouts) => (filters.sort === "distance" ? whereabouts.near : undefined));
   const downloaded = downloads.use((all) => (filters.downloaded ? all : undefined));
   const starred = favourites.use((all) => (filters.favourites ? all : undefined));
   return useMemo(() => {
     const [some, others] = [downloaded, starred].filter((only) => only !== undefined);
     const ids = some && new Set(Object.keys(some).filter((id) => !others || id in others));
-    return canyons.index.search({ ...filters, openOn: filters.notClosed ? today() : undefined }, { ids });
-  }, [canyons, filters, downloaded, starred]);
+    return canyons.index.search(
+      { ...filters, near, openOn: filters.notClosed ? today() : undefined },
+      { ids },
+    );
+  }, [canyons, filters, near, downloaded, starred]);
 }

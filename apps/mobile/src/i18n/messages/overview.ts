@@ -3,6 +3,8 @@ import { defineMessages } from "@canyon-topo/core";
 export const overviewMessages = defineMessages(
   {
     totalTime: "Total time",
+    sunset: "Sunset today at {{time}}, by your clock. A gorge gets dark earlier.",
+    nearby: "Nearby, as a plan B",
     longestRappel: "Longest rappel",
     rappels_one: "{{count}} rappel",
     rappels_other: "{{count}} rappels",
@@ -47,6 +49,8 @@ export const overviewMessages = defineMessages(
   },
   {
     totalTime: "Durée totale",
+    sunset: "Coucher du soleil à {{time}}, à votre heure. Une gorge s’assombrit plus tôt.",
+    nearby: "À proximité, en plan B",
     longestRappel: "Rappel max.",
     rappels_one: "{{count}} rappel",
     rappels_other: "{{count}} rappels",

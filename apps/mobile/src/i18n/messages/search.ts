@@ -28,7 +28,7 @@ export const searchMessages = defineMessages(
     sort: {
       title: "Sort by",
       match: "Best match",
-      distance: "Distance",
+      distance: "Near me",
       report: "Latest report",
       time: "Shortest day",
     },
@@ -76,7 +76,7 @@ export const searchMessages = defineMessages(
     sort: {
       title: "Trier par",
       match: "Pertinence",
-      distance: "Distance",
+      distance: "Près de moi",
       report: "Dernière observation",
       time: "Durée",
     },
