@@ -4,7 +4,7 @@ import pLimit from "p-limit";
 import type { DiskCache } from "../diskCache";
 import { fingerprint } from "../fingerprint";
 import { singleFlight } from "../singleFlight";
-import { MAP_FORMAT_VERSION, type TileSet } from "../tiles/tileSets";
+import type { TileSet } from "../tiles/tileSets";
 import type { TileStore } from "../tiles/tileStore";
 import { within } from "../within";
 import { archiveName, type Cut, cutArea, cutSchema, openSets } from "./cut";
@@ -35,8 +35,7 @@ export function createPackages(parts: Parts): Packages {
   /** A cut may fail between two polls: the next one is told, and the one after tries again. */
   const untold = new LRUCache<string, { error: unknown }>({ max: 1000, ttl: 30_000 });
 
-  const recordName = (bbox: Bbox): string =>
-    `${fingerprint(MAP_FORMAT_VERSION, bbox, ...sets.map(({ id }) => id))}.json`;
+  const recordName = (bbox: Bbox): string => `${fingerprint(bbox, ...sets.map(({ id }) => id))}.json`;
 
   /** The last cut of this area, as long as the cache still has all of it. */
   async function kept(name: string): Promise<Cut | undefined> {

@@ -30,7 +30,7 @@ export type TileEdition = Zooms & {
 
 export type TileSet = {
   kind: ArchiveKind;
-  /** Stays the same while the settings do. */
+  /** Stays the same while the settings and the format do. */
   id: string;
   open(maxAgeMs: number): Promise<TileEdition>;
 };
@@ -42,7 +42,7 @@ function describe(kind: ArchiveKind, lead: Zooms, archives: Archive[]): Omit<Til
   return {
     minZoom: lead.minZoom,
     maxZoom: Math.min(lead.maxZoom, TOP_ZOOM[kind]),
-    stamp: fingerprint(MAP_FORMAT_VERSION, ...archives.map(({ edition }) => edition)),
+    stamp: fingerprint(...archives.map(({ edition }) => edition)),
     bounds: archives.map(({ bounds }) => bounds),
     credits: archives.flatMap(({ credits }) => credits),
     layers: archives.flatMap(({ layers }) => layers),
@@ -101,11 +101,11 @@ export function createTileSets({ basemap, terrain }: MapSources, workers: TileWo
 
   const sets: TileSet[] = [];
   if (basemap || terrain) {
-    const id = fingerprint("vector", basemap?.location, terrain?.location);
+    const id = fingerprint(MAP_FORMAT_VERSION, "vector", basemap?.location, terrain?.location);
     sets.push({ kind: "vector", id, open: openVector });
   }
   if (terrain) {
-    const id = fingerprint("terrain", terrain.location);
+    const id = fingerprint(MAP_FORMAT_VERSION, "terrain", terrain.location);
     sets.push({ kind: "terrain", id, open: (maxAgeMs) => openTerrain(terrain, maxAgeMs) });
   }
   return sets;
