@@ -3,7 +3,7 @@ import { distancesAlong, item, type Spot, toLatLng } from "../ground";
 import { type Field, sample } from "../terrain/field";
 import type { Stream } from "../terrain/streams";
 import type { Walks } from "../ways/layWays";
-import type { CanyonDocument, Story } from "./story";
+import { type CanyonDocument, type Story, sampleId } from "./story";
 
 const NOTICE = "*This canyon does not exist. Sample Island, its map and its reports are invented.*";
 const FLAT_M_PER_MIN = 60;
@@ -59,5 +59,5 @@ export function canyonDocument(
     })),
     tracks: SEGMENTS.map((segment) => ({ segment, points: points(segment) })),
   });
-  return { id: `5a3b1e00-0000-4000-8000-${String(number).padStart(12, "0")}`, ...canyon };
+  return { id: sampleId(number), ...canyon };
 }

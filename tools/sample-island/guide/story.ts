@@ -3,7 +3,12 @@ import type { CanyonInput, Observation, ObstacleInput, PoiKind, Segment } from "
 /** What an author posts to publish a canyon. */
 export type CanyonDocument = CanyonInput & { id: string };
 
-export type SampleReport = Pick<Observation, "waterLevel" | "anchorState" | "text"> &
+/** Fixed, so that links keep working and a load that was interrupted can be repeated. */
+export function sampleId(number: number): string {
+  return `5a3b1e00-0000-4000-8000-${String(number).padStart(12, "0")}`;
+}
+
+type SampleReport = Pick<Observation, "waterLevel" | "anchorState" | "text"> &
   Partial<Pick<Observation, "obstacleId" | "warning" | "descended" | "waterTempC">> & {
     daysAgo: number;
     /** Which of the sample accounts posts it. */
