@@ -40,7 +40,7 @@ test("a file that is replaced fails the old edition's reads, and opens as a new 
 test.for([
   ["error", "HTTP 500"],
   ["whole", "does not honour range requests"],
-  ["cut", "terminated"],
+  ["cut", "other side closed"],
 ])("a host that answers with %s fails without showing its URL, and then recovers", async ([fault, cause]) => {
   // Large enough to have leaves, whose failed read must not be remembered.
   const host = await rangeHost(await basemapBytes("first", { bbox: [5.6, 44.8, 6.3, 45.3] }));
