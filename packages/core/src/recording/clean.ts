@@ -9,6 +9,8 @@ import { withoutOutliers } from "./outliers";
 export type Recording = TrackLine & {
   /** When each point was reached, in milliseconds since 1970. */
   times: (number | null)[];
+  /** When it was left, which is later where the party waited. */
+  leavingTimes: (number | null)[];
   /** The first of the file's points that each stands for. */
   sourceIndexes: number[];
   /** The length recorded up to each point, without the gaps. */
@@ -58,7 +60,14 @@ export function cleanRecording({ points, breaks, times }: Omit<GpxTrack, "waypoi
     parts = parts.map((part) => withoutJitter(part, finestStepM));
   }
 
-  const recording: Recording = { points: [], breaks: [], times: [], sourceIndexes: [], alongM: [] };
+  const recording: Recording = {
+    points: [],
+    breaks: [],
+    times: [],
+    leavingTimes: [],
+    sourceIndexes: [],
+    alongM: [],
+  };
   let alongM = 0;
   for (const part of parts) {
     if (recording.points.length > 0) recording.breaks.push(recording.points.length);
@@ -69,6 +78,7 @@ export function cleanRecording({ points, breaks, times }: Omit<GpxTrack, "waypoi
       previous = point;
       recording.points.push(point);
       recording.times.push(fix.time);
+      recording.leavingTimes.push(fix.until);
       recording.sourceIndexes.push(fix.source);
       recording.alongM.push(alongM);
     }

@@ -11,6 +11,8 @@ export type Fix = {
   /** The index and time of the first of them. */
   source: number;
   time: number | null;
+  /** The time of the last. */
+  until: number | null;
 };
 
 export type Plane = {
@@ -32,6 +34,7 @@ export function planeAround(origin: TrackPoint): Plane {
       weight: 1,
       source,
       time,
+      until: time,
     }),
     toPoint: ({ x, y, ele }) => ({
       lat: Math.round((origin.lat + y / north) * 1e6) / 1e6,
@@ -60,6 +63,7 @@ export function merge(a: Fix, b: Fix): Fix {
     weight,
     source: a.source,
     time: a.time ?? b.time,
+    until: b.until ?? a.until,
   };
 }
 

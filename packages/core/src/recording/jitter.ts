@@ -2,15 +2,20 @@ import { type Fix, merge } from "./fix";
 
 /** Detail finer than this is beyond a receiver, jagged or not. */
 const FINEST_STEP_M = 2;
+/** A step up to this long may be averaged for each recorded point at its ends: a drawn zigzag has few. */
+const STEP_PER_POINT_M = 6;
 /** Steps longer than this are real progress, however they turn. */
-const COARSEST_STEP_M = 25;
+const COARSEST_STEP_M = 60;
 /** The turns on each side of a step that are weighed with it, so that one hairpin is outvoted. */
 const NEIGHBOURS = 4;
 const MAX_PASSES = 24;
 
-/** The mean cosine of the turns below which steps of this length are jitter: real paths turn little in a short way. */
-function leastStraightness(stepM: number): number {
-  return 0.95 - (0.5 * stepM) / COARSEST_STEP_M;
+/**
+ * The mean cosine of the turns below which a step is jitter. Real paths turn little in a short way, and
+ * the more points a metre of line stands for, the likelier it is that its turns are a receiver at rest.
+ */
+function leastStraightness(stepM: number, weight: number): number {
+  return Math.min(0.95 - stepM / 50, 0.2 + weight / stepM);
 }
 
 /** Averages each step that is jitter with its neighbour, leaving the rest as it is. */
@@ -40,11 +45,12 @@ function calm(fixes: readonly Fix[], finestStepM: number): Fix[] {
     const fix = fixes[at] as Fix;
     const step = steps[at] ?? Number.POSITIVE_INFINITY;
     let isJitter = step < finestStepM;
-    if (!isJitter && step < COARSEST_STEP_M) {
+    const weight = fix.weight + (fixes[at + 1]?.weight ?? 0);
+    if (!isJitter && step < COARSEST_STEP_M && step < STEP_PER_POINT_M * weight) {
       const first = Math.max(0, at - NEIGHBOURS);
       const last = Math.min(count - 1, at + NEIGHBOURS);
       const straightness = ((cosines[last] as number) - (cosines[first] as number)) / (last - first);
-      isJitter = straightness < leastStraightness(step);
+      isJitter = straightness < leastStraightness(step, weight);
     }
     calmer.push(isJitter ? merge(fix, fixes[++at] as Fix) : fix);
   }

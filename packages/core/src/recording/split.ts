@@ -21,8 +21,15 @@ const SAME_CAR_M = 50;
 /** More than this is a clock that was reset, or a file of several days. */
 const LONGEST_LEG_MIN = 48 * 60;
 
+function minutes(from: number | null | undefined, to: number | null | undefined): number | null {
+  const span = ((to ?? Number.NaN) - (from ?? Number.NaN)) / 60_000;
+  // An empty leg was not recorded, which does not mean that it takes no time.
+  return span > 0 && span <= LONGEST_LEG_MIN ? Math.round(span) : null;
+}
+
 /** Cuts may come in either order, and from a slider that overshoots. */
-export function splitRecording({ points, breaks, times, alongM }: Recording, cuts: Cuts): Outing {
+export function splitRecording(recording: Recording, cuts: Cuts): Outing {
+  const { points, breaks, times, leavingTimes, alongM } = recording;
   const last = points.length - 1;
   const within = (cut: number): number => Math.max(0, Math.min(last, Math.round(cut)));
   const [start, end] = [within(Math.min(...cuts)), within(Math.max(...cuts))];
@@ -34,11 +41,6 @@ export function splitRecording({ points, breaks, times, alongM }: Recording, cut
     return { segment, points: points.slice(from, to + 1), breaks: inside.map((at) => at - from) };
   };
   const lengthM = ([from, to]: Cuts): number => (alongM[to] as number) - (alongM[from] as number);
-  const minutes = ([from, to]: Cuts): number | null => {
-    const span = ((times[to] ?? Number.NaN) - (times[from] ?? Number.NaN)) / 60_000;
-    // An empty leg was not recorded, which does not mean that it takes no time.
-    return span > 0 && span <= LONGEST_LEG_MIN ? Math.round(span) : null;
-  };
   const place = (at: number): LatLng => {
     const { lat, lng } = points[at] as TrackPoint;
     return { lat, lng };
@@ -58,9 +60,10 @@ export function splitRecording({ points, breaks, times, alongM }: Recording, cut
       end: place(end),
       arrivalParking: place(distanceM(place(0), place(last)) <= SAME_CAR_M ? 0 : last),
     },
-    approachMin: minutes(legs.approach),
-    descentMin: minutes(legs.descent),
-    returnMin: minutes(legs.return),
+    // Waits at the cuts count in the descent, and waits by the car in no leg.
+    approachMin: minutes(leavingTimes[0], times[start]),
+    descentMin: minutes(times[start], leavingTimes[end]),
+    returnMin: minutes(leavingTimes[end], times[last]),
     dropM: drop > 0 ? drop : null,
   };
 }

@@ -32,14 +32,15 @@ function prefixLength(terms: readonly Term[]): number {
 }
 
 function startsObstacle(term: Term, clause: Clause, lineHasObstacle: boolean): boolean {
-  const previous = clause.terms.at(-1)?.kind;
+  const previous = clause.terms.at(-1);
   if (!previous || clause.aside) return false;
   // "vue sur la C30", "pas de S5" and "après C12" speak of an obstacle without adding one.
-  if ((clause.prose && previous === "filler") || previous === "negation" || previous === "level")
-    return false;
+  const inSentence = clause.prose && previous.kind === "filler" && !previous.mark;
+  if (inSentence || previous.kind === "negation" || previous.kind === "level") return false;
   if (term.kind === "foreign") return true;
   if (term.kind !== "name") return false;
-  if (!term.figure) return term.type === "swim" && !clause.prose && lineHasObstacle && previous !== "length";
+  if (!term.figure)
+    return term.type === "swim" && !clause.prose && lineHasObstacle && previous.kind !== "length";
   return term.code === true || (term.type === "rappel" && !(clause.prose && lineHasObstacle));
 }
 
@@ -62,6 +63,14 @@ export function splitClauses(terms: readonly Term[]): Clause[] {
         const stronger = clause.lead !== "line" && !["comma", "open", "close"].includes(term.link);
         if (stronger || clause.lead === "close") Object.assign(clause, { lead: term.link, link: term });
       }
+      return;
+    }
+    const before = clauses.at(-2);
+    const next = terms[at + 1];
+    if (before && term.kind === "negation" && clause.terms.length === 0 && (!next || next.kind === "link")) {
+      // A denial on its own is about what it follows: "chaîne (absente)".
+      before.terms.push(term);
+      before.prose = true;
       return;
     }
     if (startsObstacle(term, clause, lineHasObstacle)) {

@@ -3,6 +3,7 @@ import { type Draft, lastWay, type Way } from "./draft";
 import type { Length, Name, Term } from "./terms";
 
 const MAX_COPIES = 9;
+const OBSTACLE_DETAILS = ["anchor", "handline", "hazard", "pool", "escape"];
 
 /** "pas de siphon", "chain is missing", "MC ?". */
 function isDenied(terms: readonly Term[], at: number): boolean {
@@ -15,24 +16,28 @@ function isRuledOut(terms: readonly Term[], at: number): boolean {
   return previous?.kind === "negation" && previous.absent === true;
 }
 
+function wordAfter(terms: readonly Term[], at: number): Term | undefined {
+  return terms.slice(at + 1, at + 4).find(({ kind }) => kind !== "filler");
+}
+
+/** Reads what follows the word "escape". */
 function readEscape(draft: Draft, terms: readonly Term[]): void {
   const { fields } = draft;
-  if (fields.escapeRoute) {
-    draft.escapeNote.push(...terms);
-    return;
-  }
   fields.escapeRoute = true;
-  let rest = terms.slice(1);
+  draft.inEscape = true;
+  let read = -1;
   // A bank or a level counts while nothing else has been said: "avant le pont" is not above the obstacle.
-  for (;;) {
-    const [term, next] = rest[0]?.kind === "filler" ? rest.slice(1, 3) : rest;
+  while (draft.escapeNote.length === 0) {
+    const term = wordAfter(terms, read);
+    const at = term ? terms.indexOf(term) : read;
+    const next = terms[at + 1];
     if (term?.kind === "bank" && !fields.escapeBank) fields.escapeBank = term.bank;
     else if (term?.kind === "level" && !fields.escapeAt && (!next || next.kind === "bank"))
       fields.escapeAt = term.level;
     else break;
-    rest = rest.slice(rest.indexOf(term) + 1);
+    read = at;
   }
-  draft.escapeNote = draft.escapeNote.concat(rest);
+  for (const term of terms.slice(read + 1)) draft.escapeNote.push(term);
 }
 
 function copiesAt(terms: readonly Term[], at: number, head: Name | undefined): number | undefined {
@@ -46,23 +51,39 @@ function copiesAt(terms: readonly Term[], at: number, head: Name | undefined): n
 
 /** The words after a length may show that it measures something else: "60 m de corde", "2x30", "5m back". */
 function measuresOther(terms: readonly Term[], at: number, head: Name | undefined): boolean {
-  const next = terms[at + 1]?.kind === "filler" ? terms[at + 2] : terms[at + 1];
-  if (next?.kind === "times" || (terms[at - 1]?.kind === "times" && terms[at - 2] !== head)) return true;
+  const next = wordAfter(terms, at);
+  const isCount = next?.kind === "times" && !(terms[at] as Length).unit;
+  if (isCount || (terms[at - 1]?.kind === "times" && terms[at - 2] !== head)) return true;
   if (head && terms[at - 1] === head) return next?.kind === "subject" && next.trailing === true;
   return next?.kind === "subject" || next?.kind === "level" || (next?.kind === "name" && next !== head);
 }
 
 function weigh(terms: readonly Term[], at: number, clause: Clause): Way["lengths"][number]["weight"] {
-  const next = terms[at + 1]?.kind === "filler" ? terms[at + 2] : terms[at + 1];
-  if (next?.kind !== "word") return "sure";
+  const previous = terms[at - 1];
+  // "chaîne à 3 m" places the chain.
+  if (previous?.kind === "filler" && !previous.mark) return "mention";
+  if (wordAfter(terms, at)?.kind !== "word") return "sure";
   return clause.aside || !(terms[at] as Length).unit ? "mention" : "soft";
+}
+
+/** "S5 (C6)", "S5, rappel possible": the rope rule must count a drop that can be rappelled. */
+function offersRappel({ ways }: Draft, { terms, aside }: Clause, at: number): boolean {
+  const isOffer = (aside && at === 0) || terms[at + 1]?.kind === "option";
+  const isDrop = ways.every(({ name }) => ["jump", "slide", "downclimb"].includes(name.type));
+  return (terms[at] as Name).type === "rappel" && isOffer && isDrop && !isDenied(terms, at);
 }
 
 /** Fills a draft from a clause. Whatever fills no field is quoted in the note. */
 export function readDetails(draft: Draft, clause: Clause, head?: Name): void {
   const { terms } = clause;
   const { fields, note } = draft;
-  const way = lastWay(draft);
+  let way = lastWay(draft);
+  draft.inEscape &&=
+    !head && clause.lead !== "line" && !terms.some(({ kind }) => OBSTACLE_DETAILS.includes(kind));
+  if (draft.inEscape) {
+    readEscape(draft, terms);
+    return;
+  }
   // After "puis" or "then" with no obstacle, the words are about what comes next.
   let prose = !head && clause.lead === "then" && clause.prose;
   let subject = false;
@@ -71,17 +92,19 @@ export function readDetails(draft: Draft, clause: Clause, head?: Name): void {
 
   for (const [at, term] of terms.entries()) {
     if (term.kind === "filler" && !prose) {
-      fillers.push(term);
+      if (!term.mark) fillers.push(term);
       continue;
     }
     const next = terms[at + 1];
-    const remarkFollows =
-      next !== undefined && (next.kind === "word" || next.kind === "negation" || next.kind === "option");
+    const remarkFollows = ["word", "negation", "option"].includes(wordAfter(terms, at)?.kind ?? "");
     let quoted = true;
 
     if (term === head) quoted = false;
     else if (term.kind === "escape" && !isDenied(terms, at)) {
-      readEscape(draft, terms.slice(at));
+      // "dernière échappatoire" reads whole in the note, and a second escape in the first one's.
+      if (prose) note.push(term);
+      if (fields.escapeRoute) draft.escapeNote.push(term);
+      readEscape(draft, terms.slice(at + 1));
       return;
     } else if (term.kind === "hazard") {
       if (!isRuledOut(terms, at)) draft.hazards.push(term.hazard);
@@ -90,12 +113,15 @@ export function readDetails(draft: Draft, clause: Clause, head?: Name): void {
     } else if (term.kind === "length") {
       const copies = copiesAt(terms, at, head);
       if (copies) draft.copies = copies;
-      else if (!subject && !measuresOther(terms, at, head) && (term.unit || !prose)) {
+      else if (!subject && !measuresOther(terms, at, head) && (term.unit || !prose || !way.name.figure)) {
         const weight = prose ? "mention" : weigh(terms, at, clause);
         way.lengths.push({ figure: term, weight });
         quoted = weight === "mention" || terms[at - 1]?.kind === "about";
       }
       quoted &&= !copies;
+    } else if (term.kind === "name" && offersRappel(draft, clause, at)) {
+      way = { name: term, lengths: [] };
+      draft.ways.push(way);
     } else if (isMeasuredRappel(term)) {
       if (term.figure && !term.ranked) way.lengths.push({ figure: term.figure, weight: "mention" });
     } else if (term.kind === "times") {
@@ -103,7 +129,7 @@ export function readDetails(draft: Draft, clause: Clause, head?: Name): void {
         (side) => terms[side]?.kind === "length" && copiesAt(terms, side, head),
       );
     } else if (!prose && term.kind === "bank") {
-      draft.banks.push(term);
+      draft.banks.push({ ...term, way });
       quoted = false;
     } else if (!prose && term.kind === "anchor" && !isDenied(terms, at)) {
       draft.anchors.push(term);
@@ -121,5 +147,5 @@ export function readDetails(draft: Draft, clause: Clause, head?: Name): void {
       subject = true;
     else if (term.kind === "length" || term === head || term.kind === "word") subject = false;
   }
-  for (const filler of fillers) if (filler.end - filler.start > 1) note.push(filler);
+  for (const filler of fillers) note.push(filler);
 }

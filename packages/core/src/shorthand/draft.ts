@@ -22,7 +22,11 @@ export type Draft = {
   distance?: Figure | undefined;
   /** A length on the next line, which is a distance unless this obstacle turns out to lack a height. */
   followedBy?: Figure;
-  banks: (Span & { bank: Bank })[];
+  /** The whole fall that this is the first pitch of. */
+  fall?: Way;
+  /** The rest of the line is about the escape. */
+  inEscape?: boolean;
+  banks: (Span & { bank: Bank; way: Way })[];
   anchors: (Span & { anchor: Anchor })[];
   hazards: Hazard[];
   note: Span[];
@@ -50,6 +54,8 @@ export function lastWay(draft: Draft): Way {
   return draft.ways.at(-1) as Way;
 }
 
+const OR = /^ +(ou|or) +\p{L}?$/iu;
+
 /** The spans as they were typed, in order. A comma stands for whatever was taken out between them. */
 export function quote(text: string, spans: readonly Span[]): string {
   let quoted = "";
@@ -58,8 +64,9 @@ export function quote(text: string, spans: readonly Span[]): string {
     if (span.end <= end) continue;
     const gap = end < 0 ? "" : text.slice(end, span.start);
     quoted +=
-      (/[\p{L}\p{N}()[\]\n\r]/u.test(gap) ? ", " : gap) + text.slice(Math.max(span.start, end), span.end);
+      (/[\p{L}\p{N}()[\]\n\r]/u.test(gap) && !OR.test(gap) ? ", " : gap) +
+      text.slice(Math.max(span.start, end), span.end);
     end = span.end;
   }
-  return quoted.replace(/\s+/g, " ");
+  return quoted.replace(/\s+/g, " ").replace(/ ?:$/, "");
 }

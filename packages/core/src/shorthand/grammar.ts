@@ -13,6 +13,8 @@ type State = Reading & {
   /** Clauses that come before their obstacle, such as a handline. */
   ahead: Clause[];
   distance?: Figure | undefined;
+  /** How many obstacles have been written as "R1 C25". */
+  labelled: number;
 };
 
 const DETAIL_KINDS = ["bank", "anchor", "hazard", "pool", "escape"];
@@ -43,6 +45,7 @@ function addObstacle(state: State, clause: Clause, head: Head): Draft {
 /** "C10/S10" is one obstacle with two ways, "C4/C4" is two, and "C10 ou C12" has two heights. */
 function addWay(draft: Draft, clause: Clause, head: Head): boolean {
   const { name } = head;
+  if (head.distance) return false;
   const same = draft.ways.find((way) => way.name.type === name.type);
   if (!same) draft.ways.push({ name, lengths: [] });
   else if (clause.lead === "or" && name.figure && same === lastWay(draft)) {
@@ -55,12 +58,17 @@ function addWay(draft: Draft, clause: Clause, head: Head): boolean {
 }
 
 /** In "C70 = C30 + C40" the fall gives way to its pitches, and stays in the first one's note. */
-function replaceByPitch(state: State, fall: Draft, clause: Clause, head: Head): void {
-  const { name, lengths } = fall.ways[0];
-  fall.note.push(name, ...lengths.map(({ figure }) => figure));
-  fall.ways = [{ name: head.name, lengths: [] }];
-  addDetails(fall, clause, head);
-  state.current = fall;
+function replaceByPitch(draft: Draft, clause: Clause, head: Head): void {
+  const { name, lengths } = draft.ways[0];
+  draft.note.push(name, ...lengths.map(({ figure }) => figure));
+  draft.fall = draft.ways[0];
+  draft.ways = [{ name: head.name, lengths: [] }];
+  addDetails(draft, clause, head);
+}
+
+/** The "R1" of "R1 C25", which is no obstacle of its own. */
+function isLabel({ ways: [{ name, lengths }, other] }: Draft, rank: number): boolean {
+  return name.ranked === true && name.figure?.values[0] === rank && lengths.length === 0 && !other;
 }
 
 /** A length alone is the way to the next obstacle, unless the last one may still be waiting for its height. */
@@ -86,7 +94,9 @@ function readLoneLength(state: State, clause: Clause, length: Figure, obstacleFo
 }
 
 function readLine(state: State, clauses: readonly Clause[]): void {
-  const heads = clauses.map((clause, at) => findHead(clause, clauses[at - 1]));
+  const heads = clauses.map((clause, at) =>
+    findHead(clause, { previous: clauses[at - 1], next: clauses[at + 1] }),
+  );
   const isObstacle = heads.map((head) => typeof head === "object");
   const [firstObstacle, lastObstacle] = [isObstacle.indexOf(true), isObstacle.lastIndexOf(true)];
   let inPitches = false;
@@ -103,9 +113,28 @@ function readLine(state: State, clauses: readonly Clause[]): void {
       const joins = current && at > firstObstacle && state.ahead.length === 0 && !state.distance;
       const isRappel = head.name.type === "rappel";
       const morePitches = clauses[at + 1]?.lead === "then" && isObstacle[at + 1];
-      if (joins && lead === "equals" && isRappel && morePitches && current.ways.length === 1) {
-        replaceByPitch(state, current, clause, head);
+      if (
+        joins &&
+        lead === "equals" &&
+        isRappel &&
+        morePitches &&
+        current.ways.length === 1 &&
+        !current.fall &&
+        !head.distance
+      ) {
+        replaceByPitch(current, clause, head);
         inPitches = true;
+      } else if (
+        joins &&
+        lead === "space" &&
+        isRappel &&
+        !head.name.ranked &&
+        !head.distance &&
+        isLabel(current, state.labelled + 1)
+      ) {
+        state.labelled += 1;
+        current.ways[0].name = head.name;
+        addDetails(current, clause, head);
       } else if (!(joins && (lead === "slash" || lead === "or") && addWay(current, clause, head))) {
         inPitches &&= lead === "then" && isRappel;
         addObstacle(state, clause, head).fields.fromBelay = inPitches;
@@ -134,7 +163,7 @@ function isDetailLine({ terms, aside }: Clause): boolean {
 }
 
 export function readLines(lines: readonly Clause[][]): Reading {
-  const state: State = { drafts: [], unread: [], ahead: [] };
+  const state: State = { drafts: [], unread: [], ahead: [], labelled: 0 };
   for (const clauses of lines) readLine(state, clauses);
   giveUp(state);
   return state;

@@ -7,6 +7,8 @@ import type { Span } from "./tokenizer";
 /** The obstacle that a clause names, and the distance written before it. */
 export type Head = { name: Name; distance?: Length | undefined };
 
+type Neighbours = Record<"previous" | "next", Clause | undefined>;
+
 /** Beyond these a number is more likely a road ("D66") or a slip than a height. */
 export const GREATEST_HEIGHT_M: Partial<Record<ObstacleType, number>> = {
   rappel: MAX_HEIGHT_M,
@@ -36,15 +38,15 @@ function isPlausible({ type, figure, ranked }: Name): boolean {
 function judgeJump(
   name: Name,
   clause: Clause,
-  previous: Clause | undefined,
+  { previous, next }: Neighbours,
 ): "head" | "remark" | "unreadable" {
   const { terms, lead } = clause;
   const isAlternative = lead === "slash" || lead === "or";
-  const forbidden = terms.some(
-    (term) =>
-      term.kind === "negation" ||
-      (term.kind === "hazard" && term.hazard === "no_jump" && name.type === "jump"),
-  );
+  const warns = (term: Term | undefined): boolean =>
+    term?.kind === "negation"
+      ? !term.absent
+      : term?.kind === "hazard" && term.hazard === "no_jump" && name.type === "jump";
+  const forbidden = terms.some((term) => term.kind === "negation" || warns(term)) || warns(next?.terms[0]);
   if (forbidden)
     return lead === "line" || lead === "then" || (name.code && !isAlternative) ? "unreadable" : "remark";
   if (isAlternative) return previous?.prose ? "remark" : "head";
@@ -58,7 +60,7 @@ function judgeJump(
 }
 
 /** Nothing for a clause of details, and "unreadable" for one that may be an obstacle but cannot be trusted. */
-export function findHead(clause: Clause, previous: Clause | undefined): Head | "unreadable" | undefined {
+export function findHead(clause: Clause, neighbours: Neighbours): Head | "unreadable" | undefined {
   const { terms, lead, aside } = clause;
   const at = terms.findIndex((term) => term.kind === "name" || startsProse(term));
   const name = terms[at];
@@ -74,7 +76,7 @@ export function findHead(clause: Clause, previous: Clause | undefined): Head | "
       !name.figure && lengths.length === 0 && clause.prose && lead !== "line" && lead !== "then";
     if (isRemark) return undefined;
   } else if (name.type !== "swim" && name.type !== "walk") {
-    const verdict = judgeJump(name, clause, previous);
+    const verdict = judgeJump(name, clause, neighbours);
     if (verdict !== "head") return verdict === "remark" ? undefined : verdict;
   }
 

@@ -16,10 +16,15 @@ export type Height = {
 /** A rank this small needs no explaining in an English list, even one that starts part-way. */
 const SMALL_RANK = 9;
 
-export function toMetres(value: number, unit: Figure["unit"]): number {
+function toMetres(value: number, unit: Figure["unit"]): number {
   return unit === "ft"
     ? Math.round(value * METRES_PER.ft * 10) / 10
     : Number((value * METRES_PER[unit ?? "m"]).toFixed(2));
+}
+
+/** A distance needs its unit. */
+export function lengthM(figure: Figure | undefined): number | null {
+  return figure?.unit && !figure.doubtful ? toMetres(figure.values[0] ?? 0, figure.unit) : null;
 }
 
 const numberOf = ({ name }: Way): number => name.figure?.values[0] ?? 0;

@@ -1,7 +1,8 @@
 import { lengthUnitNamed } from "../entry/number";
 import type { Token } from "./tokenizer";
 
-const MEANINGFUL_MARKS = /^[~?!<⚠(]$/;
+// Any other mark may mean something, as a no-entry sign does.
+const BULLET = /^(->|[-+*#>|=_.,;"•◦‣⁃·▪▫■□●○►▶➤➜✓✔\uf0b7\uf0a7])$/;
 const LIST_NUMBER = /^\d{1,3}$/;
 const AFTER_NUMBER = /^[-.):/|,;]$/;
 
@@ -22,7 +23,11 @@ export function withoutListMarkers(lines: readonly Token[][]): Token[][] {
       const previous = tokens[at - 1] as Token;
       const free = !number.glued && (previous.kind !== "word" || previous.key.length > 1);
       if (!(free && count > 0 && counts && marked && mark.glued && /^[.)]$/.test(mark.key))) return 0;
-    } else if (!marked) {
+    } else if (marked) {
+      // The 25 of "25, RG" is a height whose obstacle is on the line above.
+      const beforeCode = next.kind === "word" && tokens[at + 3]?.kind === "number";
+      if (!(counts || beforeCode || /^[.)]$/.test(mark.key))) return 0;
+    } else {
       const beforeCode = mark.kind === "word" && !mark.glued && next?.kind === "number" && mark.key !== "x";
       if (!(counts && beforeCode && !lengthUnitNamed(mark.key))) return 0;
     }
@@ -31,8 +36,9 @@ export function withoutListMarkers(lines: readonly Token[][]): Token[][] {
   }
 
   return lines.map((tokens) => {
-    let start = tokens.findIndex(({ kind, key }) => kind !== "mark" || MEANINGFUL_MARKS.test(key));
+    let start = tokens.findIndex(({ key }) => !BULLET.test(key));
     if (start < 0) return [];
+    if (tokens[start]?.key === "n" && tokens[start + 1]?.key === "°") start += 2;
     if (tokens[start]?.key === "(" && tokens[start + 2]?.key === ")" && tokens[start + 1]?.kind === "number")
       start += 1;
     if (/^[a-z]$/.test(tokens[start]?.key ?? "") && tokens[start + 1]?.key === ")") start += 2;

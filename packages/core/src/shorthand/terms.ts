@@ -80,14 +80,24 @@ function termAt(line: Line, at: number): Term {
     const otherQuantity: Term = { kind: "word", start, end: next?.end ?? end };
     return boltsAt(line, at) ?? (figure ? { ...figure, kind: "length" } : otherQuantity);
   }
+  // Before a number, ">" means "more than".
+  if (token.key === ">" && next?.kind === "word") return { kind: "link", link: "then", start, end };
   const phrase = phraseAt(tokens, at, notation);
   const isCode = token.kind === "word" && token.key.length <= 2 && next?.kind === "number" && next.glued;
   if (!phrase) return isCode ? { kind: "foreign", start, end: next.end } : { kind: "word", start, end };
   const after = at + phrase.keys.length;
   const term = { ...phrase.meaning, start, end: (tokens[after - 1] as Token).end };
+  // "amarrage RG" gives the bank, while "relais à 20 m" is a remark.
+  if (
+    term.kind === "subject" &&
+    term.isAnchor &&
+    phraseAt(tokens, after, notation)?.meaning.kind === "bank"
+  ) {
+    return { kind: "anchor", anchor: "unknown", start, end: term.end };
+  }
   // A dash that touches both its neighbours makes a range or a compound word, and parts nothing.
-  if (token.key === "-" && token.glued && next?.glued && next.kind === "number")
-    return { ...term, kind: "filler" };
+  const joins = token.key === "-" && token.glued && next?.glued && !phraseAt(tokens, at + 1, notation);
+  if (joins && tokens[at + 2]?.kind !== "number") return { kind: "filler", mark: true, start, end };
   // "C30+" is a height of at least 30 m.
   if (token.key === "+" && token.glued && !next) return { ...term, kind: "word" };
   return term.kind === "name" ? nameAt(line, term, after) : term;

@@ -12,14 +12,18 @@ export type Token = Span & {
 };
 
 // A word keeps the apostrophe of an elision, so that the "d" of "d'eau" is not a downclimb.
-const TOKEN = /(\d+(?:[.,]\d+)*)|(\p{L}[\p{L}\p{M}]*(?:['’](?=\p{L}))?)|[-=]+>|\S/gu;
+// The "x" of "2xC10" is a word of its own.
+const TOKEN =
+  /(\d+(?:[.,]\d+)*)|((?<=\d ?)[xX](?=\p{L}{1,2}\d)|\p{L}[\p{L}\p{M}]*(?:['’](?=\p{L}))?)|[-=]+>|\S/gu;
 const LINE = /[^\n\r\v\f\u0085\u2028\u2029]+/g;
+// A joiner between emoji, or between letters of other scripts, changes what is seen.
+const INVISIBLE = /(?!(?<=[^\0-\u02ff])(?:\u200c|\u200d))\p{Cf}|\ufe0f/gu;
 const SAME_MARK: Record<string, string> = { "’": "'", "′": "'", "‘": "'", "´": "'", "×": "x", "≈": "~" };
 
 /** Without what cannot be seen or stored, and with full-width digits and letters as ordinary ones. */
 export function visibleText(text: string): string {
   return text
-    .replace(/\p{Cf}|\ufe0f/gu, "")
+    .replace(INVISIBLE, "")
     .replace(/[\0\p{Cs}]/gu, " ")
     .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize("NFKC"));
 }

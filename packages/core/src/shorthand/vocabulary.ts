@@ -24,9 +24,11 @@ export type Meaning =
   | { kind: "hazard"; hazard: Hazard }
   | { kind: "level"; level: NonNullable<ObstacleInput["escapeAt"]> }
   | { kind: "link"; link: Link }
-  | { kind: "handline" | "escape" | "option" | "about" | "times" | "filler" | "word" }
+  | { kind: "handline" | "escape" | "option" | "about" | "times" | "word" }
+  /** A little word, or a `mark` that only joins. */
+  | { kind: "filler"; mark?: true }
   /** Something other than the drop, which a length beside it measures. */
-  | { kind: "subject"; trailing?: true }
+  | { kind: "subject"; trailing?: true; isAnchor?: true }
   /** `absent` denies that a thing is there, while the others warn against it. */
   | { kind: "negation"; absent?: true };
 
@@ -118,7 +120,7 @@ const SHARED: Entries = [
   ["après|en bas|au pied|en dessous|en aval|below|after|at the bottom", { kind: "level", level: "below" }],
 
   [
-    "corde|cordes|rope|ropes|sangle|webbing|relais|amarrage|amarrages|anchor|anchors|belay|rebelay|déviation|vasque|bief|pool|" +
+    "corde|cordes|rope|ropes|sangle|webbing|belay|rebelay|déviation|vasque|bief|pool|" +
       "alt|altitude|elevation|walk around|walk off",
     { kind: "subject" },
   ],
@@ -126,6 +128,7 @@ const SHARED: Entries = [
     "de corde|of rope|de profondeur|deep|plus loin|further|later|back|away|upstream|downstream",
     { kind: "subject", trailing: true },
   ],
+  ["relais|amarrage|amarrages|anchor|anchors", { kind: "subject", isAnchor: true }],
   ["pas|non|sans|aucun|aucune|no|not|without", { kind: "negation", absent: true }],
   [
     "jamais|plus de|plus d'|interdit|interdite|impossible|déconseillé|dangereux|éviter|absent|absente|" +
@@ -135,9 +138,14 @@ const SHARED: Entries = [
   ["possible|sautable|optional|option|?", { kind: "option" }],
   ["~|env|env.|environ|about|approx|approx.|ca", { kind: "about" }],
   ["x|*", { kind: "times" }],
-  ["de|d'|du|la|le|l'|un|une|en|sur|avec|depuis|a|the|of|on|off|from|with|:|#|n°", { kind: "filler" }],
+  ["de|d'|du|la|le|l'|un|une|en|sur|avec|depuis|a|the|of|on|off|from|with|n°", { kind: "filler" }],
+  [":|#", { kind: "filler", mark: true }],
   // Phrases that hold a word from above without its meaning.
-  ["pothole escape|keeper escape|rappel de corde", { kind: "word" }],
+  [
+    "pothole escape|keeper escape|rappel de corde|pas de vasque profonde|" +
+      "plus grande cascade|plus grand rappel|rappel max|cascade max|longest rappel|longest rap|max rappel",
+    { kind: "word" },
+  ],
 
   [',|;|.|-|•|·|…|"', link("comma")],
   ["+|&|->|puis|et|ensuite|suivi de|suivie de|suivi d'|suivie d'|then|and|followed by", link("then")],

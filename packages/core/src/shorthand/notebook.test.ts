@@ -1,0 +1,174 @@
+import { describe, expect, test } from "vitest";
+import { parseShorthand } from ".";
+
+/** A reading in one line: +distance, type, height, {competing}, /alternatives, fields, <escape note>, «note». */
+function sketch({ obstacles, competing, unread }) {
+  const sketches = obstacles.map((obstacle, at) => {
+    const heightsM = competing.find(({ index }) => index === at)?.heightsM;
+    const way = ({ type, heightM }) => `${type} ${heightM ?? "?"}`;
+    const parts = [
+      obstacle.distanceFromPrevM !== null && `+${obstacle.distanceFromPrevM}`,
+      way(obstacle),
+      heightsM && `{${heightsM.join(" ")}}`,
+      ...obstacle.alternatives.map((alternative) => `/${way(alternative)}`),
+      obstacle.bank,
+      obstacle.anchor !== "unknown" && obstacle.anchor,
+      obstacle.handline && "handline",
+      obstacle.fromBelay && "belay",
+      obstacle.pool && `${obstacle.pool}-pool`,
+      ...obstacle.hazards,
+      obstacle.escapeRoute && ["escape", obstacle.escapeBank, obstacle.escapeAt].filter(Boolean).join("-"),
+      obstacle.escapeNote && `<${obstacle.escapeNote}>`,
+      obstacle.note && `«${obstacle.note}»`,
+    ];
+    return parts.filter(Boolean).join(" ");
+  });
+  return [...sketches, ...unread.map((text) => `unread «${text}»`)].join(" | ");
+}
+
+/** Each row is "notation text => reading", with ¶ for a new line. */
+const NOTEBOOK = {
+  "numbering, bullets and separators": `
+    fr 1. C12 RG¶2. S4¶3) T6¶4 - C25 RD => rappel 12 left | jump 4 | slide 6 | rappel 25 right
+    fr - C12¶• S4¶* T6 => rappel 12 | jump 4 | slide 6
+    fr 1) C12 2) C5 3) S3 => rappel 12 | rappel 5 | jump 3
+    fr 1 C12¶n°2 C5¶(3) S3¶d) T2 => rappel 12 | rappel 5 | jump 3 | slide 2
+    fr c12;s4,t6 C8-S2 -> C3 > T3 | C5. C4 puis S1 et C6 => rappel 12 | jump 4 | slide 6 | rappel 8 | jump 2 | rappel 3 | slide 3 | rappel 5 | rappel 4 | jump 1 | rappel 6
+    fr C12\tRG\tCHAINE\r¶\r¶S4 => rappel 12 left chain | jump 4
+    fr \ufeffC1\u200b2\u00a0RG 👩\u200d🎨 => rappel 12 left «👩\u200d🎨»
+    fr C12 (RG¶S4 => rappel 12 left | jump 4
+    fr C12¶25, RG => rappel 12 | unread «25, RG»
+    fr 2xC10, S5 x2 => rappel 10 | rappel 10 | jump 5 | jump 5
+    fr Canyon du Riou, 12 juillet¶Plus grande cascade : 45 m¶C12 => rappel 12 | unread «Canyon du Riou, 12 juillet» | unread «Plus grande cascade : 45 m»`,
+  "kinds of obstacle": `
+    fr c 9,5m, R 17 m, C3,5 => rappel 9.5 | rappel 17 | rappel 3.5
+    fr Cascade de 15m, saut de 5 m, toboggan de 8 mètres => rappel 15 | jump 5 | slide 8
+    fr Dés 3m, dés2, désescalade 4 m, D2 => downclimb 3 | downclimb 2 | downclimb 4 | downclimb 2
+    fr Cascade du Diable : C45 RD => rappel 45 right «Cascade du Diable»
+    fr C?, C12?, C~15, C30+ => rappel ? «?» | rappel 12 «?» | rappel 15 «~15» | rappel 30 «+»
+    fr C5 puis une C30, nage => rappel 5 | rappel 30 | swim ?
+    fr C8 belle vasque C12 RG => rappel 8 «belle vasque» | rappel 12 left
+    fr C12, rappel guidé conseillé => rappel 12 «rappel guidé conseillé»
+    fr c'est joli, d'eau 3 => unread «c'est joli, d'eau 3»
+    fr D952, C0, C2000, S80 => unread «D952, C0, C2000, S80»
+    fr 3 rappels de 10m => unread «3 rappels de 10m»
+    en 25m rappel, 4m jump, SL 6m, DC 15ft => rappel 25 | jump 4 | slide 6 | downclimb 4.6
+    en Final abseil 60 feet => rappel 18.3 «Final»
+    en R1 25m, S4, 2 bolts => rappel 25 | unread «S4, 2 bolts»
+    en C12 => unread «C12»`,
+  ranks: `
+    fr R5, R12, R20 => rappel 5 | rappel 12 | rappel 20
+    fr R1 RD, R2, R4 => rappel ? right | rappel ? | rappel ?
+    fr R7, R8, R9 => rappel ? {7} «R7» | rappel ? {8} «R8» | rappel ? {9} «R9»
+    fr R4-18m, R5, R22 => rappel 18 | rappel ? | rappel ? {22} «R22»
+    fr R6 (caché) - 28m => rappel 28 «caché»
+    fr R7 34m plein vide => rappel 34 «plein vide»
+    fr R17 (5m plein vide) => rappel 17 «5m plein vide»
+    fr R17 5m plein vide => rappel ? {5 17} «R17 5m plein vide»
+    fr R1, 25m, RG, R2, 30m, RD => rappel 25 left | rappel 30 right
+    fr R17, 200m, R12 => rappel ? {17 200} «R17, 200m» | rappel 12
+    fr R1,25m => rappel ? {1.25 25} «R1,25m»
+    fr R1 C25 RG¶R2: C10 => rappel 25 left | rappel 10
+    fr C1 25m, C2 12m => rappel 25 | rappel 12
+    fr R1¶25m¶R2 8m => rappel ? {25} «25m» | rappel 8
+    en R4 => rappel ?
+    en R25 => rappel ? {25} «R25»
+    en R2a 10m, R2b 15m => rappel 10 | rappel 15
+    en Rappel #2 - 45 ft => rappel 13.7
+    en R1 (two bolts, true left) 35 m => rappel 35 left double_bolt`,
+  "competing heights": `
+    fr C10-12 => rappel ? {10 12} «C10-12»
+    fr C10,12 => rappel ? {10 12} «C10,12»
+    fr C10/12 RG => rappel ? {10 12} left «C10/12»
+    fr C10 ou C12 => rappel ? {10 12} «C10 ou C12»
+    fr rappel de 25 à 30 m => rappel ? {25 30} «rappel de 25 à 30 m»
+    fr C20 (25 m depuis l'arbre) => rappel ? {20 25} «C20, 25 m depuis l'arbre»
+    fr C20, en fait 25m => rappel ? {20 25} «C20, en fait 25m»
+    fr C>30 => rappel ? {30} «>30»
+    fr C1O RG => rappel ? left «C1O»
+    fr R1 chaîne à 3m => rappel ? {3} chain «à 3m»
+    en R1 80-100ft => rappel ? {24.4 30.5} «80-100ft»
+    en R1 80ft, J10 => rappel 24.4 | jump ? {3 10} «J10»
+    en R1 ledge at 10m => rappel ? {10} «ledge at 10m»
+    en R3 1,200ft => rappel ? «1,200ft»
+    en R1 25m (80ft) => rappel 25`,
+  "lengths of other things": `
+    fr C20 corde 50m => rappel 20 «corde 50m»
+    fr C20, 60 m de corde => rappel 20 «60 m de corde»
+    fr C30 (2x35m) => rappel 30 «2x35m»
+    fr C45 relais à 20m RG => rappel 45 «relais à 20m RG»
+    fr C20 dont 10m plein vide => rappel 20 «dont 10m plein vide»
+    en R1 tree 5m back, 25m => rappel 25 natural «tree 5m back»
+    en R1 200ft, needs 400ft of rope => rappel 61 «needs 400ft of rope»
+    en R1: 2-stage rappel, 120ft => rappel 36.6 «2-stage rappel»
+    en R1 rope 60m => rappel ? «rope 60m»`,
+  distances: `
+    fr C12 - 200m - C25¶1,2 km¶C8¶50m C4 => rappel 12 | +200 rappel 25 | +1200 rappel 8 | +50 rappel 4
+    fr R17¶200 m¶R12 => rappel 17 | +200 rappel 12
+    fr C5, marche 200m, C8, 20m de nage, T4 => rappel 5 | walk ? «200m» | +200 rappel 8 | swim ? «20m» | +20 slide 4
+    fr C5¶marche 10'¶C8 => rappel 5 | walk ? «10'» | rappel 8
+    fr C5¶1,200 m¶C8¶200m => rappel 5 | rappel 8 | unread «1,200 m» | unread «200m»`,
+  "alternatives and pitches": `
+    fr S7/C7 RD => rappel 7 /jump 7 right
+    fr C10 ou S10 ou T10 => rappel 10 /jump 10 /slide 10
+    fr C6 ou désescalade => rappel 6 /downclimb ?
+    fr C10 RG/S8 RD => rappel 10 /jump 8 left «S8 RD»
+    fr C5/C5/C20 => rappel 5 | rappel 5 | rappel 20
+    fr S5 (C6) => rappel 6 /jump 5 «C6»
+    fr S5, rappel possible => rappel ? /jump 5 «rappel possible»
+    fr C60 en deux = R25 RD + R35 RG, S3 => rappel 25 right «C60 en deux» | rappel 35 left belay | jump 3
+    fr C70 = C10 + C20 => rappel 10 «C70» | rappel 20 belay | unread «C70»
+    en R1 10m or 8m jump => rappel 10 /jump 8`,
+  "words never make a jump or slide": `
+    fr C8, saut possible 6m => rappel 8 «saut possible 6m»
+    fr C8 (S8 possible) => rappel 8 «S8 possible»
+    fr C8¶saut possible => rappel 8 «saut possible»
+    fr C8¶saut interdit => rappel 8 no_jump «saut interdit»
+    fr C8 pas de toboggan ou saut => rappel 8 «pas de toboggan ou saut»
+    fr C8 belle vasque S4 => rappel 8 «belle vasque» | unread «S4»
+    fr C10/S10 (interdit) => rappel 10 «S10, interdit»
+    fr C10/S10, ne pas sauter => rappel 10 no_jump «S10, ne pas sauter»
+    fr C10¶S8, ne pas sauter => rappel 10 | unread «S8, ne pas sauter»
+    fr 🚫 S8¶S8 déconseillé => unread «🚫 S8» | unread «S8 déconseillé»
+    fr T8 ne pas sauter => slide 8 no_jump «ne pas sauter»
+    en R1 10m no jump or slide => rappel 10 no_jump «no jump or slide»
+    en R1 10m. Someone broke a leg on the 8m jump => rappel 10 «Someone broke a leg on the 8m jump»
+    en Slide is blocked by a log => unread «Slide is blocked by a log»`,
+  "anchors, banks and handlines": `
+    fr Rappel de 25 m rive gauche sur arbre => rappel 25 left natural «sur arbre»
+    fr C12 AN R.D., C15 chaîne 2 points, C9 relais RG => rappel 12 right natural | rappel 15 chain | rappel 9 left
+    fr C2 spits => rappel 2 «spits»
+    fr C12 1 point à doubler => rappel 12 bolt «1 point à doubler»
+    fr C12 chaîne (absente) => rappel 12 «chaîne, absente»
+    fr C12 RG ou RD, AN ou chaîne => rappel 12 «RG ou RD, AN ou chaîne»
+    fr C35 RD (shunt RG) => rappel 35 right «shunt RG»
+    fr C5 MC15m C30 RD => rappel 5 | rappel 30 right handline «MC15m»
+    fr C5¶MC RG¶C30 => rappel 5 | rappel 30 left handline
+    fr C30 MC absente => rappel 30 «MC absente»
+    en Rap 1: 100' off tree LDC => rappel 30.5 left natural «off tree»
+    en R1 25m¶  2 bolts DCR¶  sharp edge¶R2 10m => rappel 25 right double_bolt sharp_edge «sharp edge» | rappel 10`,
+  "hazards, pools and escapes": `
+    fr C12 siphon RG => rappel 12 siphon «siphon RG»
+    fr C12 pas de siphon => rappel 12 «pas de siphon»
+    fr C12 RD, rappel d'eau en crue => rappel 12 right hydraulic «rappel d'eau en crue»
+    fr C12 vasque peu profonde => rappel 12 shallow-pool «vasque peu profonde»
+    fr C5¶Ne pas descendre C40, échappatoire avant RG => rappel 5 | rappel 40 do_not_descend escape-left-above «Ne pas descendre»
+    fr C12 échappatoire (RD, en bas), 20 min de montée => rappel 12 escape-right-below <20 min de montée>
+    fr C12¶échappatoire RG¶C5 => rappel 12 escape-left | rappel 5
+    fr C12¶échappatoire avant¶C5 => rappel 12 | rappel 5 | unread «échappatoire avant»
+    fr C12 échappatoire avant le pont => rappel 12 escape <avant le pont>
+    fr C12 pas d'échappatoire => rappel 12 «pas d'échappatoire»
+    en R1 20m into deep pool, escape TR below => rappel 20 deep-pool escape-right-below «into deep pool»
+    en R1 20m keeper pothole escape => rappel 20 «keeper pothole escape»`,
+};
+
+describe.each(Object.entries(NOTEBOOK))("%s", (_, rows) => {
+  test.each(
+    rows
+      .split("\n    ")
+      .slice(1)
+      .map((row) => row.split(" => ")),
+  )("%s", (typed, reading) => {
+    expect(sketch(parseShorthand(typed.slice(3).replaceAll("¶", "\n"), typed.slice(0, 2)))).toBe(reading);
+  });
+});

@@ -1,0 +1,77 @@
+import { type Anchor, type Bank, MAX_HEIGHT_M } from "../canyon/obstacle";
+import { type Draft, quote, type Way } from "./draft";
+import { type Height, lengthM } from "./heights";
+import type { Span } from "./tokenizer";
+
+export type Settled = {
+  /** For `obstacleInputSchema`, which fills in the rest. */
+  fields: { heightM: number | null } & Record<string, unknown>;
+  candidatesM: number[];
+  /** The length on the next line may be its height, so it is not taken for a distance. */
+  claimsNextLine: boolean;
+};
+
+/** What every mention agrees on. Mentions that disagree go to the note instead. */
+function agreed<Mention extends Span, Value>(
+  mentions: Mention[],
+  valueIn: (mention: Mention) => Value,
+  note: Span[][],
+): Value | undefined {
+  const values = new Set(mentions.map(valueIn));
+  if (values.size <= 1) return [...values][0];
+  note.push(mentions);
+  return undefined;
+}
+
+function anchorOf({ anchors }: Draft, note: Span[][]): Anchor | undefined {
+  const known = anchors.filter(({ anchor }) => anchor !== "unknown");
+  // A chain hangs from two bolts.
+  const chained = known.some(({ anchor }) => anchor === "chain");
+  return agreed(known, ({ anchor }) => (chained && anchor === "double_bolt" ? "chain" : anchor), note);
+}
+
+/** In "C10/S10 RD" the bank is the obstacle's. In "C10 RG/S8 RD" it is the rappel's, and the note has the jump's. */
+function bankOf({ banks }: Draft, main: Way, note: Span[][]): Bank | undefined {
+  const own = banks.filter(({ way }) => way === main);
+  if (own.length === 0) return agreed(banks, ({ bank }) => bank, note);
+  note.push(banks.flatMap((bank) => (bank.way === main ? [] : [bank.way.name, bank])));
+  return agreed(own, ({ bank }) => bank, note);
+}
+
+/** Turns all that was said of an obstacle into its fields. */
+export function settle(text: string, draft: Draft, heightOf: (way: Way) => Height): Settled {
+  const { ways, followedBy } = draft;
+  // What can be rappelled has the type rappel, so that the rope rule counts it.
+  const main = ways.find(({ name }) => name.type === "rappel") ?? ways[0];
+  const note = [draft.note, ...ways.map((way) => heightOf(way).leftOver)];
+  const { heightM, candidatesM } = heightOf(main);
+  const nextLineM = lengthM(followedBy) ?? 0;
+  const claimsNextLine = heightM === null && nextLineM > 0 && nextLineM <= MAX_HEIGHT_M;
+  if (claimsNextLine && followedBy) note.push([followedBy]);
+
+  const hazards = [...new Set(draft.hazards)];
+  const others = ways.filter((way) => way !== main);
+  const barred = others.filter(({ name }) => name.type === "jump" && hazards.includes("no_jump"));
+  note.push(barred.flatMap(({ name, lengths }) => [name, ...lengths.map(({ figure }) => figure)]));
+  const bank = bankOf(draft, main, note);
+  const anchor = anchorOf(draft, note);
+  return {
+    fields: {
+      ...draft.fields,
+      type: main.name.type,
+      heightM,
+      hazards,
+      bank,
+      anchor,
+      alternatives: others
+        .filter((way) => !barred.includes(way))
+        .map((way) => ({ type: way.name.type, heightM: heightOf(way).heightM })),
+      note: quote(text, note.flat()),
+      escapeNote: quote(text, draft.escapeNote),
+    },
+    candidatesM: claimsNextLine
+      ? [...new Set([...candidatesM, nextLineM])].sort((a, b) => a - b)
+      : candidatesM,
+    claimsNextLine,
+  };
+}
