@@ -69,6 +69,7 @@ const NOTEBOOK = {
     fr R17, 200m, R12 => rappel ? {17 200} «R17, 200m» | rappel 12
     fr R1,25m => rappel ? {1.25 25} «R1,25m»
     fr R1 C25 RG¶R2: C10 => rappel 25 left | rappel 10
+    fr Cascade n°3 : 22 m¶Rappel n°12 => rappel 22 | rappel ?
     fr C1 25m, C2 12m => rappel 25 | rappel 12
     fr R1¶25m¶R2 8m => rappel ? {25} «25m» | rappel 8
     en R4 => rappel ?
@@ -137,6 +138,7 @@ const NOTEBOOK = {
   "anchors, banks and handlines": `
     fr Rappel de 25 m rive gauche sur arbre => rappel 25 left natural «sur arbre»
     fr C12 AN R.D., C15 chaîne 2 points, C9 relais RG => rappel 12 right natural | rappel 15 chain | rappel 9 left
+    en R1 20m 2-bolt anchor TR => rappel 20 right double_bolt
     fr C2 spits => rappel 2 «spits»
     fr C12 1 point à doubler => rappel 12 bolt «1 point à doubler»
     fr C12 chaîne (absente) => rappel 12 «chaîne, absente»

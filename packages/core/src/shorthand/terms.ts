@@ -18,8 +18,8 @@ const OTHER_UNITS =
 const FIGURE_LEADS = /^(de|of|[-:.#=])$/;
 
 function boltsAt({ tokens, notation }: Line, at: number): Term | undefined {
-  const count = tokens[at];
-  const wordAt = at + (tokens[at + 1]?.key === "x" ? 2 : 1);
+  const [count, joiner] = [tokens[at], tokens[at + 1]];
+  const wordAt = at + (joiner?.key === "x" || (joiner?.key === "-" && joiner.glued) ? 2 : 1);
   const meaning = phraseAt(tokens, wordAt, notation)?.meaning;
   if (!count || !/^[1-4]$/.test(count.key) || meaning?.kind !== "anchor" || !meaning.countable)
     return undefined;
@@ -51,10 +51,14 @@ function figureAt({ tokens, notation }: Line, at: number): Figure | undefined {
 function nameAt(line: Line, name: Name, after: number): Term {
   const { tokens } = line;
   const lead = tokens[after];
-  const at = lead && FIGURE_LEADS.test(lead.key) && (lead.glued || lead.key !== "-") ? after + 1 : after;
+  const isNumero = lead?.key === "n" && tokens[after + 1]?.key === "°";
+  const isLed = lead !== undefined && FIGURE_LEADS.test(lead.key) && (lead.glued || lead.key !== "-");
+  const at = after + (isNumero ? 2 : Number(isLed));
   const figure = tokens[at]?.glued || !boltsAt(line, at) ? figureAt(line, at) : undefined;
   if (!figure) return name.needsNumber ? { ...name, kind: "word" } : name;
   const [value = 0] = figure.values;
+  // In "Cascade n°3" and "C #3" the number is never a height.
+  if (isNumero || lead?.key === "#") return { ...name, end: figure.end, ranked: undefined };
   const ranked = name.ranked && !/^(de|of)$/.test(lead?.key ?? "");
   if (ranked && !Number.isInteger(value)) {
     // "R1,25m" may be the first rappel, of 25 m.
