@@ -5,7 +5,7 @@ type Sized = { height: number };
 export type Block<Row> = Row[][];
 
 /** Less than this under the text is left blank: the topo would start as a strip of stubs. */
-const USEFUL_ROOM = 240;
+const USEFUL_ROOM = 150;
 
 /** Takes rows from the start, in order, for as many columns as a side has. */
 function fill<Row extends Sized>(rows: readonly Row[], height: number): Block<Row> {

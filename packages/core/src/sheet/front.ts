@@ -122,7 +122,7 @@ function prose(html: string, source: string, size: number): Part {
 function legend(t: Translate): Part {
   const { width, height } = LEGEND_SAMPLE;
   const entries = topoLegend(t).map(
-    (entry) => `<span>${stackSvg([{ ...entry, height }], width, 0.7)}${encode(entry.text)}</span>`,
+    (entry) => `<span>${stackSvg([{ draw: () => entry, height }], width, 0.7)}${encode(entry.text)}</span>`,
   );
   return {
     html: `<div class="legend">${entries.join("")}</div>`,

@@ -33,7 +33,7 @@ export function sheetHtml(
   const { text, blocks, zoom, width } = DENSITIES.map(({ zoom, textSize }) => {
     const text = front(canyon, facts, notes, textSize, t);
     const width = Math.floor(COLUMN_WIDTH / zoom);
-    const { rows } = layoutTopo(canyon.obstacles, described, { t, width, print: true });
+    const rows = layoutTopo(canyon.obstacles, described, { t, width, print: true });
     return { text, zoom, width, ...paginate(rows, zoom, text.height) };
   }).reduce((best, tighter) => (paperFor(tighter.sides) < paperFor(best.sides) ? tighter : best));
 

@@ -1,5 +1,6 @@
 import { encode } from "html-entities";
-import type { Ink, Label, Picture, Shape } from "../topo/marks";
+import type { TopoRow } from "../topo/layout";
+import type { Ink, Label, Shape } from "../topo/marks";
 
 /** Colours that stay apart as greys: words are black or near it, fills are pale, and an alarm is white on dark. */
 const INKS: Record<Ink, string> = {
@@ -41,12 +42,13 @@ function text({ x, y, lines, size, lineHeight, bold, ink }: Label): string {
 
 /** Pictures one under the other, each cut to its own height as on screen, then scaled by `zoom`. */
 export function stackSvg(
-  pictures: readonly (Picture & { height: number })[],
+  pictures: readonly Pick<TopoRow, "draw" | "height">[],
   width: number,
   zoom: number,
 ): string {
   let y = 0;
-  const rows = pictures.map(({ shapes, labels, height }) => {
+  const rows = pictures.map(({ draw, height }) => {
+    const { shapes, labels } = draw();
     y += height;
     // Half a unit of overlap keeps a hairline of paper from showing between two rows.
     return `<svg y="${y - height}" width="${width}" height="${height + 0.5}">${shapes.map(path).join("")}${labels.map(text).join("")}</svg>`;

@@ -56,7 +56,7 @@ export function layoutCaption(request: CaptionRequest, { left, right, fontScale 
   const { shapes, labels }: Picture = { shapes: [], labels: [] };
   const textX = left + 2 * BADGE_RADIUS + 7;
   const iconSize = Math.min(22, 15 * fontScale);
-  let y = 3;
+  let y = 4;
 
   /** Returns the middle of the first line. */
   function write([text, style, joint = " · "]: Run, ink: Ink, x = textX, end = right): number {
@@ -121,7 +121,7 @@ export function layoutCaption(request: CaptionRequest, { left, right, fontScale 
     return banner(said, mdiExitRun, "cautionFill", "caution");
   }
 
-  write([words.distance && `↓ ${words.distance}`, "small"], "muted");
+  write([words.distance, "small"], "muted");
   const above = obstacle.escapeAt === "above" ? escapeBanner() : null;
 
   // The anchor is drawn above the lip, and needs room of its own when no distance is written there.

@@ -22,10 +22,21 @@ export type Placement = {
 };
 
 /** A bed steeper than this, across for down, would pass for a drop. */
-const STEEPEST_BED = 0.26;
+const STEEPEST_BED = 0.24;
 const MARGIN = 12;
 
-export function placeSteps(steps: readonly Step[], width: number): Placement[] {
+export function placeSteps<Item extends { step: Step }>(
+  items: readonly Item[],
+  width: number,
+): (Item & Placement)[] {
+  const placements = flightsOf(
+    items.map(({ step }) => step),
+    width,
+  ).flatMap((flight) => spread(flight, width));
+  return placements.map((placement, index) => ({ ...(items[index] as Item), ...placement }));
+}
+
+function flightsOf(steps: readonly Step[], width: number): Step[][] {
   const falls: Step[][] = [];
   for (const step of steps) {
     const fall = falls.at(-1);
@@ -39,7 +50,7 @@ export function placeSteps(steps: readonly Step[], width: number): Placement[] {
     if (joined && MARGIN + joined.fixed + joined.bed * STEEPEST_BED <= width) flight.push(...fall);
     else flights.push(fall);
   }
-  return flights.flatMap((flight) => spread(flight, width));
+  return flights;
 }
 
 /** The bed before a flight's first obstacle and after its last is level, and that between pitches is sheer. */

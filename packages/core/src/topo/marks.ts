@@ -83,11 +83,12 @@ export function curve(from: Point, a: Point, b: Point, to: Point): Point[] {
 export const shift = (points: readonly Point[], dx: number, dy: number): Point[] =>
   points.map(([x, y]) => [x + dx, y + dy]);
 
+export const HATCH_SPACING = 11;
+
 /** Rising lines across an outline. `top` is the outline's place in the drawing, so that rows' lines meet. */
 export function hatch(outline: readonly Point[], top: number): Shape {
-  const spacing = 11;
   const rise = 0.6;
-  const level = ([x, y]: Point): number => (top + y + x * rise) / spacing + 0.01;
+  const level = ([x, y]: Point): number => ((top % HATCH_SPACING) + y + x * rise) / HATCH_SPACING + 0.01;
   const crossings = new Map<number, Point[]>();
   outline.forEach((from, index) => {
     const to = outline[(index + 1) % outline.length] ?? from;

@@ -4,7 +4,7 @@ export const topoMessages = defineMessages(
   {
     heightUnknown: "{{type}}, height unknown",
     distanceUnknown: "distance unknown",
-    after: "{{distance}} after the previous obstacle",
+    further: "{{distance}} further on",
     alternative: "or {{way}}",
     fromBelay: "from a belay",
     handline: "handline",
@@ -41,7 +41,7 @@ export const topoMessages = defineMessages(
   {
     heightUnknown: "{{type}}, hauteur inconnue",
     distanceUnknown: "distance inconnue",
-    after: "{{distance}} après l’obstacle précédent",
+    further: "{{distance}} plus loin",
     alternative: "ou {{way}}",
     fromBelay: "depuis un relais",
     handline: "main courante",

@@ -75,7 +75,7 @@ export function drawProfile(row: ProfileRow): Picture {
 
 function drawArrival({ first, arrival, width }: ProfileRow): Shape[] {
   if (!first || arrival === "start") return [];
-  return arrival === "turn" ? drawTurn(3, width, 3) : drawBreak(0, width, 5);
+  return arrival === "turn" ? drawTurn(3, width, 4) : drawBreak(0, width, 5);
 }
 
 function drawGround(row: ProfileRow, lip: Point, foot: Point, rim: Point): Shape[] {

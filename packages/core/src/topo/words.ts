@@ -10,7 +10,7 @@ export type ObstacleWords = {
   number: number;
   /** "Rappel 12 m", or "Rappel, height unknown". */
   title: string;
-  /** From the previous obstacle: "40 m" or "distance unknown". */
+  /** From the previous obstacle: "40 m further on" or "distance unknown". A bare figure could pass for a height. */
   distance: string | null;
   /** Anchor, bank, handline, pool and alternatives, in that order. */
   details: string[];
@@ -51,7 +51,10 @@ export function describeObstacles(obstacles: readonly ObstacleInput[], reader: R
   const { exitOf, forbiddenAfter } = pairExits(obstacles);
   return obstacles.map((obstacle, index) => {
     const { distanceFromPrevM, hazards, alternatives, fromBelay } = obstacle;
-    const distance = distanceFromPrevM === null ? null : measures.distance(distanceFromPrevM);
+    const distance =
+      distanceFromPrevM === null
+        ? null
+        : t("topo.further", { distance: measures.distance(distanceFromPrevM) });
     const follows = index > 0 && !fromBelay;
     const words = {
       number: index + 1,
@@ -66,8 +69,7 @@ export function describeObstacles(obstacles: readonly ObstacleInput[], reader: R
       escape: obstacle.escapeRoute ? escapeWords(obstacle, forbiddenAfter.get(index), t) : null,
       note: obstacle.note || null,
     };
-    const after = follows && distance ? t("topo.after", { distance }) : words.distance;
-    return { ...words, spoken: speak(words, after) };
+    return { ...words, spoken: speak(words) };
   });
 }
 
@@ -132,8 +134,8 @@ function escapeWords(
   };
 }
 
-function speak(words: Omit<ObstacleWords, "spoken">, distance: string | null): string {
-  const { number, title, forbidden, details, caution, hazards, escape: exit } = words;
+function speak(words: Omit<ObstacleWords, "spoken">): string {
+  const { number, title, distance, forbidden, details, caution, hazards, escape: exit } = words;
   return [
     `${number}. ${title}`,
     forbidden?.title,

@@ -1,5 +1,5 @@
 import type { ObstacleWords, TopoRow } from "@canyon-topo/core/topo";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useTheme } from "@/ui/theme";
 import { PictureView } from "./PictureView";
@@ -18,9 +18,13 @@ type Props = {
   onSlotHeight(height: number): void;
 };
 
+/** Rows overlap, or a hairline would show in the rock where one ends between two pixels. */
+const OVERLAP = 1;
+
 export function ObstacleRow(props: Props): ReactElement {
   const { row, words, reports, width, open, onPress, slot, slotHeight, onSlotHeight } = props;
   const { palette } = useTheme();
+  const picture = useMemo(() => row.draw(), [row]);
   const { x, y, ...size } = row.card;
   return (
     <View style={{ width, height: row.height }}>
@@ -41,7 +45,9 @@ export function ObstacleRow(props: Props): ReactElement {
                 ]}
               />
             )}
-            <PictureView picture={row} width={width} height={row.height} />
+            <View style={{ height: row.height }}>
+              <PictureView picture={picture} width={width} height={row.height + OVERLAP} />
+            </View>
           </>
         )}
       </Pressable>

@@ -1,5 +1,5 @@
 import type { Picture } from "@canyon-topo/core/topo";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useTheme } from "@/ui/theme";
@@ -10,8 +10,16 @@ type Props = { picture: Picture; width: number; height: number };
 /** A line wider than the layout reckoned runs into the margin, rather than wrapping onto the next label. */
 const OVERRUN = 80;
 
-/** Hidden from screen readers: whatever shows a picture also says it in words. */
-export function PictureView({ picture, width, height }: Props): ReactElement {
+/**
+ * Hidden from screen readers: whatever shows a picture also says it in words. A tap or a keystroke lays the whole
+ * topo out again but changes few pictures, so they are compared by content.
+ */
+export const PictureView = memo(
+  Painting,
+  (before, after) => JSON.stringify(before) === JSON.stringify(after),
+);
+
+function Painting({ picture, width, height }: Props): ReactElement {
   const { palette, fonts } = useTheme();
   const inks = inksOf(palette);
   return (

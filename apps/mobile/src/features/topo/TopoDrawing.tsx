@@ -1,7 +1,7 @@
 import type { ObstacleInput } from "@canyon-topo/core";
 import { describeObstacles, layoutTopo } from "@canyon-topo/core/topo";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
-import { FlatList, useWindowDimensions, View } from "react-native";
+import { FlatList, type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
 import { useWords } from "@/i18n/words";
 import { readingColumn } from "@/ui/layout";
 import { ObstacleRow } from "./ObstacleRow";
@@ -35,6 +35,7 @@ export function TopoDrawing(props: Props): ReactElement {
   const { t } = reader;
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [tappedId, setTappedId] = useState<string | null>(null);
   const [measuredSlot, setMeasuredSlot] = useState(0);
 
@@ -47,7 +48,7 @@ export function TopoDrawing(props: Props): ReactElement {
     if (width === 0) return [];
     const open = { index: obstacles.findIndex(({ id }) => id === openId), slotHeight };
     const reportCounts = obstacles.map(({ id }) => counts?.get(id) ?? 0);
-    return layoutTopo(obstacles, described, { t, width, fontScale, open, reportCounts }).rows;
+    return layoutTopo(obstacles, described, { t, width, fontScale, open, reportCounts });
   }, [obstacles, described, t, width, fontScale, openId, slotHeight, counts]);
 
   function drawRow(index: number): ReactElement | null {
@@ -75,8 +76,14 @@ export function TopoDrawing(props: Props): ReactElement {
   }
 
   // Measured inside the list, whose scroll bar may take some of the width. A hidden screen measures 0.
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width === 0) return;
+    setWidth(Math.floor(layout.width));
+    setHeaderHeight(layout.height);
+  }
+
   const top = (
-    <View onLayout={({ nativeEvent }) => setWidth((known) => Math.floor(nativeEvent.layout.width) || known)}>
+    <View testID="topo-top" onLayout={measure}>
       {header}
     </View>
   );
@@ -94,6 +101,11 @@ export function TopoDrawing(props: Props): ReactElement {
       data={rows}
       keyExtractor={(_, index) => obstacles[index]?.id ?? ""}
       renderItem={({ index }) => drawRow(index)}
+      getItemLayout={(_, index) => ({
+        index,
+        length: rows[index]?.height ?? 0,
+        offset: headerHeight + (rows[index]?.top ?? 0),
+      })}
       ListHeaderComponent={top}
       ListFooterComponent={width > 0 ? footer : null}
       initialNumToRender={12}

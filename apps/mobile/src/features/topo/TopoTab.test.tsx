@@ -1,0 +1,43 @@
+import { sampleObstacles } from "@canyon-topo/core/testing/obstacles";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Text } from "react-native";
+import { renderOnPhone } from "@/testing/render";
+import { TopoDrawing } from "./TopoDrawing";
+import { TopoTab } from "./TopoTab";
+
+const obstaclesOf = (count) =>
+  sampleObstacles(count).map((obstacle, index) => ({ ...obstacle, id: `o${index + 1}` }));
+const layOut = (element, layout) => fireEvent(element, "layout", { nativeEvent: { layout } });
+const row = (number) => screen.getByRole("button", { name: new RegExp(`^${number}\\. `) });
+
+function show(element) {
+  renderOnPhone(element);
+  layOut(screen.getByTestId("topo-top"), { width: 360, height: 40 });
+}
+
+test("a tap opens an obstacle's note and reports, makes room for them, and another closes it", () => {
+  const reports = { counts: new Map([["o4", 2]]), render: (id) => <Text>Reports on {id}</Text> };
+  show(<TopoTab canyon={{ obstacles: obstaclesOf(5) }} reports={reports} />);
+  expect(row(4).props.accessibilityLabel).toMatch(/Hydraulic\. 2 reports$/);
+  fireEvent.press(row(4));
+  expect(row(4).props.accessibilityLabel).toMatch(/Set the rope to water level\.$/);
+  layOut(screen.getByText("Reports on o4"), { height: 900 });
+  const heights = row(4).findAll(({ props }) => props.style?.height > 900);
+  expect(heights).not.toHaveLength(0);
+  fireEvent.press(row(4));
+  expect(screen.queryByText("Reports on o4")).toBeNull();
+});
+
+test("of 300 obstacles only the first are drawn, under a warning of the forbidden ones", () => {
+  show(<TopoTab canyon={{ obstacles: obstaclesOf(300) }} />);
+  expect(screen.getByText(/Do not descend no.\s300\./)).toBeTruthy();
+  expect(screen.getAllByRole("button", { name: /^\d+\. / }).length).toBeLessThan(30);
+});
+
+test("a form picks an obstacle, and decides which one is outlined", () => {
+  const onSelect = jest.fn();
+  show(<TopoDrawing embedded obstacles={obstaclesOf(3)} selectedId="o1" onSelect={onSelect} />);
+  fireEvent.press(row(2));
+  expect(onSelect).toHaveBeenCalledWith("o2");
+  expect(screen.getByRole("button", { expanded: true })).toBe(row(1));
+});
