@@ -54,14 +54,14 @@ export function front(
   }));
   const known = section(t("sheet.facts"), factList(facts.facts, size));
   const places = section(t("sheet.coordinates"), placeList(canyon, size, t));
-  const noteList = notes.map(({ number, text }) => `<p><b>${number}.</b> ${encode(text)}</p>`).join("");
+  const noteList = notes.map(({ number, text }) => `<b>${number}.</b> ${encode(text)}`).join("<br>");
   const body = join([
     {
       html: `<div class="pair"><div>${known.html}</div><div>${places.html}</div></div>`,
       height: Math.max(known.height, places.height),
     },
     section(t("sheet.description"), prose(descriptionHtml(canyon.descriptionMd), canyon.descriptionMd, size)),
-    section(t("sheet.notes"), prose(noteList, notes.map(({ text }) => `000. ${text}`).join("\n\n"), size)),
+    section(t("sheet.notes"), prose(noteList, notes.map(({ text }) => `000. ${text}`).join("\n"), size)),
   ]);
   return join([
     header(canyon, facts, t),

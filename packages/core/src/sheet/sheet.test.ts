@@ -43,7 +43,7 @@ test("a note too long for a column is printed whole with the running text", () =
   const note = "Traverse left on the ledge. ".repeat(70).trim();
   const html = sheet({ obstacles: [{ type: "walk" }, { type: "rappel", heightM: 9, note }] });
   expect(html).toContain(`<b>2.</b> Rappel 9 m. ${note}`);
-  expect(html).toContain("see Notes");
+  expect(html).toContain("See note 2.");
 });
 
 test("coordinates are printed, or said to be unknown, and a forbidden drop heads the sheet", () => {

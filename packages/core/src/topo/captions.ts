@@ -56,12 +56,14 @@ export function layoutCaption(request: CaptionRequest, { left, right, fontScale 
   const { shapes, labels }: Picture = { shapes: [], labels: [] };
   const textX = left + 2 * BADGE_RADIUS + 7;
   const iconSize = Math.min(22, 15 * fontScale);
-  let y = 4;
+  let y = 6;
 
   /** Returns the middle of the first line. */
   function write([text, style, joint = " · "]: Run, ink: Ink, x = textX, end = right): number {
     if (!text || text.length === 0) return y;
-    const font = { size: STYLES[style].size * fontScale, bold: STYLES[style].bold };
+    const { size, bold } = STYLES[style];
+    // A title grows less than the rest, as phones' own do, or its longest words would not fit a line.
+    const font = { size: size + (fontScale - 1) * (style === "title" ? 12 : size), bold };
     const lines =
       typeof text === "string" ? wrap(text, end - x, font) : wrapPhrases(text, joint, end - x, font);
     const label: Label = {

@@ -137,6 +137,7 @@ function drawWayDown(
       return [line([...curve(anchor, [x + 7, anchor[1] + 3], [x + 11, y - 4], [x + 11, y + 7]), end], ROPE)];
     }
     case "jump": {
+      if (obstacle.hazards.includes("no_jump")) return [];
       const [tipX, tipY] = [x + 13, foot[1] - 4];
       const stroke = { stroke: "text", width: 1.4 } as const;
       return [
@@ -171,7 +172,7 @@ function drawWayDown(
 function drawWarnings({ obstacle, words, relief }: ProfileRow, lip: Point, foot: Point): Shape[] {
   const middle: Point = [(lip[0] + foot[0]) / 2, (lip[1] + foot[1]) / 2];
   const unknown = isDrop(obstacle.type) && obstacle.heightM === null;
-  const hazardAt: Point = [foot[0] + (relief.fall > 0 ? 22 : 32), foot[1] - 10];
+  const hazardAt: Point = [Math.max(lip[0], foot[0]) + (relief.fall > 0 ? 21 : 36), foot[1] - 10];
   return [
     ...(unknown ? [icon(mdiHelp, [middle[0] - 11, middle[1]], 13, "text")] : []),
     ...(words.hazards.length > 0 ? [icon(mdiAlert, hazardAt, 16, "danger")] : []),

@@ -1,6 +1,6 @@
 import type { ObstacleInput } from "../canyon/obstacle";
 import { area, curve, disc, line, type Point, type Shape, type Stroke, shift } from "./marks";
-import { isDrop, landsInPool } from "./words";
+import { endsInPool, isDrop } from "./words";
 
 export type Basin = "deep" | "shallow" | "unknown" | "boulders" | "flat" | "belay";
 
@@ -45,10 +45,10 @@ export function reliefOf(obstacle: ObstacleInput, next: ObstacleInput | undefine
 
 /** No pool is drawn that the author did not record, except as an outline where someone might land in it. */
 function basinOf(obstacle: ObstacleInput): Basin {
-  const { type, pool, alternatives } = obstacle;
+  const { type, pool } = obstacle;
   if (pool !== null) return pool === "none" ? "boulders" : pool;
   if (type === "swim") return "deep";
-  return [obstacle, ...alternatives].some(landsInPool) ? "unknown" : "flat";
+  return endsInPool(obstacle) ? "unknown" : "flat";
 }
 
 /** The rock from the lip to the foot. */
@@ -87,12 +87,12 @@ export function drawBasin(basin: Basin, floor: Point[]): Shape[] {
 }
 
 /** The water on its way down: hugging a slide or steps, in free fall elsewhere. */
-export function drawWaterfall({ type }: ObstacleInput, { run, fall }: Relief, face: Point[]): Shape[] {
+export function drawWaterfall({ type }: ObstacleInput, { run, fall, basin }: Relief, face: Point[]): Shape[] {
   const [x, y] = face[0] ?? [0, 0];
   if (!isDrop(type)) return [];
   if (type === "slide") return [line(shift(face, 2.2, -2), { ...WATERFALL, width: 4 })];
   if (type === "downclimb") return [line(shift(face, 2, -2), STREAM)];
-  const out = Math.max(run, 0) + 4;
+  const out = (basin === "belay" ? run : Math.max(run, 0)) + 4;
   const lipCurl = curve([x - 2, y - 2], [x + 3, y - 2], [x + 4, y], [x + 4, y + 8]);
   return [line([...lipCurl, [x + out, y + fall - 1]], WATERFALL)];
 }

@@ -24,14 +24,15 @@ test("what is unknown says so, but a swim needs no height or anchor", () => {
   expect(swim).toMatchObject({ title: "Swim", details: [], distance: "0 m further on" });
 });
 
-test("whatever can be jumped or slid says to check the pool, deep or not", () => {
+test("whatever can be jumped or slid says to check the pool, deep or not, unless it is forbidden", () => {
   const cautions = describe([
     { type: "jump", pool: "deep" },
     { type: "slide" },
     { type: "rappel", alternatives: [{ type: "downclimb" }, { type: "slide", heightM: 4 }] },
     { type: "rappel", alternatives: [{ type: "downclimb" }] },
+    { ...forbidden, type: "jump" },
   ]).map(({ caution }) => caution);
-  expect(cautions).toEqual([...Array(3).fill("Check the pool first"), null]);
+  expect(cautions).toEqual([...Array(3).fill("Check the pool first"), null, null]);
 });
 
 test("an escape is above, below, or said to be not known", () => {

@@ -14,7 +14,7 @@ export type ObstacleWords = {
   distance: string | null;
   /** Anchor, bank, handline, pool and alternatives, in that order. */
   details: string[];
-  /** "Check the pool first", for whatever can be jumped or slid. */
+  /** "Check the pool first", for whatever can be jumped or slid. On a forbidden drop it would read as leave to go. */
   caution: string | null;
   /** All but `do_not_descend`, which is `forbidden`. */
   hazards: string[];
@@ -35,7 +35,8 @@ export type ObstacleWords = {
 type Way = Pick<ObstacleInput, "type" | "heightM">;
 
 export const isDrop = (type: ObstacleType): boolean => type !== "swim" && type !== "walk";
-export const landsInPool = ({ type }: Way): boolean => type === "jump" || type === "slide";
+export const endsInPool = (obstacle: ObstacleInput): boolean =>
+  [obstacle, ...obstacle.alternatives].some(({ type }) => type === "jump" || type === "slide");
 export const isForbidden = ({ hazards }: ObstacleInput): boolean => hazards.includes("do_not_descend");
 
 /** "Rappel 12 m". A swim or a walk needs no height, so only a drop says that it lacks one. */
@@ -50,7 +51,7 @@ export function describeObstacles(obstacles: readonly ObstacleInput[], reader: R
   const { t, measures } = reader;
   const { exitOf, forbiddenAfter } = pairExits(obstacles);
   return obstacles.map((obstacle, index) => {
-    const { distanceFromPrevM, hazards, alternatives, fromBelay } = obstacle;
+    const { distanceFromPrevM, hazards, fromBelay } = obstacle;
     const distance =
       distanceFromPrevM === null
         ? null
@@ -61,7 +62,7 @@ export function describeObstacles(obstacles: readonly ObstacleInput[], reader: R
       title: obstacleTitle(obstacle, reader),
       distance: follows ? (distance ?? t("topo.distanceUnknown")) : distanceFromPrevM ? distance : null,
       details: detailsOf(obstacle, reader),
-      caution: [obstacle, ...alternatives].some(landsInPool) ? t("topo.checkPool") : null,
+      caution: endsInPool(obstacle) && !isForbidden(obstacle) ? t("topo.checkPool") : null,
       hazards: [...new Set(hazards)]
         .filter((hazard) => hazard !== "do_not_descend")
         .map((hazard) => t(`canyon.hazard.${hazard}`)),
