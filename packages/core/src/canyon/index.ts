@@ -1,5 +1,6 @@
 export * from "./access";
 export * from "./conditions";
+export * from "./editing";
 export * from "./extent";
 export * from "./figures";
 export * from "./obstacle";

@@ -1,0 +1,90 @@
+import { mdiNotebookEditOutline, mdiPlus } from "@mdi/js";
+import { type ReactElement, useMemo, useState } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { session } from "@/api/session";
+import { addCanyon } from "@/features/account/addCanyon";
+import { requireSignIn } from "@/features/account/requireSignIn";
+import { drafts } from "@/features/editor/draft/drafts";
+import { ConfirmRemoval } from "@/features/editor/sending/ConfirmRemoval";
+import { useWords } from "@/i18n/words";
+import { Button } from "@/ui/Button";
+import { readingColumn } from "@/ui/layout";
+import { Notice, StaleNotice } from "@/ui/Notice";
+import { Screen } from "@/ui/Screen";
+import { Empty, Failed, Loading } from "@/ui/states";
+import { OwnCanyonCard } from "./OwnCanyonCard";
+import { type Contribution, ownCanyons } from "./ownCanyons";
+import { useContributions } from "./useContributions";
+
+export function ContributionsScreen(): ReactElement {
+  const { t } = useWords();
+  const token = session.use((current) => current.token);
+  const add = (
+    <Button
+      mode="filled"
+      icon={mdiPlus}
+      label={t("contributions.add")}
+      onPress={addCanyon}
+      style={styles.add}
+    />
+  );
+  return (
+    <Screen title={t("contributions.title")} footer={add}>
+      {!token && (
+        <Notice
+          band
+          tone="neutral"
+          text={t("contributions.signedOut")}
+          action={<Button mode="text" label={t("editor.locked.signIn")} onPress={requireSignIn} />}
+        />
+      )}
+      <OwnCanyons />
+    </Screen>
+  );
+}
+
+function OwnCanyons(): ReactElement {
+  const { t } = useWords();
+  const userId = session.use(({ user }) => user?.id ?? null);
+  const stored = drafts.use();
+  const { data, dataUpdatedAt, error, isFetching, isLoading, refetch } = useContributions();
+  const canyons = useMemo(
+    () => ownCanyons(data?.canyons ?? [], Object.values(stored), userId),
+    [data, stored, userId],
+  );
+  const [removing, setRemoving] = useState<Contribution | null>(null);
+  const retry = { error, retrying: isFetching, onRetry: refetch };
+
+  if (canyons.length === 0) {
+    if (error) return <Failed {...retry} />;
+    if (isLoading) return <Loading />;
+    return (
+      <Empty
+        icon={mdiNotebookEditOutline}
+        title={t("contributions.empty")}
+        body={t("contributions.emptyBody")}
+      />
+    );
+  }
+  return (
+    <>
+      {error && <StaleNotice {...retry} updatedAt={data ? dataUpdatedAt : null} />}
+      <FlatList
+        data={canyons}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <OwnCanyonCard canyon={item} onDelete={() => setRemoving(item)} />}
+        contentContainerStyle={[readingColumn, styles.list]}
+      />
+      {removing && (
+        <ConfirmRemoval
+          what={!removing.unlisted ? "canyon" : removing.status ? "changes" : "draft"}
+          canyonId={removing.id}
+          name={removing.name}
+          onClose={() => setRemoving(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { padding: 16, gap: 12 }, add: { flex: 1 } });

@@ -1,0 +1,78 @@
+import { bboxAround, MAX_POIS } from "@canyon-topo/core";
+import type { GpxTrack } from "@canyon-topo/core/gpx";
+import { cleanRecording, proposeCuts, splitRecording, waypointPois } from "@canyon-topo/core/recording";
+import { useMemo } from "react";
+import { useWords } from "@/i18n/words";
+import { Button } from "@/ui/Button";
+import { draftTrack, identified, withLeg } from "../draft/content";
+import type { Content, Draft } from "../draft/format";
+import { useEditor } from "../draft/useDraft";
+import { formStyles } from "../Panes";
+import type { MapJob } from "../places/MapPanes";
+import { CutControls, type Cutting, SUGGESTED, SUGGESTIONS } from "./CutControls";
+
+/** Held above the section, so that the cuts are still there after a look at another one. */
+export type CuttingState = { cutting: Cutting | null; setCutting(cutting: Cutting | null): void };
+
+export function beginCutting(track: GpxTrack, content: Content): Cutting {
+  const recording = cleanRecording(track);
+  return {
+    recording,
+    cuts: proposeCuts(recording),
+    // What the author typed is replaced only when they ask.
+    taken: SUGGESTIONS.filter((group) => SUGGESTED[group].every((field) => content[field] === null)),
+    waypoints: waypointPois(track.waypoints).slice(0, MAX_POIS).map(identified),
+    takenWaypoints: [],
+  };
+}
+
+/** Cutting a recording of the whole day into its legs. The draft changes only when the author accepts. */
+export function useRecordingJob(
+  { cutting, setCutting }: CuttingState,
+  setTracks: (tracks: Draft["tracks"]) => void,
+): MapJob | null {
+  const { t } = useWords();
+  const editor = useEditor();
+  const { recording, cuts } = cutting ?? {};
+  const frame = useMemo(() => recording && bboxAround(recording.points, 100), [recording]);
+  const outing = useMemo(() => recording && cuts && splitRecording(recording, cuts), [recording, cuts]);
+  if (!cutting || !outing) return null;
+
+  const accept = (): void => {
+    const { content, tracks } = editor.draft();
+    const values = { ...outing, ...outing.places };
+    const fields = cutting.taken
+      .flatMap((group) => SUGGESTED[group])
+      .filter((field) => values[field] !== null);
+    editor.set({
+      ...Object.fromEntries(fields.map((field) => [field, values[field]])),
+      pois: [...content.pois, ...cutting.waypoints.filter(({ id }) => cutting.takenWaypoints.includes(id))],
+    });
+    setTracks(outing.tracks.reduce((all, track) => withLeg(all, track.segment, draftTrack(track)), tracks));
+    setCutting(null);
+  };
+
+  return {
+    frame,
+    isTall: true,
+    tracks: outing.tracks,
+    marks: (["start", "end"] as const).map((place) => ({
+      position: outing.places[place],
+      kind: "cut",
+      label: t(`canyon.place.${place}`),
+    })),
+    controls: (
+      <CutControls
+        cutting={cutting}
+        outing={outing}
+        onChange={(changes) => setCutting({ ...cutting, ...changes })}
+      />
+    ),
+    actions: (
+      <>
+        <Button mode="text" label={t("common.cancel")} onPress={() => setCutting(null)} />
+        <Button mode="filled" label={t("editor.day.accept")} onPress={accept} style={formStyles.field} />
+      </>
+    ),
+  };
+}
