@@ -1,4 +1,4 @@
-import { statSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import { isIP } from "node:net";
 import { resolve } from "node:path";
 import { emailSchema } from "@canyon-topo/core";
@@ -49,7 +49,7 @@ function archive(fallback: string): z.ZodType<string | null, string | undefined>
     .string()
     .default(fallback)
     .refine(
-      (place) => place === "off" || isWebUrl(place) || statSync(place, { throwIfNoEntry: false })?.isFile(),
+      (place) => place === "off" || isWebUrl(place) || (existsSync(place) && statSync(place).isFile()),
       'must be a PMTiles file that exists, an http(s) URL, or "off"',
     )
     .transform((place) => (isWebUrl(place) ? place : unlessOff(place) && resolve(place)));

@@ -3,14 +3,17 @@ import { existsSync, readFileSync } from "node:fs";
 import { cp, mkdtemp, rename, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { is, Table } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import pg from "pg";
 import { openDatabase } from "../db/database";
-import { site } from "../db/schema";
+import * as schema from "../db/schema";
 import { MIGRATIONS_DIR } from "../resources";
 
 /** Set, the tests run on this PostgreSQL, each in a database of its own. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+
+export const TABLES = Object.values(schema).filter((value) => is(value, Table));
 
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), "canyon-topo-test-"));
 export const removeFolder = (folder) => rm(folder, { recursive: true, force: true, maxRetries: 3 });
@@ -34,7 +37,7 @@ async function embeddedTemplate() {
     const dataDir = join(cache, randomUUID());
     const db = await openDatabase({ databaseUrl: null, dataDir });
     // Each copy then makes its own signing key and epoch.
-    await db.write((tx) => tx.delete(site));
+    await db.write((tx) => tx.delete(schema.site));
     await db.close();
     // Another test file may have got there first.
     await rename(join(dataDir, "database"), template).catch(() => {});

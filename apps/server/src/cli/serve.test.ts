@@ -1,0 +1,62 @@
+import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { request } from "node:http";
+import { canyonBody } from "@canyon-topo/core/testing/canyons";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { runCommand, serveInChild } from "../testing/command";
+import { emptyStore } from "../testing/database";
+
+async function newStore(options) {
+  const store = await emptyStore(options);
+  onTestFinished(store.remove);
+  return store;
+}
+
+test("without SMTP_URL it starts only in development, and says so in a line", async () => {
+  const { code, stderr } = await runCommand(["serve", "--port", "0", "--data", (await newStore()).dataDir])
+    .ended;
+  expect([code, stderr]).toEqual([1, expect.stringMatching(/^canyon-topo: SMTP_URL is not set.*\n$/)]);
+});
+
+test("SIGTERM lets a request in flight finish", async () => {
+  const { url, child, ended } = await serveInChild(await newStore());
+  const headers = { "content-type": "application/json", expect: "100-continue" };
+  const slow = request(`${url}/auth/verify`, { method: "POST", headers });
+  await once(slow, "continue");
+  child.kill("SIGTERM");
+  await vi.waitFor(() => expect(fetch(`${url}/health`)).rejects.toThrow(), { timeout: 60_000 });
+  slow.end(JSON.stringify({ email: "late@example.test", code: "000000" }));
+  const [response] = await once(slow, "response");
+  expect(response.resume().statusCode).toBe(200);
+  expect(await ended).toMatchObject({ code: 0, stderr: "" });
+});
+
+test("the embedded database refuses a second process, and survives a kill with every acknowledged write", async () => {
+  const store = await newStore({ embedded: true });
+  const first = await serveInChild(store);
+  const second = await runCommand(["serve", "--dev", "--port", "0", "--data", store.dataDir]).ended;
+  expect(second).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining("in use by another canyon-topo process"),
+  });
+
+  const { token } = await (
+    await first.send("POST", "/auth/verify", { email: "ana@example.test", code: "000000" })
+  ).json();
+  const acknowledged = [];
+  async function writeUntilKilled() {
+    for (;;) {
+      const id = randomUUID();
+      const response = await first.send("POST", `/canyons/${id}`, canyonBody(), token).catch(() => null);
+      if (!response) return;
+      expect(response.status).toBe(200);
+      if (acknowledged.push(id) === 20) first.child.kill("SIGKILL");
+    }
+  }
+  await Promise.all([writeUntilKilled(), writeUntilKilled(), writeUntilKilled(), first.ended]);
+
+  const restarted = await serveInChild(store);
+  const { canyons } = await (await restarted.send("GET", "/me/contributions", undefined, token)).json();
+  expect(acknowledged.length).toBeGreaterThanOrEqual(20);
+  expect(canyons.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged));
+});

@@ -1,0 +1,72 @@
+import fs from "node:fs";
+import { join } from "node:path";
+import { sql } from "drizzle-orm";
+import { afterEach, expect, onTestFinished, test, vi } from "vitest";
+import { emptyStore } from "../testing/database";
+import { openDatabase } from "./database";
+import { CHECKPOINT_EVERY_MS, VACUUM_EVERY_MS } from "./embedded";
+import { nextRevision } from "./revision";
+
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
+
+async function open() {
+  const store = await emptyStore({ embedded: true });
+  const db = await openDatabase(store);
+  onTestFinished(() => db.close().finally(store.remove));
+  return { db, folder: join(store.dataDir, "database") };
+}
+
+/** Records, in order, the writes and syncs that reach the operating system for files in a folder. */
+function watch(folder) {
+  const calls = [];
+  for (const name of ["writeSync", "fsyncSync"]) {
+    const real = fs[name];
+    vi.spyOn(fs, name).mockImplementation((file, ...rest) => {
+      const { ino } = fs.fstatSync(file);
+      if (fs.readdirSync(folder).some((entry) => fs.statSync(join(folder, entry)).ino === ino))
+        calls.push(name);
+      return real(file, ...rest);
+    });
+  }
+  return calls;
+}
+
+test("each commit is written to the log and then synced, before it is acknowledged", async () => {
+  const { db, folder } = await open();
+  const calls = watch(join(folder, "pg_wal"));
+  for (let commit = 0; commit < 5; commit++) {
+    calls.length = 0;
+    await db.write(nextRevision);
+    expect(calls.slice(-2)).toEqual(["writeSync", "fsyncSync"]);
+  }
+});
+
+test("it checkpoints and vacuums by itself", async () => {
+  vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
+  const { db, folder } = await open();
+  await db.write(nextRevision);
+  // A checkpoint ends by syncing pg_control.
+  const calls = watch(join(folder, "global"));
+  vi.advanceTimersByTime(CHECKPOINT_EVERY_MS);
+  await db.read.execute(sql`select`);
+  expect(calls).toContain("fsyncSync");
+
+  vi.restoreAllMocks();
+  const vacuums = async () =>
+    (await db.read.execute(sql`select vacuum_count::int from pg_stat_user_tables where relname = 'site'`))
+      .rows;
+  expect(await vacuums()).toEqual([{ vacuum_count: 0 }]);
+  vi.advanceTimersByTime(VACUUM_EVERY_MS);
+  expect(await vacuums()).toEqual([{ vacuum_count: 1 }]);
+});
+
+test("a folder from another PostgreSQL is refused before it is opened", async () => {
+  const store = await emptyStore({ embedded: true });
+  onTestFinished(store.remove);
+  fs.writeFileSync(join(store.dataDir, "database/PG_VERSION"), "99\n");
+  // Twice, to see that a refusal lets go of the lock.
+  for (const _ of [1, 2]) await expect(openDatabase(store)).rejects.toThrow("is for PostgreSQL 99");
+});
