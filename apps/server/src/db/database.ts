@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "drizzle-orm";
 import type { Config } from "../config";
-import type { Engine, Queries } from "./engine";
+import { rootCause } from "../http/logging";
+import { DatabaseDown, type Engine, type Queries } from "./engine";
 import { migrate } from "./migrate";
 import { openPostgres } from "./postgres";
 
@@ -29,7 +30,7 @@ export async function openDatabase(config: Pick<Config, "databaseUrl" | "dataDir
     ? openPostgres(config.databaseUrl)
     : await (await import("./embedded")).openEmbedded(config.dataDir);
 
-  const write: Database["write"] = async (work) => {
+  const takeTurn: Database["write"] = async (work) => {
     const result = await engine.transaction(async (tx) => {
       await tx.execute(sql.raw(`select pg_advisory_xact_lock(${WRITE_LOCK})`));
       return work(tx);
@@ -41,10 +42,18 @@ export async function openDatabase(config: Pick<Config, "databaseUrl" | "dataDir
   };
 
   try {
-    await write(migrate);
+    await takeTurn(migrate);
   } catch (error) {
     await engine.close();
-    throw error;
+    if (!(error instanceof DatabaseDown)) throw error;
+    throw new Error(`The database at DATABASE_URL cannot be reached: ${rootCause(error).message}`);
   }
-  return { read: engine.read, write, close: engine.close };
+  return {
+    read: engine.read,
+    async write(work) {
+      engine.checkRoom?.();
+      return takeTurn(work);
+    },
+    close: engine.close,
+  };
 }

@@ -1,11 +1,13 @@
+import { spawnSync } from "node:child_process";
 import fs from "node:fs";
 import { join } from "node:path";
 import { sql } from "drizzle-orm";
 import { afterEach, expect, onTestFinished, test, vi } from "vitest";
 import { emptyStore } from "../testing/database";
+import { startServer } from "../testing/server";
 import { openDatabase } from "./database";
 import { CHECKPOINT_EVERY_MS, VACUUM_EVERY_MS } from "./embedded";
-import { nextRevision } from "./revision";
+import { nextRevision, readSite } from "./revision";
 
 afterEach(() => {
   vi.useRealTimers();
@@ -69,4 +71,50 @@ test("a folder from another PostgreSQL is refused before it is opened", async ()
   fs.writeFileSync(join(store.dataDir, "database/PG_VERSION"), "99\n");
   // Twice, to see that a refusal lets go of the lock.
   for (const _ of [1, 2]) await expect(openDatabase(store)).rejects.toThrow("is for PostgreSQL 99");
+});
+
+test("a full disk refuses writes with the cause, and reading goes on", async () => {
+  const server = await startServer({ store: await emptyStore({ embedded: true }) });
+  onTestFinished(server.close);
+  const as = await server.signIn();
+  const { id } = await server.addCanyon(as);
+  const full = vi.spyOn(fs, "statfsSync").mockReturnValue({ bavail: 1000, bsize: 4096 });
+  expect(await server.call("DELETE", `/canyons/${id}`, { as })).toMatchObject({
+    status: 503,
+    body: { message: expect.stringContaining("disk is full") },
+  });
+  await server.ok("GET", `/canyons/${id}`);
+  full.mockRestore();
+  await server.ok("DELETE", `/canyons/${id}`, { as });
+});
+
+test("a commit whose log cannot be written is never acknowledged, and the next start recovers", async () => {
+  const store = await emptyStore({ embedded: true });
+  onTestFinished(store.remove);
+  const script = `
+    import fs from "node:fs";
+    import { openDatabase } from "${new URL("database.ts", import.meta.url)}";
+    import { nextRevision } from "${new URL("revision.ts", import.meta.url)}";
+    const db = await openDatabase({ dataDir: process.argv[1] });
+    console.log(await db.write(nextRevision));
+    const write = fs.writeSync;
+    fs.writeSync = (file, ...rest) => {
+      if (file > 2) throw Object.assign(new Error(), { code: "ENOSPC" });
+      return write(file, ...rest);
+    };
+    console.log(await db.write(nextRevision));`;
+  const args = ["--import", "tsx", "--input-type=module", "--eval", script, store.dataDir];
+  const run = spawnSync(process.execPath, args, {
+    env: {},
+    encoding: "utf8",
+    timeout: 100_000,
+    killSignal: "SIGKILL",
+  });
+  expect(run).toMatchObject({
+    status: 1,
+    stdout: "1\n",
+    stderr: expect.stringContaining("Is its disk full"),
+  });
+  const db = await openDatabase(store);
+  expect((await readSite(db.read).finally(db.close)).revision).toBe(1);
 });

@@ -7,6 +7,8 @@ export type Queries = PgDatabase<PgQueryResultHKT>;
 export type Engine = {
   read: Queries;
   transaction<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result>;
+  /** Throws when a write could fill the disk. */
+  checkRoom?(): void;
   close(): Promise<void>;
 };
 

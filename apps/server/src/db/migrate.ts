@@ -4,6 +4,7 @@ import { readMigrationFiles } from "drizzle-orm/migrator";
 import { integer, pgTable } from "drizzle-orm/pg-core";
 import { MIGRATIONS_DIR } from "../resources";
 import type { Queries } from "./engine";
+import { only } from "./revision";
 import { site } from "./schema";
 
 /** One row for each migration applied. The highest is the database's format version. */
@@ -14,6 +15,7 @@ const formats = pgTable("formats", { version: integer().primaryKey() });
  * database, so only its files are used.
  */
 export async function migrate(tx: Queries): Promise<void> {
+  await checkEncoding(tx);
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
   await tx.execute(sql`create table if not exists ${formats} (version integer primary key)`);
   const [applied] = await tx.select({ version: max(formats.version) }).from(formats);
@@ -29,5 +31,17 @@ export async function migrate(tx: Queries): Promise<void> {
   }
   if ((await tx.$count(site)) === 0) {
     await tx.insert(site).values({ epoch: randomUUID(), signingKey: randomBytes(32).toString("hex") });
+  }
+}
+
+/** Any other encoding would refuse some canyon's name one day. SQL_ASCII stores bytes as they come. */
+async function checkEncoding(tx: Queries): Promise<void> {
+  const { encoding } = only(
+    await tx
+      .select({ encoding: sql<string>`encoding` })
+      .from(sql`current_setting('server_encoding') as encoding`),
+  );
+  if (encoding !== "UTF8" && encoding !== "SQL_ASCII") {
+    throw new Error(`The database at DATABASE_URL is in ${encoding}. Create it with ENCODING 'UTF8'.`);
   }
 }

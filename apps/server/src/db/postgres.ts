@@ -1,6 +1,7 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import { DatabaseDown, type Engine } from "./engine";
+import { databaseFault } from "./faults";
 
 /** Less than the ten seconds after which the app gives up, so that it hears why. */
 const PATIENCE_MS = 8000;
@@ -11,6 +12,8 @@ export function openPostgres(url: string): Engine {
   const writer = createPool({
     connectionString: url,
     max: 1,
+    // Room for a migration, or for waiting behind one, and still an end to a connection that has gone silent.
+    query_timeout: 120_000,
     // A server that froze in mid-write must not hold up the others for ever.
     idle_in_transaction_session_timeout: 60_000,
   });
@@ -21,10 +24,17 @@ export function openPostgres(url: string): Engine {
       const client = await writer.connect().catch((error: unknown) => {
         throw new DatabaseDown(error);
       });
+      let broken = false;
       try {
-        return await drizzle(client, { casing: "snake_case" }).transaction(work);
+        // At a stricter level, a write that waited for its turn would not see the one before it.
+        return await drizzle(client, { casing: "snake_case" }).transaction(work, {
+          isolationLevel: "read committed",
+        });
+      } catch (error) {
+        broken = databaseFault(error) === "down";
+        throw error;
       } finally {
-        client.release();
+        client.release(broken);
       }
     },
     async close() {

@@ -74,7 +74,8 @@ function replaced(value, [key, ...rest], replacement) {
 test.each((await operationsOf(server)).map((operation) => [operation.method, operation.path, operation]))(
   "no awkward value breaks %s %s, and a refusal stores nothing",
   async (method, path, { parameters = [], requestBody }) => {
-    const author = method === "DELETE" ? await server.signIn() : as;
+    const author = method === "DELETE" || path === "/flags" ? await server.signIn() : as;
+    const caller = path === "/flags" ? as : author;
     const { canyon, report, fill } = await setScene(server, author);
     const known = {
       ...canyon,
@@ -87,6 +88,7 @@ test.each((await operationsOf(server)).map((operation) => [operation.method, ope
       canyons: canyon.id,
     };
     Object.assign(known, {
+      id: undefined,
       segment: "descent",
       targetType: "report",
       targetId: report.id,
@@ -119,7 +121,7 @@ test.each((await operationsOf(server)).map((operation) => [operation.method, ope
           .map((pair) => pair.join("="))
           .join("&")}`;
         const before = await readSite(server.db.read);
-        const reply = await server.call(method, url, { as: author, headers, body: JSON.stringify(body) });
+        const reply = await server.call(method, url, { as: caller, headers, body: JSON.stringify(body) });
         expect(reply.status, server.logs.at(-1)).toBeLessThan(500);
         if (method === "PUT" && reply.body.version && sound.body?.version)
           sound.body.version = reply.body.version;
@@ -129,7 +131,7 @@ test.each((await operationsOf(server)).map((operation) => [operation.method, ope
       }),
       {
         seed: 8,
-        numRuns: Math.min(400, places.length * Number(process.env.TMPRUNS ?? 20)),
+        numRuns: Math.min(400, places.length * 20),
         endOnFailure: true,
       },
     );

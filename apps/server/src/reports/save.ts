@@ -43,7 +43,7 @@ export async function createReport(tx: Queries, posting: Posting, content: Repor
 /** A hidden report stays hidden. */
 export async function updateReport(tx: Queries, posting: Posting, content: ReportContent): Promise<void> {
   const { id, canyonId, at } = posting;
-  const stored = own(await findReport(tx, id), posting);
+  const stored = await own(tx, await findReport(tx, id), posting);
   const observation = await linked(tx, canyonId, content.observation);
   if (await changesNothing(tx, stored, { ...content, observation })) return;
   // Only a new date is checked, so that a slip in a report of last year can still be mended.
@@ -56,7 +56,7 @@ export async function updateReport(tx: Queries, posting: Posting, content: Repor
 export async function deleteReport(tx: Queries, posting: Posting): Promise<void> {
   const stored = await findReport(tx, posting.id);
   if (stored?.state === "deleted" && stored.authorId === posting.author.id) return;
-  await eraseReports(tx, eq(reports.id, own(stored, posting).id));
+  await eraseReports(tx, eq(reports.id, (await own(tx, stored, posting)).id));
   await markReportsChanged(tx, [posting.canyonId]);
 }
 
@@ -82,10 +82,16 @@ const ERASED = {
   waterTempC: null,
 } as const satisfies Observation & Partial<ReportRow>;
 
-function own(stored: ReportRow | undefined, { canyonId, author }: Posting): ReportRow {
+/** An author keeps control of a report whatever becomes of its canyon. */
+async function own(
+  tx: Queries,
+  stored: ReportRow | undefined,
+  { canyonId, author }: Posting,
+): Promise<ReportRow> {
   const report = visibleReport(stored?.canyonId === canyonId ? stored : undefined, author);
-  if (report.authorId !== author.id) throw refuse("forbidden", "posting.notYours");
-  return report;
+  if (report.authorId === author.id) return report;
+  visible(await findCanyonState(tx, canyonId), author);
+  throw refuse("forbidden", "posting.notYours");
 }
 
 function checkVisitDate({ visitDate }: Observation, now: Date): void {

@@ -14,8 +14,8 @@ export const OFFLINE = { BASEMAP: "off", TERRAIN: "off", WEATHER_URL: "off" };
  * The whole server on a real, empty database, in development mode unless `dev` is false. `settings` are
  * environment variables. With `beside`, it is a second server on that one's database.
  */
-export async function startServer({ settings = {}, dev = true, beside, webDir } = {}) {
-  const store = beside?.store ?? (await emptyStore());
+export async function startServer({ settings = {}, dev = true, beside, webDir, store: given } = {}) {
+  const store = given ?? beside?.store ?? (await emptyStore());
   const env = {
     ...OFFLINE,
     MODERATORS: MODERATOR,
