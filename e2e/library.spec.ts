@@ -1,10 +1,5 @@
 import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
-
-async function downloadWithoutMap(page) {
-  await button(page, /^Download/).click();
-  await button(page, "Save without the map").click();
-  await expect(button(page, "Downloaded, no map")).toBeVisible();
-}
+import { downloadWithoutMap } from "./support/library";
 
 test("acceptance 10: an edit shows Update available on a device that downloaded the canyon", async ({
   server,

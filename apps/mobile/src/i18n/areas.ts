@@ -2,12 +2,17 @@ import { coreMessages } from "@canyon-topo/core";
 import { accountMessages } from "./messages/account";
 import { commonMessages } from "./messages/common";
 import { contributionsMessages } from "./messages/contributions";
+import { conditionsMessages, reportFormMessages } from "./messages/conditions";
 import { detailMessages } from "./messages/detail";
 import { editorMessages } from "./messages/editor";
 import { gradeMessages } from "./messages/grades";
+import { legalMessages } from "./messages/legal";
 import { libraryMessages } from "./messages/library";
 import { mapMessages } from "./messages/map";
+import { moderationMessages } from "./messages/moderation";
+import { outboxMessages } from "./messages/outbox";
 import { overviewMessages } from "./messages/overview";
+import { privacyMessages } from "./messages/privacy";
 import { searchMessages } from "./messages/search";
 
 export const appMessages = {
@@ -15,11 +20,17 @@ export const appMessages = {
   account: accountMessages,
   common: commonMessages,
   contributions: contributionsMessages,
+  conditions: conditionsMessages,
   detail: detailMessages,
   editor: editorMessages,
   grades: gradeMessages,
+  legal: legalMessages,
   library: libraryMessages,
   map: mapMessages,
+  moderation: moderationMessages,
+  outbox: outboxMessages,
   overview: overviewMessages,
+  privacy: privacyMessages,
+  reportForm: reportFormMessages,
   search: searchMessages,
 };

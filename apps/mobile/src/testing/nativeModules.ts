@@ -33,3 +33,36 @@ jest.mock("expo-crypto", () => {
 jest.mock("expo-document-picker", () => ({
   getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 }));
+
+jest.mock("expo-image-picker", () => ({
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));
+
+// A test's "image" is a file that holds its size, such as "4000x3000". Anything else fails to open, as natively.
+jest.mock("expo-image-manipulator", () => {
+  const { File, Paths } = require("expo-file-system");
+  const manipulate = (uri) => {
+    let wanted = {};
+    const context = {
+      release: jest.fn(),
+      resize(size) {
+        wanted = size;
+        return context;
+      },
+      async renderAsync() {
+        const [wide, high] = (await new File(uri).text()).match(/^(\d+)x(\d+)$/).slice(1);
+        const scale = wanted.width / wide || wanted.height / high || 1;
+        const [width, height] = [wide, high].map((side) => Math.round(side * scale));
+        const saveAsync = async ({ format }) => {
+          const saved = new File(Paths.cache, "saved.jpg");
+          saved.create();
+          saved.write(`${format} ${width}x${height}`);
+          return { uri: saved.uri, width, height };
+        };
+        return { width, height, saveAsync, release: jest.fn() };
+      },
+    };
+    return context;
+  };
+  return { ImageManipulator: { manipulate: jest.fn(manipulate) }, SaveFormat: { JPEG: "jpeg" } };
+});

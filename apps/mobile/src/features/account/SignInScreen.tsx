@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { describeFailure, isTemporary, Refused } from "@/api/failure";
 import { session } from "@/api/session";
+import { TermsInBrief } from "@/features/legal/TermsInBrief";
 import { currentWords, useWords } from "@/i18n/words";
 import { toast } from "@/platform/toast";
 import { Button } from "@/ui/Button";
@@ -62,6 +63,7 @@ export function SignInScreen(): ReactElement {
               submit={sendCode}
               describe={describe}
             />
+            <TermsInBrief />
           </>
         )}
         {step.name === "code" && (

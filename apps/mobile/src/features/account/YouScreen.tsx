@@ -1,9 +1,10 @@
 import type { User } from "@canyon-topo/core";
-import { mdiLogout, mdiNotebookOutline, mdiPencilOutline, mdiPlus } from "@mdi/js";
+import { mdiLogout, mdiNotebookOutline, mdiPencilOutline, mdiPlus, mdiShieldCheckOutline } from "@mdi/js";
 import { router, useFocusEffect } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { session, useUser } from "@/api/session";
+import { usePending } from "@/features/outbox/usePending";
 import { useWords } from "@/i18n/words";
 import { useUnreadable } from "@/storage/unreadable";
 import { attempt } from "@/ui/attempt";
@@ -16,7 +17,9 @@ import { Sheet } from "@/ui/Sheet";
 import { Tag } from "@/ui/Tag";
 import { refreshUser, signOut } from "./account";
 import { addCanyon } from "./addCanyon";
+import { BanNotice } from "./BanNotice";
 import { NicknameForm } from "./NicknameForm";
+import { PrivacyCard } from "./PrivacyCard";
 import { requireSignIn } from "./requireSignIn";
 import { SettingsCard } from "./SettingsCard";
 
@@ -24,11 +27,13 @@ export function YouScreen(): ReactElement {
   const { t } = useWords();
   const user = useUser();
   const hasUnreadable = useUnreadable(({ keys }) => keys.size > 0);
+  const unsent = usePending().length;
   useFocusEffect(refreshUser);
   return (
     <Screen main title={t("common.tabs.you")}>
       <Page>
         {hasUnreadable && <Notice text={t("common.unreadable")} />}
+        <BanNotice />
         {user ? <AccountCard user={user} /> : <SignedOutCard />}
         <Card title={t("account.contribute")}>
           <View>
@@ -36,11 +41,20 @@ export function YouScreen(): ReactElement {
             <ListItem
               icon={mdiNotebookOutline}
               title={t("account.contributions")}
+              detail={unsent > 0 ? t("outbox.count", { count: unsent }) : undefined}
               onPress={() => router.push("/contributions")}
             />
+            {user?.role === "moderator" && (
+              <ListItem
+                icon={mdiShieldCheckOutline}
+                title={t("moderation.queue")}
+                onPress={() => router.push("/queue")}
+              />
+            )}
           </View>
         </Card>
         <SettingsCard />
+        <PrivacyCard />
       </Page>
     </Screen>
   );

@@ -1,10 +1,18 @@
 import type { Canyon, Track } from "@canyon-topo/core";
-import { mdiDotsVertical, mdiFileExportOutline, mdiPencilOutline, mdiShareVariant } from "@mdi/js";
+import {
+  mdiDotsVertical,
+  mdiFileExportOutline,
+  mdiFlagOutline,
+  mdiPencilOutline,
+  mdiShareVariant,
+} from "@mdi/js";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useUser } from "@/api/session";
 import { absoluteUrl } from "@/api/transfer";
+import { requireSignIn } from "@/features/account/requireSignIn";
+import { FlagSheet } from "@/features/moderation/FlagSheet";
 import { useWords } from "@/i18n/words";
 import { shareFile } from "@/platform/shareFile";
 import { shareText } from "@/platform/shareText";
@@ -18,11 +26,16 @@ export function CanyonMenu({ canyon }: { canyon: Canyon }): ReactElement {
   const { t, measures } = useWords();
   const user = useUser();
   const [isOpen, setOpen] = useState(false);
+  const [isFlagging, setFlagging] = useState(false);
   const mayEdit = user !== null && (user.id === canyon.authorId || user.role === "moderator");
 
   const edit = (): void => {
     setOpen(false);
     router.push(`/edit/${canyon.id}`);
+  };
+  const flag = async (): Promise<void> => {
+    setOpen(false);
+    setFlagging(await requireSignIn());
   };
   // The sheet stays open under the system's own: iOS drops one that is presented while another closes.
   const share = async (): Promise<void> => {
@@ -63,8 +76,18 @@ export function CanyonMenu({ canyon }: { canyon: Canyon }): ReactElement {
                 onPress={() => attempt(() => exportGpx(track))}
               />
             ))}
+            {canyon.status === "published" && user?.id !== canyon.authorId && (
+              <ListItem icon={mdiFlagOutline} title={t("moderation.flag.canyon")} onPress={flag} />
+            )}
           </View>
         </Sheet>
+      )}
+      {isFlagging && (
+        <FlagSheet
+          target={{ targetType: "canyon", targetId: canyon.id }}
+          title={t("moderation.flag.canyon")}
+          onClose={() => setFlagging(false)}
+        />
       )}
     </>
   );

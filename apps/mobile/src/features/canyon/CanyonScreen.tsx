@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { isTemporary } from "@/api/failure";
+import { WriteReportButton } from "@/features/conditions/WriteReportButton";
 import { DownloadButton } from "@/features/library/DownloadButton";
 import { FavouriteButton } from "@/features/search/favourites";
 import { PrintButton } from "@/features/topo/PrintButton";
@@ -21,8 +22,9 @@ import { type CanyonView, useCanyon } from "./useCanyon";
 const TABS = {
   overview: OverviewTab,
   description: deferred(async () => (await import("./DescriptionTab")).DescriptionTab),
-  topo: deferred(async () => (await import("@/features/topo/TopoTab")).TopoTab),
+  topo: deferred(async () => (await import("@/features/conditions/TopoWithReports")).TopoWithReports),
   map: deferred(async () => (await import("@/features/map/MapTab")).MapTab),
+  conditions: deferred(async () => (await import("@/features/conditions/ConditionsTab")).ConditionsTab),
 } satisfies Record<string, ComponentType<{ canyon: Canyon }>>;
 
 type Tab = keyof typeof TABS;
@@ -50,10 +52,12 @@ export function CanyonScreen(): ReactElement {
         </>
       }
       footer={
-        tab === "overview" &&
-        isListed && (
-          <DownloadButton canyon={canyon} latestVersion={view.latestVersion} style={styles.action} />
-        )
+        tab === "conditions"
+          ? isListed && <WriteReportButton canyonId={canyon.id} />
+          : tab === "overview" &&
+            isListed && (
+              <DownloadButton canyon={canyon} latestVersion={view.latestVersion} style={styles.action} />
+            )
       }
     >
       <TopTabs

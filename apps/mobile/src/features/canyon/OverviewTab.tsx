@@ -2,6 +2,7 @@ import type { Canyon } from "@canyon-topo/core";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
+import { Gallery, LatestReport } from "@/features/conditions/LatestReport";
 import { useWords } from "@/i18n/words";
 import { Card, Muted, Page, Row } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
@@ -36,8 +37,10 @@ export function OverviewTab({ canyon }: { canyon: Canyon }): ReactElement {
       )}
       <TimeCard canyon={canyon} />
       <Figures canyon={canyon} />
+      <LatestReport canyon={canyon} />
       <Equipment items={canyon.equipment} />
       <Facts canyon={canyon} />
+      <Gallery canyon={canyon} />
       {canyon.start && <Nearby canyonId={canyon.id} start={canyon.start} />}
       <Muted small>
         {canyon.authorNickname

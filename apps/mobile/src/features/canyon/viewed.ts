@@ -1,5 +1,6 @@
 import { canyonSchema } from "@canyon-topo/core";
 import * as z from "zod";
+import { viewedReports } from "@/features/conditions/storedReports";
 import { createCollection } from "@/storage/collection";
 import { createFolder } from "@/storage/folder";
 import type { Format } from "@/storage/format";
@@ -23,7 +24,10 @@ const viewedAt = createCollection(viewedAtFormat);
 /** The latest canyons that were opened stay readable when the server fails, downloaded or not. */
 export const readViewed = copies.read;
 
+export const isViewed = (id: string): boolean => id in viewedAt.read();
+
 export async function dropViewed(id: string): Promise<void> {
+  await viewedReports.remove(id);
   await copies.remove(id);
   viewedAt.remove(id);
 }

@@ -1,9 +1,11 @@
 import { createHash } from "node:crypto";
 import { canyonBbox, PACKAGE_MARGIN_M } from "@canyon-topo/core";
+import { packagedReports } from "@/features/conditions/storedReports";
 import { files } from "@/platform/files";
 import { keyValue } from "@/platform/keyValue";
 import { canyonDocument } from "@/testing/canyons";
 import { answerRequests, refusal } from "@/testing/network";
+import { reportList } from "@/testing/reports";
 import { downloadCanyon } from "./downloadCanyon";
 import { deleteDownload, downloads, guides, mapPath, spaceUsed, tidyLibrary } from "./downloads";
 
@@ -35,6 +37,7 @@ function serve(canyon, fault = () => null) {
     const instead = fault(request, manifest);
     if (instead !== null) return instead;
     if (request.path === `/canyons/${canyon.id}`) return { body: canyon };
+    if (request.path.endsWith("/reports")) return { body: reportList() };
     if (request.path.endsWith("/package")) return { body: manifest };
     return ARCHIVE.test(request.path)
       ? { body: archives.find(({ file }) => file.url === request.path).bytes }
@@ -51,7 +54,7 @@ const download = (hooks = {}, canyonId = id) =>
   });
 
 async function onDevice() {
-  const paths = [...(await files.list("guides")), ...(await files.list("maps"))];
+  const paths = (await Promise.all(["guides", "guide-reports", "maps"].map(files.list))).flat();
   return {
     entries: { ...downloads.read() },
     files: await Promise.all(paths.map(async (path) => [path, await files.readText(path)])),
@@ -85,6 +88,7 @@ test("a download holds the canyon and its verified maps, and reports its progres
     maps: [{ kind: "vector" }, { kind: "terrain" }],
   });
   expect(await guides.read(entry.guideId)).toEqual(first);
+  expect(await packagedReports.read(entry.guideId)).toMatchObject(reportList());
   expect(await files.readText(mapPath(entry.maps[1].sha256))).toMatch(/^terrain of/);
   expect(onProgress).toHaveBeenLastCalledWith(1);
 });
@@ -92,11 +96,12 @@ test("a download holds the canyon and its verified maps, and reports its progres
 const at = (ending, answer) => (request) => (request.path.endsWith(ending) ? answer : null);
 const FAILURES = [
   ["the canyon does not arrive", (canyon) => serve(canyon, at(id, undefined))],
+  ["the reports do not arrive", (canyon) => serve(canyon, at("/reports", undefined))],
   ["the manifest is refused", (canyon) => serve(canyon, at("/package", refusal(503, "unavailable")))],
   ["the first archive does not arrive", (canyon) => serve(canyon, at("/vector", undefined))],
   ["the last archive is gone", (canyon) => serve(canyon, at("/terrain", refusal(404, "not_found")))],
   ["an archive is damaged", (canyon) => serve(canyon, at("/terrain", { body: Uint8Array.of(1, 2, 3) }))],
-  ...[1, 2, 3].map((number) => [
+  ...[1, 2, 3, 4].map((number) => [
     `the disk fills at file ${number}`,
     (canyon) => [serve(canyon), failWrite(number)],
   ]),
@@ -160,7 +165,7 @@ test("an update that did not move the canyon fetches no map, even when the map s
   serve({ ...renamed, version: 3 }, at("/package", refusal(503, "unavailable")));
   expect(await download()).toBe(true);
   expect(downloads.read()[id]).toMatchObject({ version: 3, name: "Renamed", maps, mapMissing: false });
-  expect((await onDevice()).files).toHaveLength(3);
+  expect((await onDevice()).files).toHaveLength(4);
 });
 
 test("with no map to be had the guide is saved on request, and gets its map later", async () => {

@@ -1,6 +1,7 @@
 import { type Canyon, canyonBbox, PACKAGE_MARGIN_M } from "@canyon-topo/core";
 import { fetchCanyon } from "@/api/canyons";
 import { Unreachable } from "@/api/failure";
+import { fetchReports, packagedReports, type ReportsCopy } from "@/features/conditions/storedReports";
 import { newId } from "@/platform/crypto";
 import { files } from "@/platform/files";
 import { keepStorage } from "@/platform/keepStorage";
@@ -67,6 +68,7 @@ async function withoutNewMap(
 
 function store(
   canyon: Canyon,
+  reports: ReportsCopy,
   savedAt: string,
   { newFiles, ...map }: FetchedMap,
   signal: AbortSignal,
@@ -80,7 +82,10 @@ function store(
       await files.write(mapPath(sha256), bytes);
     }
     const guideId = newId();
-    const sizeBytes = (await guides.write(guideId, canyon)) + sizeOfMaps(map.maps);
+    const sizeBytes =
+      (await guides.write(guideId, canyon)) +
+      (await packagedReports.write(guideId, reports)) +
+      sizeOfMaps(map.maps);
     if (signal.aborted) return;
     const { id: canyonId, name, region, version } = canyon;
     downloads.put(canyonId, { canyonId, name, region, version, savedAt, sizeBytes, guideId, ...map });
@@ -96,6 +101,7 @@ export async function downloadCanyon(canyonId: string, hooks: DownloadHooks): Pr
   keepStorage();
   // Without a token, so that only what is published is ever kept outside a session.
   const canyon = await fetchCanyon(canyonId, { signal, token: null });
+  const reports = await fetchReports(canyonId, { signal });
   const savedAt = new Date().toISOString();
   let failure: unknown = null;
   const fetched = await fetchMap(canyon, hooks).catch((error: unknown) => {
@@ -105,6 +111,6 @@ export async function downloadCanyon(canyonId: string, hooks: DownloadHooks): Pr
   });
   const map = fetched ?? (await withoutNewMap(canyon, failure, hooks));
   if (!map) return false;
-  await store(canyon, savedAt, map, signal);
+  await store(canyon, reports, savedAt, map, signal);
   return !signal.aborted;
 }

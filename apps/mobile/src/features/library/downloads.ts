@@ -1,5 +1,6 @@
 import { bboxSchema, type Canyon, canyonSchema, packageFileSchema } from "@canyon-topo/core";
 import * as z from "zod";
+import { packagedReports, type ReportsCopy } from "@/features/conditions/storedReports";
 import { files } from "@/platform/files";
 import { exclusively } from "@/platform/otherTabs";
 import { createCollection } from "@/storage/collection";
@@ -57,8 +58,18 @@ async function removeUnusedFiles(): Promise<void> {
   const kept = Object.values(downloads.read());
   const guideIds = new Set(kept.map(({ guideId }) => guideId));
   const mapPaths = new Set(kept.flatMap(({ maps }) => maps.map(({ sha256 }) => mapPath(sha256))));
-  for (const id of await guides.ids()) if (!guideIds.has(id)) await guides.remove(id);
+  for (const folder of [guides, packagedReports]) {
+    for (const id of await folder.ids()) if (!guideIds.has(id)) await folder.remove(id);
+  }
   for (const path of await files.list(MAPS)) if (!mapPaths.has(path)) await files.remove(path);
+}
+
+/** Reports are refreshed in place, with no update. Does nothing for a canyon that is not downloaded. */
+export function replaceReports(canyonId: string, reports: ReportsCopy): Promise<void> {
+  return exclusively("library", async () => {
+    const download = downloads.read()[canyonId];
+    if (download) await packagedReports.write(download.guideId, reports);
+  });
 }
 
 export const deleteDownload = (canyonId: string): Promise<void> =>

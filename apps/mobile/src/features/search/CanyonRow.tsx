@@ -7,6 +7,7 @@ import { Text, TouchableRipple } from "react-native-paper";
 import { AccessTag, isRegulated } from "@/features/canyon/access";
 import { GradeBadge } from "@/features/canyon/GradeBadge";
 import { describeRope } from "@/features/canyon/rope";
+import { ConditionsLine } from "@/features/conditions/tags";
 import { downloads } from "@/features/library/downloads";
 import { useWords } from "@/i18n/words";
 import { Icon } from "@/ui/Icon";
@@ -19,7 +20,7 @@ type Props = { canyon: CanyonSummary /** Where its distance is measured from. */
 /** A canyon in a list. A tap opens it. */
 export const CanyonRow = memo(function CanyonRow({ canyon, from }: Props): ReactElement {
   const words = useWords();
-  const { t, dates } = words;
+  const { t } = words;
   const { palette } = useTheme();
   const isDownloaded = downloads.use((all) => canyon.id in all);
   const isFavourite = favourites.use((all) => canyon.id in all);
@@ -59,9 +60,7 @@ export const CanyonRow = memo(function CanyonRow({ canyon, from }: Props): React
         </Row>
         <Row>
           {isRegulated(canyon) && <AccessTag canyon={canyon} />}
-          <Muted small>
-            {canyon.latestReportDate ? dates.day(canyon.latestReportDate) : t("search.noReports")}
-          </Muted>
+          <ConditionsLine conditions={canyon} />
         </Row>
       </View>
     </TouchableRipple>

@@ -1,8 +1,12 @@
 import { Stack } from "expo-router";
 import { type ReactElement, useEffect } from "react";
+import { followBlocks } from "@/features/account/blocks";
 import { syncCatalogue } from "@/features/catalogue/catalogue";
+import { startQuietRefresh } from "@/features/conditions/quietRefresh";
 import { tidyLibrary } from "@/features/library/downloads";
 import { MapQuestion } from "@/features/library/MapQuestion";
+import { startOutbox } from "@/features/outbox/courier";
+import { UnsignedQuestion } from "@/features/outbox/UnsignedQuestion";
 import { onWake } from "@/platform/wake";
 import { Providers } from "./Providers";
 import { SafetyNotice } from "./SafetyNotice";
@@ -16,10 +20,14 @@ function startBackgroundWork(): () => void {
 
 export function Shell(): ReactElement {
   useEffect(startBackgroundWork, []);
+  useEffect(startOutbox, []);
+  useEffect(startQuietRefresh, []);
+  useEffect(followBlocks, []);
   return (
     <Providers>
       <Stack screenOptions={{ headerShown: false }} />
       <MapQuestion />
+      <UnsignedQuestion />
       <SafetyNotice />
     </Providers>
   );

@@ -36,7 +36,6 @@ export const searchMessages = defineMessages(
     unfavourite: "Remove from favourites",
     isFavourite: "Favourite",
     unknownRegion: "Region unknown",
-    noReports: "No reports yet",
     neverSynced: "Connect once to get the list of canyons. After that, search works with no signal.",
     empty: {
       title: "No canyons yet",
@@ -84,7 +83,6 @@ export const searchMessages = defineMessages(
     unfavourite: "Retirer des favoris",
     isFavourite: "Favori",
     unknownRegion: "Région inconnue",
-    noReports: "Aucune observation",
     neverSynced:
       "Connectez-vous une fois au réseau pour recevoir la liste des canyons. La recherche marche ensuite sans réseau.",
     empty: {

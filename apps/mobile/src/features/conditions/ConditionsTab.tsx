@@ -1,0 +1,142 @@
+import type { Canyon, Report } from "@canyon-topo/core";
+import { mdiArrowUp, mdiWaves } from "@mdi/js";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { type ReactElement, useMemo, useRef } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { describeFailure, isTemporary } from "@/api/failure";
+import { PendingCard } from "@/features/outbox/PendingCard";
+import { usePending } from "@/features/outbox/usePending";
+import { useWords } from "@/i18n/words";
+import { Button } from "@/ui/Button";
+import { Muted, pageContent, Row } from "@/ui/layout";
+import { Empty, Failed, Loading } from "@/ui/states";
+import { FieldError } from "@/ui/TextField";
+import { ReportCard } from "./ReportCard";
+import { fetchReports } from "./storedReports";
+import { useNewReports } from "./useNewReports";
+import { type ReportsView, useConditions, useReports, useShown } from "./useReports";
+import { Warnings } from "./Warnings";
+
+export function ConditionsTab({ canyon }: { canyon: Canyon }): ReactElement {
+  const { t } = useWords();
+  const view = useReports(canyon);
+  const conditions = useConditions(canyon, view);
+  const news = useNewReports(canyon.id, view);
+  const older = useOlderReports(canyon.id, view.copy?.next);
+  const pending = usePending(canyon.id);
+  const list = useRef<FlatList<Report>>(null);
+  const reports = [
+    ...new Map([...view.reports, ...older.reports].map((each) => [each.id, each])).values(),
+  ].filter(({ id }) => !pending.some((item) => item.id === id));
+
+  const showNews = async (): Promise<void> => {
+    await news.show();
+    list.current?.scrollToOffset({ offset: 0 });
+  };
+  return (
+    <>
+      <View role="status" style={styles.banner}>
+        {news.count > 0 && (
+          <Button
+            mode="filled"
+            icon={mdiArrowUp}
+            label={t("conditions.newReports", { count: news.count })}
+            onPress={showNews}
+            style={styles.bannerButton}
+          />
+        )}
+      </View>
+      <FlatList
+        ref={list}
+        data={reports}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <ReportCard
+            report={{ ...item, canyonName: canyon.name }}
+            obstacles={canyon.obstacles}
+            isNew={news.markedIds.has(item.id)}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <LastChecked view={view} />
+            <Warnings conditions={conditions} view={view} beside={reports[0]} />
+            {pending.map((item) => (
+              <PendingCard key={item.id} item={item} obstacles={canyon.obstacles} />
+            ))}
+          </View>
+        }
+        ListEmptyComponent={
+          pending.length === 0 || !view.copy ? <NoReports canyon={canyon} view={view} /> : null
+        }
+        ListFooterComponent={older.more}
+        contentContainerStyle={[pageContent, styles.content]}
+      />
+    </>
+  );
+}
+
+function LastChecked({
+  view: { copy, error, refreshing, refresh },
+}: {
+  view: ReportsView;
+}): ReactElement | null {
+  const { t, dates } = useWords();
+  if (!copy) return null;
+  return (
+    <Row style={styles.checked}>
+      <Muted small>{t("conditions.lastChecked", { time: dates.moment(copy.checkedAt) })}</Muted>
+      <Button
+        mode="text"
+        label={t(error ? "common.retry" : "conditions.refresh")}
+        busy={refreshing}
+        onPress={refresh}
+      />
+    </Row>
+  );
+}
+
+function NoReports({ canyon, view }: { canyon: Canyon; view: ReportsView }): ReactElement {
+  const { t } = useWords();
+  const { copy, error, refreshing, refresh } = view;
+  if (copy) return <Empty icon={mdiWaves} title={t("conditions.none")} body={t("conditions.empty")} />;
+  if (canyon.status !== "published" || (error && !isTemporary(error))) {
+    return <Empty icon={mdiWaves} title={t("conditions.notPublished")} />;
+  }
+  if (!error || copy === undefined) return <Loading />;
+  return <Failed error={error} body={t("conditions.notOnDevice")} retrying={refreshing} onRetry={refresh} />;
+}
+
+/** The pages after the first, which the device does not keep. */
+function useOlderReports(
+  canyonId: string,
+  start: string | null | undefined,
+): { reports: Report[]; more: ReactElement | null } {
+  const { t } = useWords();
+  const { data, error, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+    queryKey: ["reports", canyonId, "older", start],
+    queryFn: ({ pageParam, signal }) => fetchReports(canyonId, { cursor: pageParam, signal }),
+    initialPageParam: start ?? undefined,
+    getNextPageParam: ({ next }) => next,
+    // Fetched on request, and from then on refreshed with the rest.
+    enabled: ({ state }) => state.data !== undefined,
+    gcTime: 0,
+    meta: { isPublic: true },
+  });
+  const reports = useShown(useMemo(() => data?.pages.flatMap((page) => page.reports) ?? [], [data]));
+  const more = (
+    <View style={styles.header}>
+      {error && <FieldError>{describeFailure(error)}</FieldError>}
+      <Button label={t("conditions.older")} busy={isFetching} onPress={fetchNextPage} />
+    </View>
+  );
+  return { reports, more: start && (!data || hasNextPage) ? more : null };
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: 0 },
+  header: { gap: 12 },
+  checked: { justifyContent: "space-between", flexWrap: "nowrap", marginRight: -12, marginBottom: -12 },
+  banner: { alignItems: "center" },
+  bannerButton: { marginTop: 8 },
+});

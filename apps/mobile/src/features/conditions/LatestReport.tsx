@@ -1,0 +1,90 @@
+import { type Canyon, placedReportListSchema } from "@canyon-topo/core";
+import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import { path, request } from "@/api/request";
+import { useWords } from "@/i18n/words";
+import { Card, Muted, Row } from "@/ui/layout";
+import { Photos } from "./Photos";
+import { AnchorTag, VisitDate, WaterTag } from "./tags";
+import { useConditions, useReports, useShown } from "./useReports";
+import { Warnings } from "./Warnings";
+
+/** The past week's warnings, then the latest report. */
+export function LatestReport({ canyon }: { canyon: Canyon }): ReactElement {
+  const { t, dates } = useWords();
+  const view = useReports(canyon);
+  const conditions = useConditions(canyon, view);
+  const { latestReportDate: visitDate, latestWaterLevel: level } = conditions;
+  // The conditions may be fresher than the reports, and one report's words must not go under another's date.
+  const [newest] = view.reports;
+  const report = newest?.visitDate === visitDate && newest.waterLevel === level ? newest : undefined;
+  return (
+    <>
+      <Warnings conditions={conditions} view={view} />
+      <TouchableRipple
+        borderless
+        role="button"
+        onPress={() => router.setParams({ tab: "conditions" })}
+        style={styles.link}
+      >
+        <Card
+          title={t("conditions.latest")}
+          aside={
+            visitDate && (
+              <Row>
+                <VisitDate visitDate={visitDate} />
+              </Row>
+            )
+          }
+        >
+          {visitDate && level ? (
+            <Row>
+              <WaterTag level={level} visitDate={visitDate} />
+              {report && <AnchorTag state={report.anchorState} />}
+            </Row>
+          ) : (
+            <Muted>{t("conditions.none")}</Muted>
+          )}
+          {report && (
+            <Text variant="bodyMedium" numberOfLines={3}>
+              {report.text}
+            </Text>
+          )}
+          {view.error && view.copy ? (
+            <Muted small>{t("conditions.lastChecked", { time: dates.moment(view.copy.checkedAt) })}</Muted>
+          ) : null}
+        </Card>
+      </TouchableRipple>
+    </>
+  );
+}
+
+const GALLERY_PHOTOS = 12;
+
+/** The newest photos. Absent with no signal: downloads hold none. */
+export function Gallery({ canyon }: { canyon: Canyon }): ReactElement | null {
+  const { t, dates } = useWords();
+  const { data } = useQuery({
+    queryKey: ["reports", canyon.id, "photos"],
+    queryFn: ({ signal }) => {
+      const options = { query: { limit: GALLERY_PHOTOS }, signal, token: null };
+      return request(path`/canyons/${canyon.id}/photos`, placedReportListSchema, options);
+    },
+    enabled: canyon.status === "published",
+    meta: { isPublic: true },
+  });
+  const photos = useShown(data?.reports ?? []).flatMap(({ photos, authorNickname, visitDate }) =>
+    photos.map((photo) => ({ ...photo, caption: `${authorNickname} · ${dates.day(visitDate)}` })),
+  );
+  if (photos.length === 0) return null;
+  return (
+    <Card title={t("conditions.photo.gallery")}>
+      <Photos photos={photos.slice(0, GALLERY_PHOTOS)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ link: { borderRadius: 14 } });

@@ -1,0 +1,226 @@
+import {
+  ANCHOR_STATES,
+  type AnchorState,
+  earliestVisitDate,
+  MAX_REPORT_LENGTH,
+  MIN_REPORT_LENGTH,
+  type Obstacle,
+  WATER_LEVELS,
+} from "@canyon-topo/core";
+import {
+  mdiAlert,
+  mdiAlertCircleOutline,
+  mdiCheck,
+  mdiCloseCircleOutline,
+  mdiHelpCircleOutline,
+  mdiLinkVariantOff,
+  mdiSend,
+} from "@mdi/js";
+import { type ReactElement, useRef, useState } from "react";
+import { ScrollView, StyleSheet, type TextInput, View } from "react-native";
+import { session } from "@/api/session";
+import { BanNotice } from "@/features/account/BanNotice";
+import { outbox, queueReport, type ReportPhoto, type Written } from "@/features/outbox/outbox";
+import { signInToSend } from "@/features/outbox/signInToSend";
+import { today } from "@/i18n/dates";
+import { useWords } from "@/i18n/words";
+import { newId } from "@/platform/crypto";
+import { keepStorage } from "@/platform/keepStorage";
+import { toast } from "@/platform/toast";
+import { attempt } from "@/ui/attempt";
+import { Button } from "@/ui/Button";
+import { Chip, Choices } from "@/ui/Chip";
+import { DateField } from "@/ui/DateField";
+import { Icon } from "@/ui/Icon";
+import { Muted, pageContent, Row } from "@/ui/layout";
+import { Notice } from "@/ui/Notice";
+import { goBack, Screen } from "@/ui/Screen";
+import { TextField } from "@/ui/TextField";
+import { ANCHOR_TONES, LevelBars, WATER_TONES } from "../tags";
+import { blankFields, type Fields, fieldsOf, readFields, reportDrafts } from "./fields";
+import { ObstacleField } from "./ObstacleField";
+import { PhotosField } from "./PhotosField";
+import { Tiles } from "./Tiles";
+
+const ANCHOR_ICONS: Record<AnchorState, string> = {
+  good: mdiCheck,
+  worn: mdiAlertCircleOutline,
+  damaged: mdiLinkVariantOff,
+  missing: mdiCloseCircleOutline,
+  unknown: mdiHelpCircleOutline,
+};
+
+type Props = {
+  canyonId: string;
+  canyonName: string;
+  obstacles: readonly Obstacle[];
+  /** The report to change. Left out, a new one is written. */
+  original?: Written;
+};
+
+export function ReportForm({ canyonId, canyonName, obstacles, original }: Props): ReactElement {
+  const { t } = useWords();
+  const draftId = original?.id ?? canyonId;
+  const start = (): Fields => (original ? fieldsOf(original.observation) : blankFields(today()));
+  const [id] = useState(() => original?.id ?? newId());
+  const [isResumed, setResumed] = useState(() => draftId in reportDrafts.read());
+  const [fields, setFields] = useState(() => reportDrafts.read()[draftId] ?? start());
+  const [photos, setPhotos] = useState<ReportPhoto[]>(original?.photos ?? []);
+  const [isAdding, setAdding] = useState(false);
+  const [isSaving, setSaving] = useState(false);
+  const [wasTried, setTried] = useState(false);
+  const rejection = outbox.use((all) => all[id]?.rejection);
+  const page = useRef<ScrollView>(null);
+  const textInput = useRef<TextInput>(null);
+  const temperatureInput = useRef<TextInput>(null);
+  const { observation, problems } = readFields(fields, t, { today: today(), original });
+  const shown = wasTried ? problems : { visitDate: problems.visitDate };
+
+  const change = (changes: Partial<Fields>): void => {
+    const changed = { ...fields, ...changes };
+    setFields(changed);
+    try {
+      reportDrafts.put(draftId, changed);
+    } catch {
+      // A full disk is reported when the report is saved, not at each key.
+    }
+  };
+  const startAgain = (): void => {
+    reportDrafts.remove(draftId);
+    setFields(start());
+    setResumed(false);
+  };
+  const showProblem = (): void => {
+    setTried(true);
+    if (problems.visitDate || problems.waterLevel) page.current?.scrollTo({ y: 0 });
+    else (problems.text ? textInput : temperatureInput).current?.focus();
+  };
+  const save = async (): Promise<void> => {
+    if (!observation) return showProblem();
+    setSaving(true);
+    keepStorage();
+    const { token, user } = session.get();
+    const author = original?.author ?? user;
+    const onServer = original ? "yes" : "no";
+    if (
+      !(await attempt(() => queueReport({ id, canyonId, canyonName, author, observation, photos, onServer })))
+    ) {
+      return setSaving(false);
+    }
+    reportDrafts.remove(draftId);
+    if (!token) {
+      toast(t("outbox.savedSignedOut"));
+      await signInToSend(original?.author ? [] : [id]);
+    }
+    goBack();
+  };
+  return (
+    <Screen
+      title={t(original ? "reportForm.editTitle" : "conditions.write")}
+      subtitle={canyonName}
+      footer={
+        <Button
+          mode="filled"
+          icon={mdiSend}
+          label={t("reportForm.send")}
+          busy={isSaving}
+          disabled={isAdding}
+          onPress={save}
+          style={styles.send}
+        />
+      }
+    >
+      <ScrollView
+        ref={page}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[pageContent, styles.page]}
+      >
+        <BanNotice />
+        {rejection ? <Notice tone="danger" title={t("outbox.refused")} text={rejection} /> : null}
+        {isResumed && (
+          <Notice
+            tone="neutral"
+            text={t("reportForm.resumed")}
+            action={<Button mode="text" label={t("reportForm.startAgain")} onPress={startAgain} />}
+          />
+        )}
+        <DateField
+          label={t("reportForm.visitDate")}
+          value={fields.visitDate}
+          min={earliestVisitDate(today())}
+          max={today()}
+          onChange={(visitDate) => change({ visitDate })}
+          error={shown.visitDate}
+        />
+        <Tiles
+          label={t("reportForm.waterLevel")}
+          options={WATER_LEVELS}
+          value={fields.waterLevel}
+          name={(level) => t(`canyon.water.${level}`)}
+          figure={(level, color) => <LevelBars level={level} color={color} size={22} />}
+          tones={WATER_TONES}
+          onPress={(waterLevel) => change({ waterLevel })}
+          error={shown.waterLevel}
+        />
+        <Tiles
+          label={t("reportForm.anchorState")}
+          options={ANCHOR_STATES}
+          value={fields.anchorState}
+          name={(state) => t(`reportForm.anchors.${state}`)}
+          figure={(state, color) => <Icon path={ANCHOR_ICONS[state]} size={22} color={color} />}
+          tones={ANCHOR_TONES}
+          onPress={(anchorState) => change({ anchorState })}
+        />
+        <TextField
+          ref={textInput}
+          multiline
+          label={t("reportForm.text.label")}
+          value={fields.text}
+          onChangeText={(text) => change({ text })}
+          help={t("reportForm.text.help", {
+            length: fields.text.trim().length,
+            least: MIN_REPORT_LENGTH,
+            most: MAX_REPORT_LENGTH,
+          })}
+          error={shown.text}
+        />
+        <View>
+          <Row>
+            <Chip
+              icon={mdiAlert}
+              label={t("reportForm.warning.label")}
+              selected={fields.warning}
+              onPress={() => change({ warning: !fields.warning })}
+            />
+          </Row>
+          <Muted small>{t("reportForm.warning.help")}</Muted>
+        </View>
+        {obstacles.length > 0 && (
+          <ObstacleField
+            obstacles={obstacles}
+            value={fields.obstacleId}
+            onChange={(obstacleId) => change({ obstacleId })}
+          />
+        )}
+        <PhotosField photos={photos} onChange={setPhotos} isAdding={isAdding} onAdding={setAdding} />
+        <Choices
+          label={t("reportForm.descended.label")}
+          options={[true, false]}
+          name={(descended) => t(descended ? "reportForm.descended.yes" : "reportForm.descended.no")}
+          value={fields.descended}
+          onPress={(descended) => change({ descended })}
+        />
+        <TextField
+          ref={temperatureInput}
+          inputMode="decimal"
+          label={t("reportForm.temperature")}
+          value={fields.waterTempC}
+          onChangeText={(waterTempC) => change({ waterTempC })}
+          error={shown.waterTempC}
+        />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ page: { gap: 16, paddingTop: 4 }, send: { flexGrow: 1 } });
