@@ -1,8 +1,8 @@
 import { coreMessages } from "@canyon-topo/core";
 import { accountMessages } from "./messages/account";
 import { commonMessages } from "./messages/common";
-import { contributionsMessages } from "./messages/contributions";
 import { conditionsMessages, reportFormMessages } from "./messages/conditions";
+import { contributionsMessages } from "./messages/contributions";
 import { detailMessages } from "./messages/detail";
 import { editorMessages } from "./messages/editor";
 import { gradeMessages } from "./messages/grades";
