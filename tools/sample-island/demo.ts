@@ -5,6 +5,7 @@ import { writeFile } from "node:fs/promises";
 import { createInterface } from "node:readline";
 import { sampleIsland } from ".";
 import { loadIsland, SAMPLE_MODERATOR } from "./load";
+import { addIslandRoads } from "./roads";
 
 const DATA_DIR = "demo-data";
 const LOADED = `${DATA_DIR}/island-loaded`;
@@ -13,6 +14,7 @@ const PORT = "8090";
 
 console.log("Preparing Sample Island…");
 const island = await sampleIsland();
+await addIslandRoads(DATA_DIR).catch(({ message }) => console.warn(`The demo has no driving. ${message}`));
 
 const server = spawn(
   process.execPath,

@@ -16,8 +16,8 @@ export type SampleIsland = {
 };
 
 const ROOT = fileURLToPath(new URL("../..", import.meta.url));
-/** The generator, and the server's code with which it writes archives. */
-const INPUTS = ["tools/sample-island", "apps/server/src/maps"];
+/** The generator, and the server's code with which it writes archives and roads. */
+const INPUTS = ["tools/sample-island", "apps/server/src/maps", "apps/server/src/routing"];
 
 async function inputsHash(): Promise<string> {
   const hash = createHash("sha256");

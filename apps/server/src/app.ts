@@ -24,6 +24,7 @@ import { mapRoutes } from "./maps/routes";
 import { moderationRoutes } from "./moderation/routes";
 import { reportListRoutes } from "./reports/listRoutes";
 import { reportRoutes } from "./reports/routes";
+import { drivingRoutes } from "./routing/routes";
 import type { Api, Services } from "./services";
 import { siteRoutes } from "./siteRoutes";
 
@@ -38,6 +39,7 @@ const AREAS: ((app: Api, services: Services) => Promise<void> | void)[] = [
   reportListRoutes,
   moderationRoutes,
   mapRoutes,
+  drivingRoutes,
 ];
 
 export type AppOptions = { config: Config; db: Database; now?: () => Date; logStream?: LogStream };

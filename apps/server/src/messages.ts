@@ -14,6 +14,7 @@ import { httpMessages } from "./http/messages";
 import { mappingMessages } from "./maps/messages";
 import { moderationMessages } from "./moderation/messages";
 import { postingMessages } from "./reports/messages";
+import { routingMessages } from "./routing/messages";
 
 export const serverMessages = {
   ...coreMessages,
@@ -23,6 +24,7 @@ export const serverMessages = {
   mapping: mappingMessages,
   moderation: moderationMessages,
   posting: postingMessages,
+  routing: routingMessages,
 };
 
 export type ServerKey = KeyOf<typeof serverMessages>;

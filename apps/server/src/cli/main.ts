@@ -1,11 +1,12 @@
 import { Command } from "commander";
 import packageJson from "../../../../package.json";
 import { rootCause } from "../http/logging";
+import { importRoadsCommand } from "./importRoads";
 import { serveCommand } from "./serve";
 
 const program = new Command("canyon-topo").description(packageJson.description).version(packageJson.version);
 
-const commands = [serveCommand()];
+const commands = [serveCommand(), importRoadsCommand()];
 for (const command of commands) {
   program.addCommand(
     command.option("--data <dir>", "the folder for the embedded database, maps and roads", "data"),

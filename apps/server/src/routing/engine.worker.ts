@@ -1,0 +1,27 @@
+import { verifiedTileDir } from "./graph";
+import { valhallaConfig } from "./valhalla";
+
+/** The process says `ready` or `fault` once, and then gives `reply` or `refusal` for each query. */
+export type EngineMessage = { ready: true } | { fault: string } | { reply: unknown } | { refusal: string };
+
+const say = (message: EngineMessage): unknown => process.send?.(message);
+
+// Ctrl-C reaches the whole group, but the server has requests to finish. It ends this process, or dies itself.
+for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});
+process.on("disconnect", () => process.kill(process.pid, "SIGKILL"));
+
+try {
+  const { Actor } = await import("@valhallajs/valhallajs");
+  const tileDir = await verifiedTileDir(String(process.argv[2]));
+  // Its log would hold people's positions.
+  const actor = new Actor(valhallaConfig({ tileDir, logs: false }));
+  process.on("message", (query: object) =>
+    actor.route(query).then(
+      (reply) => say({ reply }),
+      (error) => say({ refusal: error.message }),
+    ),
+  );
+  say({ ready: true });
+} catch (error) {
+  say({ fault: (error as Error).message });
+}
