@@ -61,6 +61,7 @@ const TABLE = {
   "GET /moderation/queue": [MODERATORS],
   "GET /moderation/actions": [MODERATORS],
   "POST /moderation/actions": [MODERATORS, () => ({ body: { ...onBystander, action: "restore" } })],
+  "GET /route": [allGet(503), () => ({ query: "from=42.5,1.5&to=42.6,1.6" })],
   "GET /tiles": [ANYONE],
   "GET /tiles/{kind}/{z}/{x}/{y}": [allGet(204), () => ({ params: { kind: "vector" } })],
   "GET /glyphs/{fontstack}/{range}.pbf": [ANYONE, () => ({ params: { range: "0-255" } })],
