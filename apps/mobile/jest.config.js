@@ -22,6 +22,7 @@ module.exports = {
     testMatch: ["<rootDir>/src/**/*.test.ts?(x)"],
     setupFilesAfterEnv: ["<rootDir>/src/testing/nativeModules.ts"],
     moduleNameMapper: {
+      "\\.pbf$": "<rootDir>/src/testing/fontAsset.ts",
       "^@/(.*)$": "<rootDir>/src/$1",
       "^@react-native-vector-icons/material-design-icons$": "<rootDir>/src/ui/PaperIcon.tsx",
     },

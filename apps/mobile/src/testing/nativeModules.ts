@@ -66,3 +66,26 @@ jest.mock("expo-image-manipulator", () => {
   };
   return { ImageManipulator: { manipulate: jest.fn(manipulate) }, SaveFormat: { JPEG: "jpeg" } };
 });
+
+jest.mock("expo-location", () => ({
+  Accuracy: { Highest: 5 },
+  PermissionStatus: { DENIED: "denied" },
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false, status: "undetermined" })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false, status: "denied" })),
+  watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
+}));
+
+// MapLibre's own components run, down to the native views and these modules.
+Object.assign(require("react-native").NativeModules, {
+  MLRNCameraModule: { setStop: jest.fn() },
+  MLRNLogModule: { onLog: () => ({ remove() {} }) },
+  MLRNMapViewModule: { queryRenderedFeaturesWithBounds: jest.fn(async () => []) },
+  MLRNOfflineModule: { getPacks: async () => [], setMaximumAmbientCacheSize: jest.fn() },
+  MLRNGeoJSONSourceModule: {},
+  MLRNImagesModule: {},
+  MLRNLocationModule: {},
+  MLRNNetworkModule: {},
+  MLRNStaticMapModule: {},
+  MLRNTransformRequestModule: {},
+  MLRNVectorSourceModule: {},
+});

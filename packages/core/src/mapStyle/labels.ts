@@ -32,7 +32,13 @@ export function labelLayers(source: string, colours: MapColours, units: Units): 
       id: "contour-label",
       "source-layer": "contour",
       filter: [">", ["get", "level"], 0],
-      layout: { ...text(height("ele", units, ""), 10.5), ...along, "text-padding": 14 },
+      layout: {
+        ...text(height("ele", units, ""), 10.5),
+        ...along,
+        "symbol-spacing": 160,
+        "text-max-angle": 45,
+        "text-padding": 10,
+      },
       paint: ink(colours.contourText, colours.halo),
     },
     {
@@ -58,7 +64,13 @@ export function labelLayers(source: string, colours: MapColours, units: Units): 
       "source-layer": "water",
       minzoom: 11,
       filter: shaped("LineString"),
-      layout: { ...text(name, 12.5), ...along, "text-max-angle": 45, "text-offset": [0, -0.9] },
+      layout: {
+        ...text(name, 12.5),
+        ...along,
+        "symbol-spacing": 200,
+        "text-max-angle": 50,
+        "text-offset": [0, -0.9],
+      },
       paint: watery,
     },
     {

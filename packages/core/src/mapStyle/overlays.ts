@@ -26,10 +26,11 @@ export type OverlayColours = MapColours & { leg: Record<Segment, string> };
 export const PRESSABLE_LAYERS = ["cluster", "pin"];
 
 const WHITE = "#FFFFFF";
+const INK = "#17211F";
 const TEAL = "#0B5C66";
 const OWN_BLUE = "#1A6FE0";
 
-const legWidth = (share: number): ExpressionSpecification => byZoom([10, 3 * share], [15, 6 * share]);
+const legWidth = (share: number): ExpressionSpecification => byZoom([10, 3.5 * share], [15, 6.5 * share]);
 
 function line(id: string, source: OverlayId, paint: LineLayerSpecification["paint"]): LineLayerSpecification {
   return { id, type: "line", source, layout: { "line-cap": "round", "line-join": "round" }, paint };
@@ -51,11 +52,11 @@ function arrows(source: OverlayId): LayerSpecification {
 }
 
 /** This source has no text: a tile waits for its glyphs, and a track must wait for nothing. */
-function trackLayers({ leg, text: dark }: OverlayColours): LayerSpecification[] {
+function trackLayers({ leg }: OverlayColours): LayerSpecification[] {
   const legLayers = SEGMENTS.flatMap((segment) => {
     const pattern = LEG_PATTERNS[segment];
     const layers = [
-      line(`${segment}-edge`, "tracks", { "line-color": WHITE, "line-width": legWidth(1.55) }),
+      line(`${segment}-edge`, "tracks", { "line-color": INK, "line-width": legWidth(1.4) }),
       line(segment, "tracks", { "line-color": leg[segment], "line-width": legWidth(1) }),
     ];
     if (pattern !== "solid") {
@@ -63,15 +64,18 @@ function trackLayers({ leg, text: dark }: OverlayColours): LayerSpecification[] 
       layers.push(
         line(`${segment}-${pattern}`, "tracks", {
           "line-color": WHITE,
-          "line-width": legWidth(0.2),
+          "line-width": legWidth(0.16),
           ...middle,
         }),
       );
     }
     return layers.map((layer) => ({ ...layer, filter: oneOf("kind", segment) }));
   });
-  const gap = line("gap", "tracks", { "line-color": dark, "line-width": 2.5, "line-dasharray": [2, 2.5] });
-  return [{ ...gap, filter: oneOf("kind", "gap") }, ...legLayers, arrows("tracks")];
+  const gap = [
+    line("gap-edge", "tracks", { "line-color": WHITE, "line-width": 5 }),
+    line("gap", "tracks", { "line-color": INK, "line-width": 2.5, "line-dasharray": [1.5, 2.5] }),
+  ].map((layer) => ({ ...layer, filter: oneOf("kind", "gap") }));
+  return [...gap, ...legLayers, arrows("tracks")];
 }
 
 function pinLayers({ text: colour, halo }: OverlayColours): LayerSpecification[] {

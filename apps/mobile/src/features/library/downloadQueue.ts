@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { describeFailure } from "@/api/failure";
+import { fetchTileSources } from "@/features/map/tileSources";
 import { currentWords } from "@/i18n/words";
 import { toast } from "@/platform/toast";
 import { downloadCanyon } from "./downloadCanyon";
@@ -52,6 +53,8 @@ export function startDownload(canyonId: string, name: string): void {
         toast(
           t(downloads.read()[canyonId]?.mapMissing ? "library.savedWithoutMap" : "library.saved", { name }),
         );
+      // The map may first be opened with no signal, and should then know its credits.
+      if (saved) fetchTileSources().catch(() => {});
     } catch (error) {
       if (!signal.aborted) toast(t("library.failed", { name, reason: describeFailure(error) }), "error");
     }

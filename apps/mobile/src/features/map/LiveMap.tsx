@@ -25,6 +25,7 @@ export function LiveMap(props: Props): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
   return (
     <View
+      testID="map-frame"
       style={styles.map}
       onLayout={({ nativeEvent }) => {
         const { width, height } = nativeEvent.layout;

@@ -1,11 +1,10 @@
 import type { Canyon } from "@canyon-topo/core";
 import { elevationProfile, type ProfilePoint } from "@canyon-topo/core/profile";
 import { type ReactElement, useMemo, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useWords } from "@/i18n/words";
-import { Muted, readingColumn } from "@/ui/layout";
-import { useTheme } from "@/ui/theme";
+import { Muted } from "@/ui/layout";
+import { useTheme, WIDE_SCREEN } from "@/ui/theme";
 import { Legend } from "./Legend";
 import { MapView } from "./MapView";
 import { ProfileChart } from "./ProfileChart";
@@ -14,7 +13,8 @@ import type { Mark } from "./props";
 export function MapTab({ canyon }: { canyon: Canyon }): ReactElement {
   const { t } = useWords();
   const { palette } = useTheme();
-  const isShort = useSafeAreaFrame().height < 700;
+  const screen = useWindowDimensions();
+  const isWide = screen.width >= WIDE_SCREEN;
   const profile = useMemo(() => elevationProfile(canyon.tracks), [canyon.tracks]);
   const [picked, setPicked] = useState<ProfilePoint | null>(null);
   const marks = useMemo((): Mark[] => (picked ? [{ position: picked, kind: "target" }] : []), [picked]);
@@ -22,19 +22,23 @@ export function MapTab({ canyon }: { canyon: Canyon }): ReactElement {
     <>
       <MapView canyon={canyon} marks={marks} onPress={() => setPicked(null)} />
       <ScrollView style={[styles.panel, { backgroundColor: palette.card, borderColor: palette.line }]}>
-        <View style={[readingColumn, styles.content]}>
-          <Legend tracks={canyon.tracks} profile={profile} />
-          {profile.heights ? (
-            <ProfileChart
-              {...profile}
-              heights={profile.heights}
-              height={isShort ? 84 : 112}
-              picked={picked}
-              onPick={setPicked}
-            />
-          ) : (
-            canyon.tracks.length > 0 && <Muted small>{t("map.profile.none")}</Muted>
-          )}
+        <View style={[styles.content, isWide && styles.sideBySide]}>
+          <View style={isWide && styles.legend}>
+            <Legend tracks={canyon.tracks} profile={profile} />
+          </View>
+          <View style={isWide && styles.chart}>
+            {profile.heights ? (
+              <ProfileChart
+                {...profile}
+                heights={profile.heights}
+                height={screen.height < 700 ? 84 : 112}
+                picked={picked}
+                onPick={setPicked}
+              />
+            ) : (
+              canyon.tracks.length > 0 && <Muted small>{t("map.profile.none")}</Muted>
+            )}
+          </View>
         </View>
       </ScrollView>
     </>
@@ -44,4 +48,7 @@ export function MapTab({ canyon }: { canyon: Canyon }): ReactElement {
 const styles = StyleSheet.create({
   panel: { flexGrow: 0, flexShrink: 0, maxHeight: "45%", borderTopWidth: 1 },
   content: { paddingHorizontal: 16, paddingVertical: 10, gap: 8 },
+  sideBySide: { flexDirection: "row", alignItems: "center", gap: 24 },
+  legend: { width: 400 },
+  chart: { flex: 1 },
 });

@@ -13,7 +13,7 @@ export const tileSourcesFormat: Format<TileSources> = {
 // Stored, because the tiles that were viewed can be found again offline only at the same addresses.
 const stored = createRecord(tileSourcesFormat, { version: 0, vector: null, terrain: null, attribution: "" });
 
-async function fetchTileSources(): Promise<TileSources> {
+export async function fetchTileSources(): Promise<TileSources> {
   const sources = await request("/tiles", tileSourcesSchema, { token: null });
   try {
     stored.update(sources);

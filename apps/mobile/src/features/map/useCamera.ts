@@ -30,20 +30,23 @@ export function useCamera(frame: Bbox | null, followed: LatLng | null, size: Siz
   // Who last placed the camera. A person's choice is not undone by a new layout or a new fix.
   const placedBy = useRef<"frame" | "position" | "person">(followed ? "position" : "frame");
   const framed = useRef(String(frame));
-  const aim = useRef(resting);
+  // The end of the move under way, so that a second tap or a new fix does not cut a zoom short.
+  const aim = useRef<MapCamera | null>(null);
+  const current = (): MapCamera => aim.current ?? live.getState();
 
   const rest = (camera: MapCamera): void => {
+    aim.current = null;
     live.setState(camera);
     setResting(camera);
   };
   const moveTo = (camera: MapCamera, by: typeof placedBy.current): void => {
     placedBy.current = by;
-    aim.current = camera;
     if (surface.current) surface.current.moveTo(camera);
     else rest(camera);
+    aim.current = camera;
   };
   const centreOn = ({ lat, lng }: LatLng, closer: boolean): void =>
-    moveTo({ center: { lat, lng }, zoom: Math.max(aim.current.zoom, closer ? WALKING_ZOOM : 0) }, "position");
+    moveTo({ center: { lat, lng }, zoom: Math.max(current().zoom, closer ? WALKING_ZOOM : 0) }, "position");
 
   const reframe = useEffectEvent((key: string, within: Size) => {
     const isNew = key !== framed.current;
@@ -67,18 +70,15 @@ export function useCamera(frame: Bbox | null, followed: LatLng | null, size: Siz
       live.setState(camera);
       if (!byHand) return;
       placedBy.current = "person";
-      aim.current = camera;
+      aim.current = null;
     },
-    onRest(camera) {
-      if (placedBy.current === "person") aim.current = camera;
-      rest(camera);
-    },
+    onRest: rest,
     show: (box) => moveTo(cameraFraming(box, size), "person"),
     showOwn: (position) => centreOn(position, true),
     zoomBy(levels, center) {
       const keepsFollowing = !center && placedBy.current === "position";
-      const zoom = Math.max(0, Math.min(MAX_MAP_ZOOM, aim.current.zoom + levels));
-      moveTo({ center: center ?? aim.current.center, zoom }, keepsFollowing ? "position" : "person");
+      const zoom = Math.max(0, Math.min(MAX_MAP_ZOOM, current().zoom + levels));
+      moveTo({ center: center ?? current().center, zoom }, keepsFollowing ? "position" : "person");
     },
   };
 }
