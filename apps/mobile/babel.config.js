@@ -3,6 +3,10 @@ module.exports = (api) => {
   return {
     presets: ["babel-preset-expo"],
     plugins: ["./build/inlineIcons.js"],
-    env: { production: { plugins: ["react-native-paper/babel"] } },
+    env: {
+      production: { plugins: ["react-native-paper/babel"] },
+      // Jest runs CommonJS, where deferred code has to be required.
+      test: { plugins: ["@babel/plugin-transform-dynamic-import"] },
+    },
   };
 };

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 500 } };
-const patient = { timeout: 50_000 };
+const patient = { timeout: 30_000 };
 
 /** Does the native side's part for a map on screen: gives it a size and loads its style. Resolves to its native view. */
 export async function layOutMap() {

@@ -75,6 +75,8 @@ jest.mock("expo-location", () => ({
   watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
 }));
 
+require("react-native").Image.resolveAssetSource = () => ({ uri: "bundled", scale: 1 });
+
 // MapLibre's own components run, down to the native views and these modules.
 Object.assign(require("react-native").NativeModules, {
   MLRNCameraModule: { setStop: jest.fn() },

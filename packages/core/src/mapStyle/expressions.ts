@@ -21,7 +21,7 @@ export function shaped(shape: "Point" | "LineString" | "Polygon"): ExpressionSpe
 }
 
 export function text(field: ExpressionSpecification, size: number | ExpressionSpecification): SymbolLayout {
-  return { "text-field": field, "text-font": ["noto"], "text-size": size };
+  return { "text-field": field, "text-font": ["literal", ["noto"]], "text-size": size };
 }
 
 export function withoutText(layer: LayerSpecification): LayerSpecification {

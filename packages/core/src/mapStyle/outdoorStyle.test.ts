@@ -1,4 +1,4 @@
-import { createExpression, validateStyleMin } from "@maplibre/maplibre-gl-style-spec";
+import { createExpression, isExpression, validateStyleMin } from "@maplibre/maplibre-gl-style-spec";
 import { expect, test } from "vitest";
 import { MAP_COLOURS, outdoorStyle, overlays } from ".";
 
@@ -38,6 +38,16 @@ test("lines and the position wait for no glyph, and without a font nothing does"
     new Set(style.layers.filter(({ layout }) => layout?.["text-field"]).map(({ source }) => source));
   expect(lettered(wholeStyle())).toEqual(new Set(["server-vector", "package-vector", "pins", "landmarks"]));
   expect(lettered(wholeStyle({ glyphs: null })).size).toBe(0);
+});
+
+// The phone's layer components take any list that starts with a string for an expression.
+test("no overlay holds a bare list of strings", () => {
+  const values = overlays({ ...usual.colours, leg }, true)
+    .flatMap(({ layers }) => layers)
+    .flatMap(({ layout, paint }) => Object.values({ ...layout, ...paint }));
+  expect(
+    values.filter((value) => Array.isArray(value) && typeof value[0] === "string" && !isExpression(value)),
+  ).toEqual([]);
 });
 
 test.each([

@@ -7,7 +7,7 @@ import type { FeatureCollection } from "geojson";
 import { LEG_PATTERNS } from "../map/drawing";
 import { SEGMENTS, type Segment } from "../track/schema";
 import type { MapColours } from "./colours";
-import { byZoom, icon, ink, oneOf, text, withoutText } from "./expressions";
+import { byZoom, icon, ink, text, withoutText } from "./expressions";
 import { MAX_MAP_ZOOM } from "./view";
 
 export type OverlayId = "route" | "tracks" | "pins" | "landmarks" | "position";
@@ -30,6 +30,7 @@ const INK = "#17211F";
 const TEAL = "#0B5C66";
 const OWN_BLUE = "#1A6FE0";
 
+const ofKind = (kind: Segment | "gap"): ExpressionSpecification => ["==", ["get", "kind"], kind];
 const legWidth = (share: number): ExpressionSpecification => byZoom([10, 3.5 * share], [15, 6.5 * share]);
 
 function line(id: string, source: OverlayId, paint: LineLayerSpecification["paint"]): LineLayerSpecification {
@@ -69,12 +70,12 @@ function trackLayers({ leg }: OverlayColours): LayerSpecification[] {
         }),
       );
     }
-    return layers.map((layer) => ({ ...layer, filter: oneOf("kind", segment) }));
+    return layers.map((layer) => ({ ...layer, filter: ofKind(segment) }));
   });
   const gap = [
     line("gap-edge", "tracks", { "line-color": WHITE, "line-width": 5 }),
     line("gap", "tracks", { "line-color": INK, "line-width": 2.5, "line-dasharray": [1.5, 2.5] }),
-  ].map((layer) => ({ ...layer, filter: oneOf("kind", "gap") }));
+  ].map((layer) => ({ ...layer, filter: ofKind("gap") }));
   return [...gap, ...legLayers, arrows("tracks")];
 }
 
@@ -129,7 +130,7 @@ function landmarkLayers({ text: colour, halo }: OverlayColours): LayerSpecificat
       minzoom: 12,
       layout: {
         ...text(["get", "label"], 13),
-        "text-variable-anchor": ["top", "bottom", "left", "right"],
+        "text-variable-anchor": ["literal", ["top", "bottom", "left", "right"]],
         "text-radial-offset": 1.6,
         "text-max-width": 7,
         "symbol-sort-key": ["get", "rank"],
@@ -142,7 +143,6 @@ function landmarkLayers({ text: colour, halo }: OverlayColours): LayerSpecificat
       layout: {
         ...icon(["get", "icon"]),
         "icon-allow-overlap": true,
-        "icon-padding": 0,
         "symbol-sort-key": ["-", 0, ["get", "rank"]],
       },
     },

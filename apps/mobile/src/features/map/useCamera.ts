@@ -29,7 +29,7 @@ export function useCamera(frame: Bbox | null, followed: LatLng | null, size: Siz
   const [live] = useState(() => createStore(() => resting));
   // Who last placed the camera. A person's choice is not undone by a new layout or a new fix.
   const placedBy = useRef<"frame" | "position" | "person">(followed ? "position" : "frame");
-  const framed = useRef(String(frame));
+  const framed = useRef({ key: String(frame), within: size });
   // The end of the move under way, so that a second tap or a new fix does not cut a zoom short.
   const aim = useRef<MapCamera | null>(null);
   const current = (): MapCamera => aim.current ?? live.getState();
@@ -49,9 +49,10 @@ export function useCamera(frame: Bbox | null, followed: LatLng | null, size: Siz
     moveTo({ center: { lat, lng }, zoom: Math.max(current().zoom, closer ? WALKING_ZOOM : 0) }, "position");
 
   const reframe = useEffectEvent((key: string, within: Size) => {
-    const isNew = key !== framed.current;
-    framed.current = key;
-    if (frame && !followed && (isNew || placedBy.current === "frame"))
+    const isNew = key !== framed.current.key;
+    const isResized = within !== framed.current.within;
+    framed.current = { key, within };
+    if (frame && !followed && (isNew || (isResized && placedBy.current === "frame")))
       moveTo(cameraFraming(frame, within), "frame");
   });
   const frameKey = String(frame);
