@@ -12,12 +12,15 @@ import {
   type PressEvent,
   type ViewState,
 } from "@maplibre/maplibre-react-native";
-import { memo, type ReactElement, useEffect, useImperativeHandle, useMemo, useRef } from "react";
+import { memo, type ReactElement, useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
 import { MAP_ICONS } from "./mapAssets";
 import { CAMERA_MOVE_MS, type MapSurfaceProps, PRESS_REACH } from "./mapView.types";
 
 /** MapLibre keeps the tiles that were viewed, and drops the least recently used beyond this. */
 const VIEWED_TILES_BYTES = 100_000_000;
+
+const { grid, ...SYMBOLS } = MAP_ICONS;
+const GRID = { grid };
 
 const cameraOf = ({ center: [lng, lat], zoom }: ViewState): MapCamera => ({ center: { lat, lng }, zoom });
 const stopAt = ({ center, zoom }: MapCamera): { center: LngLat; zoom: number } => ({
@@ -38,6 +41,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
   const { ref, label, mapStyle, overlays, data, initialCamera, onMove, onRest, onPress, onFail } = props;
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
+  const [styleLoads, setStyleLoads] = useState(0);
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
 
   // A move asked for before the native map has its style would be lost, so it is kept until then.
@@ -56,6 +60,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
   const onLoaded = (): void => {
     if (!isLoaded.current && awaited.current) camera.current?.jumpTo(stopAt(awaited.current));
     isLoaded.current = true;
+    setStyleLoads((count) => count + 1);
   };
 
   useEffect(() => void OfflineManager.setMaximumAmbientCacheSize(VIEWED_TILES_BYTES), []);
@@ -91,7 +96,9 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
       onDidFailLoadingMap={() => onFail()}
     >
       <Camera ref={camera} initialViewState={stopAt(initialCamera)} maxZoom={MAX_MAP_ZOOM} />
-      <Images images={MAP_ICONS} />
+      <Images images={SYMBOLS} />
+      {/* A new style forgets every image and asks again for those of its tiles, which the grid is not. */}
+      <Images key={styleLoads} images={GRID} />
       {overlays.map((overlay) => (
         <OverlaySource key={overlay.id} overlay={overlay} data={data[overlay.id]} />
       ))}

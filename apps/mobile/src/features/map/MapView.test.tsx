@@ -33,9 +33,15 @@ const tap = (map) =>
 
 beforeEach(() => {
   jest.clearAllMocks();
-  // A server that accepts and never answers.
-  answerRequests(() => new Promise(() => {}));
 });
+
+// A server that accepts, and says nothing for as long as the tests run.
+let hangUp;
+const silence = new Promise((resolve) => {
+  hangUp = resolve;
+});
+answerRequests(() => silence);
+afterAll(() => hangUp());
 
 test("a downloaded canyon draws from its files and asks for no permission", async () => {
   simulateGps("undetermined");
