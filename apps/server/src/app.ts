@@ -12,7 +12,7 @@ import { catalogueRoutes } from "./catalogue/routes";
 import type { Config } from "./config";
 import type { Database } from "./db/database";
 import { readSite } from "./db/revision";
-import { MEGABYTE, sendError } from "./http/errors";
+import { sendError } from "./http/errors";
 import { useEtags } from "./http/etag";
 import { type LogStream, logOptions } from "./http/logging";
 import { useOpenApi } from "./http/openapi";
@@ -53,7 +53,6 @@ export async function buildApp({
 }: AppOptions): Promise<Api> {
   const app: Api = Fastify({
     ...logOptions(config, logStream),
-    bodyLimit: 8 * MEGABYTE,
     // Long enough for a large upload on one bar of signal.
     requestTimeout: 10 * 60_000,
     trustProxy: config.trustProxy.length > 0 && config.trustProxy,

@@ -9,6 +9,7 @@ import {
 import * as z from "zod";
 import { isAuthorOrModerator } from "../accounts/users";
 import { prepare, sendPrepared } from "../http/prepared";
+import { DOCUMENT_BYTES } from "../http/validation";
 import type { Api, Services } from "../services";
 import { createCanyonCache } from "./cache";
 import { deleteCanyon } from "./delete";
@@ -36,6 +37,7 @@ export function canyonRoutes(app: Api, { db, sessions, catalogueHead, events, no
   app.post(
     "/canyons/:id",
     {
+      bodyLimit: DOCUMENT_BYTES,
       config: { access: "contributor" },
       schema: { summary: "Create a canyon", body: canyonInputSchema, ...document },
     },
@@ -51,6 +53,7 @@ export function canyonRoutes(app: Api, { db, sessions, catalogueHead, events, no
   app.put(
     "/canyons/:id",
     {
+      bodyLimit: DOCUMENT_BYTES,
       config: { access: "contributor" },
       schema: { summary: "Edit or publish a canyon", body: canyonUpdateSchema, ...document },
     },

@@ -21,10 +21,10 @@ test.each([
   ["a huge number", '{"name": "A", "dropM": 1e999}', 400, /^dropM: /],
   ["half a surrogate pair", '{"name": "\\ud83d"}', 400, /^name: Contains a character/],
   [
-    "millions of bad items",
-    `{"name": "A", "tracks": [{"points": [${"{},".repeat(2_500_000)}{}]}]}`,
+    "a list far past its limit, whose items go unread,",
+    `{"name": "A", "tracks": [{"segment": "descent", "points": [${"{},".repeat(500_000)}{}]}]}`,
     400,
-    /^tracks\[0]/,
+    /^tracks\[0].points: Must hold at most 20,000$/,
   ],
   ["too many bytes", `{"name": "${"a".repeat(8 * 2 ** 20)}"}`, 413, /larger than 8 MB/],
 ])("%s is refused with the cause", async (_, body, status, cause) => {

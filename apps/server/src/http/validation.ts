@@ -1,9 +1,13 @@
 import { describeFieldIssue } from "@canyon-topo/core";
 import type { FastifyInstance } from "fastify";
-import * as z from "zod";
+import type * as z from "zod";
+import { MEGABYTE } from "./errors";
 import { Refusal, refuse } from "./refusal";
 
 const MAX_PROBLEMS = 20;
+
+/** For a canyon with its tracks, or a report with its photos. Other bodies have Fastify's limit of 1 MB. */
+export const DOCUMENT_BYTES = 8 * MEGABYTE;
 
 export function useValidation(app: FastifyInstance): void {
   const utf8 = new TextDecoder("utf-8", { fatal: true });
@@ -17,8 +21,7 @@ export function useValidation(app: FastifyInstance): void {
     }
   });
 
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
-    if (httpPart === "body") clipLists(schema, input);
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input, { reportInput: true });
     if (!error) return { value: data };
     const problems = error.issues.slice(0, MAX_PROBLEMS);
@@ -32,21 +35,4 @@ export function useValidation(app: FastifyInstance): void {
   });
   // Replies are typed by their schemas. Parsing them again would double the cost of a read.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
-}
-
-/**
- * Cuts every list that is too long to one item past its limit, so that it still fails. Zod checks a list's items
- * before its length, and would keep millions of issues for one oversized list.
- */
-function clipLists(schema: z.core.$ZodType, value: unknown): void {
-  if (typeof value !== "object" || value === null) return;
-  if (schema instanceof z.ZodArray && Array.isArray(value)) {
-    const { maximum = value.length } = schema._zod.bag as { maximum?: number };
-    value.length = Math.min(value.length, maximum + 1);
-    for (const item of value) clipLists(schema.element, item);
-  } else if (schema instanceof z.ZodObject) {
-    for (const field in schema.shape) clipLists(schema.shape[field], Reflect.get(value, field));
-  } else if ("innerType" in schema._zod.def) {
-    clipLists(schema._zod.def.innerType as z.core.$ZodType, value);
-  }
 }

@@ -17,6 +17,7 @@ import type { Queries } from "../db/engine";
 import { only } from "../db/revision";
 import { reports } from "../db/schema";
 import { refuse } from "../http/refusal";
+import { DOCUMENT_BYTES } from "../http/validation";
 import type { Api, Services } from "../services";
 import { reencodePhotos } from "./images";
 import { findPhoto } from "./photos";
@@ -29,6 +30,7 @@ export function reportRoutes(app: Api, { db, sessions, now }: Services): void {
   app.post(
     "/canyons/:id/reports",
     {
+      bodyLimit: DOCUMENT_BYTES,
       config: { access: "contributor" },
       schema: {
         summary: "Post a report",
@@ -49,6 +51,7 @@ export function reportRoutes(app: Api, { db, sessions, now }: Services): void {
   app.put(
     "/canyons/:id/reports/:reportId",
     {
+      bodyLimit: DOCUMENT_BYTES,
       config: { access: "contributor" },
       schema: {
         summary: "Edit my report",
