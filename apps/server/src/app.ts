@@ -42,7 +42,7 @@ const AREAS: ((app: Api, services: Services) => Promise<void> | void)[] = [
   drivingRoutes,
 ];
 
-export type AppOptions = { config: Config; db: Database; now?: () => Date; logStream?: LogStream };
+type AppOptions = { config: Config; db: Database; now?: () => Date; logStream?: LogStream };
 
 /** The whole server, not yet listening. Closing it leaves the database open. */
 export async function buildApp({

@@ -5,7 +5,7 @@ import { emailSchema } from "@canyon-topo/core";
 import * as z from "zod";
 import { WEB_DIR } from "./resources";
 
-export const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"] as const;
+const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"] as const;
 
 export type Config = {
   dev: boolean;

@@ -16,7 +16,7 @@ import { moderationMessages } from "./moderation/messages";
 import { postingMessages } from "./reports/messages";
 import { routingMessages } from "./routing/messages";
 
-export const serverMessages = {
+const serverMessages = {
   ...coreMessages,
   account: accountMessages,
   guide: guideMessages,

@@ -4,7 +4,7 @@ import type { Sessions } from "./sessions";
 import type { Account } from "./users";
 
 /** "account" is anyone signed in, and "contributor" one who is not banned. */
-export type Access = "account" | "contributor" | "moderator";
+type Access = "account" | "contributor" | "moderator";
 
 declare module "fastify" {
   interface FastifyContextConfig {

@@ -8,9 +8,9 @@ const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
 export const CODE_MINUTES = 10;
-export const TRIES_PER_CODE = 5;
-export const CODES_PER_HOUR = 5;
-export const WRONG_TRIES_PER_DAY = 20;
+const TRIES_PER_CODE = 5;
+const CODES_PER_HOUR = 5;
+const WRONG_TRIES_PER_DAY = 20;
 
 type SignIn = typeof signIns.$inferSelect;
 /** One address at one instant. */

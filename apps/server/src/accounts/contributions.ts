@@ -3,7 +3,7 @@ import { and, eq, inArray, max, ne, type SQL } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 import { readOwnCanyons } from "../canyons/summary";
 import type { Queries } from "../db/engine";
-import { only } from "../db/revision";
+import { only } from "../db/only";
 import { canyons, reports } from "../db/schema";
 import { NEWEST_FIRST, readPlacedReports } from "../reports/read";
 

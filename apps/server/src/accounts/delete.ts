@@ -9,7 +9,7 @@ import { markListsNaming } from "./blocks";
 import { type Attempt, updateSignIn } from "./codes";
 import { canyonIdsSignedBy } from "./contributions";
 
-export type Departure = Attempt & { userId: string; keepPublished: boolean };
+type Departure = Attempt & { userId: string; keepPublished: boolean };
 
 export async function deleteAccount(tx: Queries, departure: Departure): Promise<void> {
   const { userId, keepPublished, at } = departure;

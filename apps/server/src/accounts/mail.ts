@@ -4,7 +4,7 @@ import type { Config } from "../config";
 import type { ServerKey } from "../messages";
 import { CODE_MINUTES } from "./codes";
 
-export type SendCode = (email: string, code: string, t: Translate<ServerKey>) => Promise<void>;
+type SendCode = (email: string, code: string, t: Translate<ServerKey>) => Promise<void>;
 
 /** For each step. The app gives up on the whole request after ten seconds. */
 const PATIENCE_MS = 7000;

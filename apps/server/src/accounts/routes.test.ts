@@ -14,7 +14,11 @@ async function activeMember() {
   const nickname = `Member ${as.user.id.slice(0, 8)}`;
   await server.ok("PATCH", "/me", { as, body: { nickname } });
   const published = await server.addCanyon(as);
-  const draft = await server.addCanyon(as, { status: "draft", descriptionMd: `${nickname}'s notes` });
+  const draft = await server.addCanyon(as, {
+    status: "draft",
+    name: `${nickname}'s find`,
+    descriptionMd: nickname,
+  });
   const visited = await server.addCanyon(host);
   const report = await server.addReport(as, visited, {
     text: `${nickname} was here`,

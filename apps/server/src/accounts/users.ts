@@ -3,7 +3,7 @@ import type { User } from "@canyon-topo/core";
 import { eq } from "drizzle-orm";
 import type { Config } from "../config";
 import type { Queries } from "../db/engine";
-import { only } from "../db/revision";
+import { only } from "../db/only";
 import { users } from "../db/schema";
 
 export type UserRow = typeof users.$inferSelect;

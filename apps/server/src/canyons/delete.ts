@@ -1,18 +1,18 @@
 import { canyonInputSchema } from "@canyon-topo/core";
-import { and, eq, ne, sql } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 import type { Queries } from "../db/engine";
-import { only } from "../db/revision";
+import { only } from "../db/only";
 import { canyons, reports, tracks } from "../db/schema";
 import { dropCases } from "../moderation/cases";
 import { markChanged } from "./changed";
 import { NO_CONDITIONS } from "./save";
 import { factsOf } from "./summary";
 
-/** Leaves only the canyon's id and name, by which the authors of its reports still know them. */
+/** Leaves only the canyon's id and, if it has reports, the name by which their authors still know them. */
 export async function deleteCanyon(tx: Queries, id: string, at: Date): Promise<void> {
-  const { name } = only(
-    await tx.select({ name: sql<string>`facts ->> 'name'` }).from(canyons).where(eq(canyons.id, id)),
-  );
+  const itsReports = and(eq(reports.canyonId, id), ne(reports.state, "deleted"));
+  const { facts } = only(await tx.select({ facts: canyons.facts }).from(canyons).where(eq(canyons.id, id)));
+  const name = (await tx.$count(reports, itsReports)) > 0 ? facts.name : "-";
   const { status: _, ...blank } = canyonInputSchema.parse({ name });
   const guide = { ...blank, obstacles: [], pois: [] };
   await tx
@@ -27,7 +27,6 @@ export async function deleteCanyon(tx: Queries, id: string, at: Date): Promise<v
     })
     .where(eq(canyons.id, id));
   await tx.delete(tracks).where(eq(tracks.canyonId, id));
-  const itsReports = and(eq(reports.canyonId, id), ne(reports.state, "deleted"));
   await tx
     .update(reports)
     .set({ state: "hidden", hiddenBy: "canyon_deleted", obstacleId: null })

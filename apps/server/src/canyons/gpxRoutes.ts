@@ -3,7 +3,7 @@ import { segmentSchema, trackReplySchema } from "@canyon-topo/core";
 import { gpxFileName, readGpxTrackInSteps, writeGpx } from "@canyon-topo/core/gpx";
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
-import { only } from "../db/revision";
+import { only } from "../db/only";
 import { MEGABYTE } from "../http/errors";
 import { brokenRules, refuse } from "../http/refusal";
 import { translatorFor } from "../messages";

@@ -93,7 +93,7 @@ export function toDocument(canyon: StoredCanyon): Canyon {
   };
 }
 
-export function toTrack(canyonId: string, track: StoredTrack): Track {
+function toTrack(canyonId: string, track: StoredTrack): Track {
   const gpxUrl = `/canyons/${canyonId}/tracks/${track.segment}.gpx`;
   return { id: `${canyonId}:${track.segment}`, canyonId, gpxUrl, ...track };
 }

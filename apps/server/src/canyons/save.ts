@@ -11,7 +11,7 @@ import {
 import { and, eq, inArray } from "drizzle-orm";
 import { type Account, isAuthorOrModerator } from "../accounts/users";
 import type { Queries } from "../db/engine";
-import { only } from "../db/revision";
+import { only } from "../db/only";
 import { canyons, type Guide, reports, tracks } from "../db/schema";
 import { brokenRules, refuse } from "../http/refusal";
 import { markChanged } from "./changed";

@@ -5,7 +5,7 @@ import type { Queries } from "../db/engine";
 import { canyons } from "../db/schema";
 
 /** `summary` is null for a canyon that has left the catalogue. */
-export type Change = { id: string; revision: number; summary: CanyonSummary | null };
+type Change = { id: string; revision: number; summary: CanyonSummary | null };
 
 /** The latest state of each canyon that changed after a version, in the order of their changes. */
 export async function changesAfter(db: Queries, version: number, limit: number): Promise<Change[]> {

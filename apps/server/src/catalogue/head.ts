@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { SETTLE_MS } from "../db/database";
 import type { Queries } from "../db/engine";
-import { only } from "../db/revision";
+import { only } from "../db/only";
 import { canyons, site } from "../db/schema";
 
 export type CatalogueHead = { epoch: string; version: number };

@@ -1,7 +1,7 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { DatabaseDown } from "./engine";
 
-export type DatabaseFault = "down" | "full" | "missing_reference";
+type DatabaseFault = "down" | "full" | "missing_reference";
 
 /** Why a statement failed, when the statement itself was not at fault. */
 export function databaseFault(error: unknown): DatabaseFault | null {

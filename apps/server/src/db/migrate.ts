@@ -4,7 +4,7 @@ import { readMigrationFiles } from "drizzle-orm/migrator";
 import { integer, pgTable } from "drizzle-orm/pg-core";
 import { MIGRATIONS_DIR } from "../resources";
 import type { Queries } from "./engine";
-import { only } from "./revision";
+import { only } from "./only";
 import { site } from "./schema";
 
 /** One row for each migration applied. The highest is the database's format version. */

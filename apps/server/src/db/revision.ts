@@ -1,12 +1,7 @@
 import { sql } from "drizzle-orm";
 import type { Queries } from "./engine";
+import { only } from "./only";
 import { site } from "./schema";
-
-/** The row of a statement that always gives one. */
-export function only<Row>([row]: Row[]): Row {
-  if (row === undefined) throw new Error("The statement gave no row");
-  return row;
-}
 
 export async function readSite(db: Queries): Promise<typeof site.$inferSelect> {
   return only(await db.select().from(site));

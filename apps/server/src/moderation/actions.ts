@@ -19,7 +19,7 @@ import type { ReportRow } from "../reports/read";
 import { decideCase, standingOn } from "./cases";
 import { findTarget } from "./target";
 
-export type Sitting = Pick<Config, "moderators"> & { moderator: Account; at: Date };
+type Sitting = Pick<Config, "moderators"> & { moderator: Account; at: Date };
 
 export async function takeAction(
   tx: Queries,

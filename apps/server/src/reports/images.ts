@@ -4,7 +4,7 @@ import sharp from "sharp";
 import type { photos } from "../db/schema";
 import { refuse } from "../http/refusal";
 
-export const MAX_PHOTO_PIXELS = 40_000_000;
+const MAX_PHOTO_PIXELS = 40_000_000;
 const THUMBNAIL_SIDE_PX = 400;
 
 // Checked before sharp sees the file, so that its decoders for SVG, TIFF and the rest never run on an upload.

@@ -2,7 +2,7 @@ import type { PlacedReport, Report } from "@canyon-topo/core";
 import { and, desc, eq, getTableColumns, max, ne, type SQL, sql } from "drizzle-orm";
 import { isAuthorOrModerator, type Viewer } from "../accounts/users";
 import type { Queries } from "../db/engine";
-import { only } from "../db/revision";
+import { only } from "../db/only";
 import { canyons, flags, photos, reports, users } from "../db/schema";
 import { refuse } from "../http/refusal";
 

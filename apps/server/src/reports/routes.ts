@@ -14,7 +14,7 @@ import * as z from "zod";
 import { findCanyonState, visible } from "../canyons/read";
 import { canyonParams } from "../canyons/routes";
 import type { Queries } from "../db/engine";
-import { only } from "../db/revision";
+import { only } from "../db/only";
 import { reports } from "../db/schema";
 import { refuse } from "../http/refusal";
 import { DOCUMENT_BYTES } from "../http/validation";
