@@ -19,16 +19,23 @@ const LONGEST_BRIDGE_M = 100;
 /** A GPS height wanders by about this much, which would add up to a climb on level ground. */
 const HEIGHT_NOISE_M = 8;
 
-/** Counts each rise or fall from one turning point to the next, once it is clearly more than noise. */
-function heightChange(heights: number[]): NonNullable<LegProfile["change"]> {
-  const [first = 0] = heights;
-  let [reached, direction, climbM, lossM] = [first, 0, 0, 0];
-  for (const height of heights) {
+/** The change that counts at each height: a rise or fall does so once it is clearly more than noise. */
+export function heightSteps(heights: readonly number[]): number[] {
+  let [reached = 0] = heights;
+  let direction = 0;
+  return heights.map((height) => {
     const step = height - reached;
-    if (Math.sign(step) !== direction && Math.abs(step) < HEIGHT_NOISE_M) continue;
+    if (Math.sign(step) !== direction && Math.abs(step) < HEIGHT_NOISE_M) return 0;
+    [reached, direction] = [height, Math.sign(step)];
+    return step;
+  });
+}
+
+function heightChange(heights: number[]): NonNullable<LegProfile["change"]> {
+  let [climbM, lossM] = [0, 0];
+  for (const step of heightSteps(heights)) {
     if (step > 0) climbM += step;
     else lossM -= step;
-    [reached, direction] = [height, Math.sign(step)];
   }
   return { climbM, lossM };
 }

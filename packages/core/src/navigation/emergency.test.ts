@@ -1,0 +1,47 @@
+import { expect, test } from "vitest";
+import { obstacleInputSchema } from "../canyon/obstacle";
+import { formatDegreesMinutes } from "./degreesMinutes";
+import { escapesAhead } from "./escapes";
+
+test.each([
+  [{ lat: 42.563847, lng: 1.577179 }, "42°33.831'N 1°34.631'E"],
+  [{ lat: -0.05, lng: -113.0 }, "0°03.000'S 113°00.000'W"],
+  [{ lat: 44.9999999, lng: 6.9999999 }, "45°00.000'N 7°00.000'E"],
+])("%o in degrees and minutes", (position, expected) => {
+  expect(formatDegreesMinutes(position)).toBe(expected);
+});
+
+const drop = (changes) => obstacleInputSchema.parse({ type: "rappel", distanceFromPrevM: 20, ...changes });
+const exit = (escapeAt, changes) => drop({ escapeRoute: true, escapeAt, ...changes });
+const forbidden = { hazards: ["do_not_descend"] };
+
+test.each([
+  ["one behind is not offered", [exit("below"), drop(), drop(), exit("above")], 1, [[3, 40]]],
+  ["the obstacle's own, below it", [exit("below"), exit("below")], 0, [[0, 0]]],
+  [
+    "its own, above it, comes with the next",
+    [exit("above"), exit("below")],
+    0,
+    [
+      [0, 0],
+      [1, 20],
+    ],
+  ],
+  [
+    "as does one of unknown level",
+    [exit(null), exit("below")],
+    0,
+    [
+      [0, 0],
+      [1, 20],
+    ],
+  ],
+  ["an unknown distance", [drop(), drop({ distanceFromPrevM: null }), exit("above")], 0, [[2, null]]],
+  ["none beyond a forbidden drop", [drop(), drop(forbidden), exit("above")], 0, []],
+  ["nor below it", [drop(), exit("below", forbidden)], 0, []],
+  ["but above it", [drop(), exit("above", forbidden)], 0, [[1, 20]]],
+])("escapes ahead: %s", (_name, obstacles, current, expected) => {
+  expect(escapesAhead(obstacles, current).map(({ index, distanceM }) => [index, distanceM])).toEqual(
+    expected,
+  );
+});

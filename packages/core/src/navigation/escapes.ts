@@ -1,0 +1,31 @@
+import type { ObstacleInput } from "../canyon/obstacle";
+
+export type EscapeAhead = {
+  index: number;
+  /** From the obstacle where the party is. Null when any distance on the way is unknown. */
+  distanceM: number | null;
+};
+
+/**
+ * The escapes that a party at an obstacle can count on, nearest first. It ends at the first that cannot be lost:
+ * the obstacle's own may be above it, and is out of reach once the rope is pulled.
+ */
+export function escapesAhead(obstacles: readonly ObstacleInput[], at: number): EscapeAhead[] {
+  const found: EscapeAhead[] = [];
+  let distanceM: number | null = 0;
+  for (const [index, obstacle] of obstacles.entries()) {
+    if (index < at) continue;
+    if (index > at) {
+      const stepM = obstacle.distanceFromPrevM ?? (obstacle.fromBelay ? 0 : null);
+      distanceM = distanceM === null || stepM === null ? null : distanceM + stepM;
+    }
+    const isForbidden = obstacle.hazards.includes("do_not_descend");
+    if (obstacle.escapeRoute && !(isForbidden && obstacle.escapeAt === "below")) {
+      found.push({ index, distanceM });
+      if (index > at || obstacle.escapeAt === "below") break;
+    }
+    // Whatever lies below a drop that must not be descended is no way out.
+    if (isForbidden) break;
+  }
+  return found;
+}
