@@ -5,11 +5,13 @@ import { conditionsMessages, reportFormMessages } from "./messages/conditions";
 import { contributionsMessages } from "./messages/contributions";
 import { detailMessages } from "./messages/detail";
 import { editorMessages } from "./messages/editor";
+import { emergencyMessages } from "./messages/emergency";
 import { gradeMessages } from "./messages/grades";
 import { legalMessages } from "./messages/legal";
 import { libraryMessages } from "./messages/library";
 import { mapMessages } from "./messages/map";
 import { moderationMessages } from "./messages/moderation";
+import { navigateMessages } from "./messages/navigate";
 import { outboxMessages } from "./messages/outbox";
 import { overviewMessages } from "./messages/overview";
 import { privacyMessages } from "./messages/privacy";
@@ -23,12 +25,14 @@ export const appMessages = {
   conditions: conditionsMessages,
   detail: detailMessages,
   editor: editorMessages,
+  emergency: emergencyMessages,
   grades: gradeMessages,
   legal: legalMessages,
   library: libraryMessages,
   map: mapMessages,
   moderation: moderationMessages,
   outbox: outboxMessages,
+  navigate: navigateMessages,
   overview: overviewMessages,
   privacy: privacyMessages,
   reportForm: reportFormMessages,

@@ -7,6 +7,16 @@ jest.mock("expo/fetch", () => ({
   fetch: jest.fn(() => Promise.reject(new TypeError("Network request failed"))),
 }));
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
+jest.mock("expo-audio", () => {
+  const player = { seekTo: jest.fn(async () => {}), play: jest.fn() };
+  return { createAudioPlayer: jest.fn(() => player), setAudioModeAsync: jest.fn(async () => {}) };
+});
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock("expo-speech", () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock.js"),
@@ -72,6 +82,9 @@ jest.mock("expo-location", () => ({
   PermissionStatus: { DENIED: "denied" },
   getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false, status: "undetermined" })),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false, status: "denied" })),
+  startLocationUpdatesAsync: jest.fn(async () => {}),
+  hasStartedLocationUpdatesAsync: jest.fn(async () => true),
+  stopLocationUpdatesAsync: jest.fn(async () => {}),
   watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
 }));
 

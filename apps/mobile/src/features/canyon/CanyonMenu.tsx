@@ -4,6 +4,7 @@ import {
   mdiFileExportOutline,
   mdiFlagOutline,
   mdiPencilOutline,
+  mdiPhoneAlert,
   mdiShareVariant,
 } from "@mdi/js";
 import { router } from "expo-router";
@@ -29,9 +30,9 @@ export function CanyonMenu({ canyon }: { canyon: Canyon }): ReactElement {
   const [isFlagging, setFlagging] = useState(false);
   const mayEdit = user !== null && (user.id === canyon.authorId || user.role === "moderator");
 
-  const edit = (): void => {
+  const open = (screen: "edit" | "emergency"): void => {
     setOpen(false);
-    router.push(`/edit/${canyon.id}`);
+    router.push(`/${screen}/${canyon.id}`);
   };
   const flag = async (): Promise<void> => {
     setOpen(false);
@@ -57,7 +58,16 @@ export function CanyonMenu({ canyon }: { canyon: Canyon }): ReactElement {
       {isOpen && (
         <Sheet title={canyon.name} onClose={() => setOpen(false)}>
           <View>
-            {mayEdit && <ListItem icon={mdiPencilOutline} title={t("common.edit")} onPress={edit} />}
+            <ListItem
+              danger
+              icon={mdiPhoneAlert}
+              title={t("emergency.title")}
+              detail={t("emergency.menuDetail")}
+              onPress={() => open("emergency")}
+            />
+            {mayEdit && (
+              <ListItem icon={mdiPencilOutline} title={t("common.edit")} onPress={() => open("edit")} />
+            )}
             {canyon.status === "published" && (
               <ListItem icon={mdiShareVariant} title={t("detail.share")} onPress={() => attempt(share)} />
             )}

@@ -1,23 +1,21 @@
 import type { Canyon } from "@canyon-topo/core";
-import { mdiMapMarkerOffOutline } from "@mdi/js";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { isTemporary } from "@/api/failure";
 import { WriteReportButton } from "@/features/conditions/WriteReportButton";
 import { DownloadButton } from "@/features/library/DownloadButton";
+import { NavigateButton } from "@/features/navigate/NavigateButton";
 import { FavouriteButton } from "@/features/search/favourites";
 import { PrintButton } from "@/features/topo/PrintButton";
 import { useWords } from "@/i18n/words";
-import { Button } from "@/ui/Button";
 import { deferred } from "@/ui/deferred";
 import { Screen } from "@/ui/Screen";
-import { Empty, Failed, Loading } from "@/ui/states";
 import { TopTabs } from "@/ui/TopTabs";
 import { CanyonMenu } from "./CanyonMenu";
 import { CopyNotice } from "./CopyNotice";
+import { NoCanyon } from "./NoCanyon";
 import { OverviewTab } from "./OverviewTab";
-import { type CanyonView, useCanyon } from "./useCanyon";
+import { useCanyon } from "./useCanyon";
 
 const TABS = {
   overview: OverviewTab,
@@ -54,9 +52,13 @@ export function CanyonScreen(): ReactElement {
       footer={
         tab === "conditions"
           ? isListed && <WriteReportButton canyonId={canyon.id} />
-          : tab === "overview" &&
-            isListed && (
-              <DownloadButton canyon={canyon} latestVersion={view.latestVersion} style={styles.action} />
+          : tab === "overview" && (
+              <>
+                {isListed && (
+                  <DownloadButton canyon={canyon} latestVersion={view.latestVersion} style={styles.action} />
+                )}
+                <NavigateButton canyonId={canyon.id} style={styles.action} />
+              </>
             )
       }
     >
@@ -68,23 +70,6 @@ export function CanyonScreen(): ReactElement {
       />
       <CopyNotice canyon={canyon} view={view} />
       <Content canyon={canyon} />
-    </Screen>
-  );
-}
-
-function NoCanyon({ view: { error, refreshing, refresh } }: { view: CanyonView }): ReactElement {
-  const { t } = useWords();
-  return (
-    <Screen title={t("detail.title")}>
-      {!error ? (
-        <Loading />
-      ) : isTemporary(error) ? (
-        <Failed error={error} body={t("detail.notDownloaded")} retrying={refreshing} onRetry={refresh} />
-      ) : (
-        <Empty icon={mdiMapMarkerOffOutline} title={t("detail.gone.title")} body={t("detail.gone.body")}>
-          <Button mode="filled" label={t("common.notFound.action")} onPress={() => router.navigate("/")} />
-        </Empty>
-      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { syncCatalogue } from "@/features/catalogue/catalogue";
 import { startQuietRefresh } from "@/features/conditions/quietRefresh";
 import { tidyLibrary } from "@/features/library/downloads";
 import { MapQuestion } from "@/features/library/MapQuestion";
+import { useResumeNavigation } from "@/features/navigate/useResumeNavigation";
 import { startOutbox } from "@/features/outbox/courier";
 import { UnsignedQuestion } from "@/features/outbox/UnsignedQuestion";
 import { onWake } from "@/platform/wake";
@@ -23,6 +24,7 @@ export function Shell(): ReactElement {
   useEffect(startOutbox, []);
   useEffect(startQuietRefresh, []);
   useEffect(followBlocks, []);
+  useResumeNavigation();
   return (
     <Providers>
       <Stack screenOptions={{ headerShown: false }} />

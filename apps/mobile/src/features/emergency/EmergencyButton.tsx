@@ -1,0 +1,25 @@
+import { mdiPhoneAlert } from "@mdi/js";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+import { useWords } from "@/i18n/words";
+import { Button } from "@/ui/Button";
+
+export function EmergencyButton({
+  canyonId,
+  style,
+}: {
+  canyonId: string;
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
+  const label = useWords().t("emergency.title");
+  return (
+    <Button
+      danger
+      icon={mdiPhoneAlert}
+      label={label}
+      onPress={() => router.push(`/emergency/${canyonId}`)}
+      style={style}
+    />
+  );
+}

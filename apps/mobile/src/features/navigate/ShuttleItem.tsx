@@ -1,0 +1,56 @@
+import type { LatLng } from "@canyon-topo/core";
+import { useQuery } from "@tanstack/react-query";
+import { type ReactElement, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { describeFailure } from "@/api/failure";
+import { MapView } from "@/features/map/MapView";
+import { useWords } from "@/i18n/words";
+import { ListItem } from "@/ui/ListItem";
+import { Muted } from "@/ui/layout";
+import { Notice } from "@/ui/Notice";
+import { Sheet } from "@/ui/Sheet";
+import { LEGS } from "./legs";
+import { describeDriveTime, GapNotice, RouteSteps } from "./RouteSteps";
+import { describeLine, serverRouter, straightLineRouter } from "./router";
+
+/** The drive from the arrival car park to the departure one. It needs no position. */
+export function ShuttleItem({ from, to }: { from: LatLng; to: LatLng }): ReactElement {
+  const words = useWords();
+  const { t, measures, language } = words;
+  const [isOpen, setOpen] = useState(false);
+  const { data: route, error } = useQuery({
+    queryKey: ["shuttle", from, to, language],
+    queryFn: () => serverRouter.route(from, to),
+    staleTime: Number.POSITIVE_INFINITY,
+    meta: { isPublic: true },
+  });
+  const places = useMemo(() => ({ arrivalParking: from, departureParking: to }), [from, to]);
+  const line = useMemo(() => route?.geometry.coordinates.map(([lng, lat]) => ({ lat, lng })), [route]);
+  const summary = route
+    ? `${measures.distance(route.distance)} · ${describeDriveTime(route.duration, words)}`
+    : t("navigate.shuttle.straight", { way: describeLine(straightLineRouter.route(from, to), words) });
+  const title = t("navigate.shuttle.title");
+  return (
+    <>
+      <ListItem icon={LEGS.shuttle.icon} title={title} detail={summary} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          <Muted>{`${t("navigate.shuttle.direction")}\n${summary}`}</Muted>
+          <View style={styles.map}>
+            <MapView canyon={places} route={line} fix={null} />
+          </View>
+          {route ? (
+            <>
+              <GapNotice route={route} />
+              <RouteSteps steps={route.steps} />
+            </>
+          ) : (
+            error && <Notice tone="neutral" text={describeFailure(error)} />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: 260, borderRadius: 14, overflow: "hidden" } });
