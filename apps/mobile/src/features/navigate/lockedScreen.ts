@@ -1,3 +1,3 @@
 import { onLockedFixes } from "@/platform/lockedFixes";
 
-onLockedFixes(async (fixes) => (await import("./bundle")).hearLockedFixes(fixes));
+onLockedFixes(async (fixes) => (await import("./guidance")).hearLockedFixes(fixes));

@@ -24,7 +24,7 @@ export function walkGuide(track: Track, alongM: number, show: Show): Guide {
 
   // Timed by the events themselves, because Android stops timers while the screen is locked.
   function warn(time: number): void {
-    if (!walk.wayBack || useGuidance.getState().silenced) return;
+    if (!walk.wayBack || walk.offTrack.nearSince !== null || useGuidance.getState().silenced) return;
     if (!alarm || time - alarm.time >= ALARM_EVERY_MS) {
       alarm = { time, spoken: false };
       soundAlarm().catch(ignoreMute);

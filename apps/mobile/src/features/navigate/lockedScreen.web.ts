@@ -1,0 +1,2 @@
+// A browser has no such task, and its import would pull guidance into the first visit.
+export {};
