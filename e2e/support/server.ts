@@ -44,6 +44,7 @@ export async function startServer(dataDir, settings = {}) {
 
   return {
     url,
+    dataDir,
     call,
     /** Gives `{token, user}`, with the part before the @ as the chosen nickname. */
     async signIn(email = "author@example.test") {

@@ -7,6 +7,7 @@ jest.mock("expo/fetch", () => ({
   fetch: jest.fn(() => Promise.reject(new TypeError("Network request failed"))),
 }));
 jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
+jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
 jest.mock("expo-audio", () => {
   const player = { seekTo: jest.fn(async () => {}), play: jest.fn() };
   return { createAudioPlayer: jest.fn(() => player), setAudioModeAsync: jest.fn(async () => {}) };

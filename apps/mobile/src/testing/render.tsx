@@ -1,4 +1,4 @@
-import { render } from "@testing-library/react-native";
+import { configure, render } from "@testing-library/react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { queryClient } from "@/api/queryClient";
 import { Providers } from "@/features/shell/Providers";
@@ -10,6 +10,9 @@ const phone = {
 
 // A cached reply holds a timer of minutes, for which Jest would wait.
 queryClient.setQueryDefaults([], { gcTime: Number.POSITIVE_INFINITY });
+
+// The first render of a screen loads its code, which takes more than the default second on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 export const renderOnPhone = (element) =>
   render(

@@ -3,8 +3,6 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderOnPhone } from "@/testing/render";
 import { DateField } from "./DateField";
 
-jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
-
 test("the system's calendar opens on the date, and gives a calendar date back", () => {
   const onChange = jest.fn();
   renderOnPhone(<DateField optional label="Visit" value="2020-03-29" max="2020-04-02" onChange={onChange} />);
