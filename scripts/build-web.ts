@@ -49,6 +49,19 @@ async function writeServiceWorker(): Promise<void> {
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
 }
 
+/** Expo loads the code that deferred screens share with the page. The app fetches it with the first of them instead. */
+async function deferSharedCode(): Promise<void> {
+  const page = join(OUT, "index.html");
+  const html = await readFile(page, "utf8");
+  await writeFile(
+    page,
+    html.replace(
+      /<script src="([^"]*\/__common-[^"]*)" defer><\/script>/,
+      '<meta name="shared-code" content="$1">',
+    ),
+  );
+}
+
 async function precompress(file: string): Promise<void> {
   const content = await readFile(file);
   const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: process.env.QUICK_BUILD ? 4 : 11 } };
@@ -61,6 +74,7 @@ export async function buildWeb(): Promise<void> {
   const [code] = await once(expo(["export", "--platform", "web", "--output-dir", OUT]), "exit");
   if (code !== 0) throw new Error("The web app failed to build");
   await copyMapWorker(OUT);
+  await deferSharedCode();
   await writeServiceWorker();
   const files = await readdir(OUT, { recursive: true });
   await Promise.all(

@@ -1,4 +1,4 @@
-import type { Canyon, Track } from "@canyon-topo/core";
+import { type Canyon, mayEdit, type Track } from "@canyon-topo/core";
 import {
   mdiDotsVertical,
   mdiFileExportOutline,
@@ -28,7 +28,6 @@ export function CanyonMenu({ canyon }: { canyon: Canyon }): ReactElement {
   const user = useUser();
   const [isOpen, setOpen] = useState(false);
   const [isFlagging, setFlagging] = useState(false);
-  const mayEdit = user !== null && (user.id === canyon.authorId || user.role === "moderator");
 
   const open = (screen: "edit" | "emergency"): void => {
     setOpen(false);
@@ -65,7 +64,7 @@ export function CanyonMenu({ canyon }: { canyon: Canyon }): ReactElement {
               detail={t("emergency.menuDetail")}
               onPress={() => open("emergency")}
             />
-            {mayEdit && (
+            {mayEdit(canyon, user) && (
               <ListItem icon={mdiPencilOutline} title={t("common.edit")} onPress={() => open("edit")} />
             )}
             {canyon.status === "published" && (

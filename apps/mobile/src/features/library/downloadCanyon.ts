@@ -2,9 +2,9 @@ import { type Canyon, canyonBbox, PACKAGE_MARGIN_M } from "@canyon-topo/core";
 import { fetchCanyon } from "@/api/canyons";
 import { Unreachable } from "@/api/failure";
 import { fetchReports, packagedReports, type ReportsCopy } from "@/features/conditions/storedReports";
+import { keepAppOffline } from "@/platform/appOffline";
 import { newId } from "@/platform/crypto";
 import { files } from "@/platform/files";
-import { keepStorage } from "@/platform/keepStorage";
 import { changeLibrary, type Download, downloads, guides, mapPath, sizeOfMaps } from "./downloads";
 import { fetchArchive, fetchManifest } from "./fetchMap";
 
@@ -98,7 +98,7 @@ function store(
  */
 export async function downloadCanyon(canyonId: string, hooks: DownloadHooks): Promise<boolean> {
   const { signal } = hooks;
-  keepStorage();
+  const appKept = keepAppOffline(signal);
   // Without a token, so that only what is published is ever kept outside a session.
   const canyon = await fetchCanyon(canyonId, { signal, token: null });
   const reports = await fetchReports(canyonId, { signal });
@@ -111,6 +111,8 @@ export async function downloadCanyon(canyonId: string, hooks: DownloadHooks): Pr
   });
   const map = fetched ?? (await withoutNewMap(canyon, failure, hooks));
   if (!map) return false;
+  // A package is of no use in a browser that could not load the app to read it.
+  if (!(await appKept)) throw new Unreachable();
   await store(canyon, reports, savedAt, map, signal);
   return !signal.aborted;
 }
