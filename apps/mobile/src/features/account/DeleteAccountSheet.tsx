@@ -5,6 +5,7 @@ import { Text } from "react-native-paper";
 import { describeFailure } from "@/api/failure";
 import { request } from "@/api/request";
 import { syncCatalogue } from "@/features/catalogue/catalogue";
+import { discardDraft, drafts } from "@/features/editor/draft/drafts";
 import { outbox } from "@/features/outbox/outbox";
 import { useWords } from "@/i18n/words";
 import { toast } from "@/platform/toast";
@@ -25,6 +26,8 @@ export function DeleteAccountSheet({ user, onClose }: { user: User; onClose(): v
       // Nobody can ever sign in as their author again.
       for (const { id, author } of Object.values(outbox.read()))
         if (author?.id === user.id) outbox.remove(id);
+      for (const draft of Object.values(drafts.read()))
+        if (draft.ownerId === user.id) await discardDraft(draft);
       signOut();
       toast(t("privacy.deletion.done"));
       void syncCatalogue();

@@ -42,7 +42,7 @@ export function YouScreen(): ReactElement {
               icon={mdiNotebookOutline}
               title={t("account.contributions")}
               detail={unsent > 0 ? t("outbox.count", { count: unsent }) : undefined}
-              onPress={() => router.push("/contributions")}
+              onPress={() => router.push(unsent > 0 ? "/contributions?tab=reports" : "/contributions")}
             />
             {user?.role === "moderator" && (
               <ListItem

@@ -4,6 +4,7 @@ import { Refused } from "@/api/failure";
 import { queryClient } from "@/api/queryClient";
 import { isViewed } from "@/features/canyon/viewed";
 import { syncCatalogue } from "@/features/catalogue/catalogue";
+import { CONTRIBUTIONS_KEY } from "@/features/contributions/useContributions";
 import { downloads, replaceReports } from "@/features/library/downloads";
 import { exclusively } from "@/platform/otherTabs";
 import { fetchReports, packagedReports, type ReportsCopy, viewedReports } from "./storedReports";
@@ -64,7 +65,7 @@ export async function rememberReport(canyonId: string, id: string, report: Repor
 
 /** Call after anything that changes what the server says of a canyon's reports. */
 export function reportsChanged(canyonId: string): void {
-  for (const queryKey of [["reports", canyonId], ["contributions"]]) {
+  for (const queryKey of [["reports", canyonId], CONTRIBUTIONS_KEY]) {
     void queryClient.invalidateQueries({ queryKey });
   }
   void syncCatalogue();

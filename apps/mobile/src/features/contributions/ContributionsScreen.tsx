@@ -1,4 +1,5 @@
 import { mdiNotebookEditOutline, mdiPlus } from "@mdi/js";
+import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useMemo, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { session } from "@/api/session";
@@ -12,13 +13,18 @@ import { readingColumn } from "@/ui/layout";
 import { Notice, StaleNotice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { Empty, Failed, Loading } from "@/ui/states";
+import { TopTabs } from "@/ui/TopTabs";
 import { OwnCanyonCard } from "./OwnCanyonCard";
+import { OwnReports } from "./OwnReports";
 import { type Contribution, ownCanyons } from "./ownCanyons";
 import { useContributions } from "./useContributions";
+
+const TABS = ["canyons", "reports"] as const;
 
 export function ContributionsScreen(): ReactElement {
   const { t } = useWords();
   const token = session.use((current) => current.token);
+  const tab = useLocalSearchParams().tab === "reports" ? "reports" : "canyons";
   const add = (
     <Button
       mode="filled"
@@ -29,7 +35,13 @@ export function ContributionsScreen(): ReactElement {
     />
   );
   return (
-    <Screen title={t("contributions.title")} footer={add}>
+    <Screen title={t("contributions.title")} footer={tab === "canyons" && add}>
+      <TopTabs<(typeof TABS)[number]>
+        tabs={TABS}
+        current={tab}
+        name={(name) => t(`contributions.tabs.${name}`)}
+        onChange={(name) => router.setParams({ tab: name })}
+      />
       {!token && (
         <Notice
           band
@@ -38,7 +50,7 @@ export function ContributionsScreen(): ReactElement {
           action={<Button mode="text" label={t("editor.locked.signIn")} onPress={requireSignIn} />}
         />
       )}
-      <OwnCanyons />
+      {tab === "canyons" ? <OwnCanyons /> : <OwnReports />}
     </Screen>
   );
 }

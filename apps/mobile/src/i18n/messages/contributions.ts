@@ -3,6 +3,9 @@ import { defineMessages } from "@canyon-topo/core";
 export const contributionsMessages = defineMessages(
   {
     title: "My Contributions",
+    tabs: { canyons: "Canyons", reports: "Reports" },
+    noReports: "No reports of yours yet",
+    noReportsBody: "After an outing, write one from the canyon’s Conditions tab.",
     add: "Add a canyon",
     view: "View",
     empty: "No canyons of yours yet",
@@ -13,6 +16,9 @@ export const contributionsMessages = defineMessages(
   },
   {
     title: "Mes contributions",
+    tabs: { canyons: "Canyons", reports: "Observations" },
+    noReports: "Vous n’avez pas encore d’observation",
+    noReportsBody: "Après une sortie, écrivez-en une depuis l’onglet Conditions du canyon.",
     add: "Ajouter un canyon",
     view: "Voir",
     empty: "Vous n’avez pas encore de canyon",
