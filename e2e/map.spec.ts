@@ -1,6 +1,7 @@
 import { sampleIsland } from "../tools/sample-island";
 import { test as base, button, expect, goOffline, openTab, shown } from "./support/fixtures";
 import { drawn, lookAt, mapOf, mapSettled, tapMapAt } from "./support/map";
+import { addReport } from "./support/reports";
 
 const test = base.extend({
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
@@ -13,13 +14,14 @@ async function publish(server, canyons) {
   for (const body of canyons) await server.call("POST", `/canyons/${body.id}`, { token, body });
 }
 
-test("acceptance 6: in airplane mode a downloaded canyon shows its map, its tracks and my position", async ({
+test("acceptance 6: in airplane mode a downloaded canyon shows its map, its tracks, my position and its reports", async ({
   island,
   server,
   openApp,
 }) => {
   const [canyon] = island.canyons;
   await publish(server, [canyon]);
+  const report = await addReport(server, await server.signIn(), canyon);
   const here = canyon.tracks[0].points[40];
   const geolocation = { latitude: here.lat, longitude: here.lng, accuracy: 12 };
   const online = await openApp(`/canyon/${canyon.id}`, { permissions: ["geolocation"], geolocation });
@@ -58,6 +60,10 @@ test("acceptance 6: in airplane mode a downloaded canyon shows its map, its trac
   await drawn(page, "package-stream-label", "name").toContainEqual(expect.any(String));
   await lookAt(page, here, 17);
   await drawn(page, "package-contour").not.toEqual([]);
+
+  await openTab(page, "Conditions");
+  await expect(shown(page, report.text)).toBeVisible();
+  await expect(shown(page, /Reports last checked \d/)).toBeVisible();
 });
 
 test("the Map leads from a cluster to a canyon, and keeps what was viewed", async ({

@@ -85,7 +85,10 @@ function LastChecked({
   if (!copy) return null;
   return (
     <Row style={styles.checked}>
-      <Muted small>{t("conditions.lastChecked", { time: dates.moment(copy.checkedAt) })}</Muted>
+      <Muted small>
+        {t("conditions.lastChecked", { time: dates.moment(copy.checkedAt) })}
+        {error ? `\n${t("conditions.notRefreshed")}` : null}
+      </Muted>
       <Button
         mode="text"
         label={t(error ? "common.retry" : "conditions.refresh")}

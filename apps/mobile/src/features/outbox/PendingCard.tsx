@@ -25,7 +25,10 @@ function useWait({ id, author, rejection, revision }: Outgoing, { t }: Words): W
   const failure = useSendFailures((failures) => failures[revision]);
   if (!author) {
     const label = user ? t("outbox.sendAs", { nickname: user.nickname }) : t("outbox.signIn");
-    return { text: t("outbox.waits.unsigned"), action: { label, run: () => signInToSend([id]) } };
+    return {
+      text: t(user ? "outbox.waits.unsigned" : "outbox.waits.signIn"),
+      action: { label, run: () => signInToSend([id]) },
+    };
   }
   if (author.id !== user?.id) {
     const action = user ? undefined : { label: t("outbox.signIn"), run: () => signInToSend([]) };

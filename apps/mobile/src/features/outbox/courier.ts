@@ -49,6 +49,12 @@ export function sendNow(): Promise<void> {
   return sendAndRetry();
 }
 
+/** A queue that waits for a sign-in would otherwise be forgotten. */
+function remind(): void {
+  const isPaused = !session.get().token && Object.values(outbox.read()).some(({ withdrawn }) => !withdrawn);
+  if (isPaused) toast(currentWords().t("outbox.reminder"), "error");
+}
+
 /** Sends what waits whenever it may get through, whichever screen is open. Returns the way to stop. */
 export function startOutbox(): () => void {
   const stops = [
@@ -67,6 +73,7 @@ export function startOutbox(): () => void {
     }),
     () => clearTimeout(retry),
   ];
+  remind();
   void sendNow();
   return () => {
     for (const stop of stops) stop();

@@ -89,10 +89,10 @@ export function discard(id: string): void {
   else outbox.remove(id);
 }
 
-/** Puts a name to reports. Only one that has never left the device can take or change its author. */
+/** Puts a name to reports that have none. */
 export function signReports(ids: readonly string[], author: Person): void {
   for (const id of ids) {
-    if (outbox.read()[id]?.onServer === "no") amend(id, { author: personSchema.parse(author) });
+    if (outbox.read()[id]?.author === null) amend(id, { author: personSchema.parse(author) });
   }
 }
 

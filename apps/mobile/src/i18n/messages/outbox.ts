@@ -8,7 +8,8 @@ export const outboxMessages = defineMessages(
     waits: {
       sending: "Saved on this device. Sending…",
       network: "{{reason}}. It is saved on this device and will be sent by itself.",
-      unsigned: "Saved on this device. It needs a name before it is sent.",
+      unsigned: "Written while nobody was signed in. Is it yours?",
+      signIn: "Saved on this device. It is sent once you sign in.",
       author: "Saved on this device. It is sent when {{nickname}} signs in.",
     },
     signIn: "Sign in to send",
@@ -21,6 +22,7 @@ export const outboxMessages = defineMessages(
     sendLater: "Report saved. It will be sent when the connection returns",
     deleteLater: "The report will be deleted when the connection returns",
     savedSignedOut: "Report saved. Sign in to send it",
+    reminder: "A report is waiting. Sign in to send it",
     expired: "Your session has ended. Sign in to send your report",
     refusedToast: "{{name}}: {{reason}}",
     unsigned: {
@@ -44,7 +46,8 @@ export const outboxMessages = defineMessages(
     waits: {
       sending: "Enregistrée sur cet appareil. Envoi…",
       network: "{{reason}}. Elle est enregistrée sur cet appareil et partira toute seule.",
-      unsigned: "Enregistrée sur cet appareil. Il lui faut un nom pour partir.",
+      unsigned: "Écrite sans compte connecté. Est-ce la vôtre ?",
+      signIn: "Enregistrée sur cet appareil. Elle partira après votre connexion.",
       author: "Enregistrée sur cet appareil. Elle partira quand {{nickname}} se connectera.",
     },
     signIn: "Se connecter pour l’envoyer",
@@ -57,6 +60,7 @@ export const outboxMessages = defineMessages(
     sendLater: "Observation enregistrée. Elle partira au retour du réseau",
     deleteLater: "L’observation sera supprimée au retour du réseau",
     savedSignedOut: "Observation enregistrée. Connectez-vous pour l’envoyer",
+    reminder: "Une observation attend. Connectez-vous pour l’envoyer",
     expired: "Session expirée. Connectez-vous pour envoyer votre observation",
     refusedToast: "{{name}} : {{reason}}",
     unsigned: {

@@ -36,7 +36,7 @@ import { Muted, pageContent, Row } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { goBack, Screen } from "@/ui/Screen";
 import { TextField } from "@/ui/TextField";
-import { ANCHOR_TONES, LevelBars, WATER_TONES } from "../tags";
+import { ANCHOR_TONES, describeVisit, LevelBars, WATER_TONES } from "../tags";
 import { blankFields, type Fields, fieldsOf, readFields, reportDrafts } from "./fields";
 import { ObstacleField } from "./ObstacleField";
 import { PhotosField } from "./PhotosField";
@@ -59,7 +59,8 @@ type Props = {
 };
 
 export function ReportForm({ canyonId, canyonName, obstacles, original }: Props): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const draftId = original?.id ?? canyonId;
   const start = (): Fields => (original ? fieldsOf(original.observation) : blankFields(today()));
   const [id] = useState(() => original?.id ?? newId());
@@ -150,6 +151,8 @@ export function ReportForm({ canyonId, canyonName, obstacles, original }: Props)
           min={earliestVisitDate(today())}
           max={today()}
           onChange={(visitDate) => change({ visitDate })}
+          // A browser writes the date in its own order, which may not be the reader's.
+          help={problems.visitDate ? undefined : describeVisit(fields.visitDate, words)}
           error={shown.visitDate}
         />
         <Tiles
