@@ -20,7 +20,7 @@ test("a draft written offline and signed out survives a reload, a sign-in and a 
   await openTab(page, "Tracks");
   await uploadLeg(page, "Descent", gpxFile(line(places.start, places.end)));
   await button(page, "Done").click();
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes("segment"));
+  await expect(shown(page, "Saved on this device")).toBeVisible();
 
   await page.reload();
   await expect(field(page, "Approach")).toHaveValue("1:30");

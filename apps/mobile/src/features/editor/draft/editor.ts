@@ -7,6 +7,8 @@ export type EditorState = {
   draft: Draft;
   /** Why the device does not hold the latest change. The screen still does. */
   keepFailure: { error: unknown } | null;
+  /** Text is stored within the keystroke, but a track takes a moment. */
+  isKeepingTracks: boolean;
 };
 
 /** One open draft. Every change goes to the device at once. */
@@ -30,7 +32,11 @@ export type Editor = {
 };
 
 export function createEditor(opened: Draft): Editor {
-  const store = createStore<EditorState>(() => ({ draft: opened, keepFailure: null }));
+  const store = createStore<EditorState>(() => ({
+    draft: opened,
+    keepFailure: null,
+    isKeepingTracks: false,
+  }));
   const draft = (): Draft => store.getState().draft;
   let kept = opened;
   let stored: StoredDraft | undefined = findDraft(drafts.use.getState(), opened);
@@ -40,12 +46,14 @@ export function createEditor(opened: Draft): Editor {
     try {
       while (kept !== draft()) {
         const latest = draft();
+        if (latest.tracks !== kept.tracks) store.setState({ isKeepingTracks: true });
         stored = await keepDraft(latest);
         kept = latest;
       }
-      if (store.getState().keepFailure) store.setState({ keepFailure: null });
+      const { keepFailure, isKeepingTracks } = store.getState();
+      if (keepFailure || isKeepingTracks) store.setState({ keepFailure: null, isKeepingTracks: false });
     } catch (error) {
-      store.setState({ keepFailure: { error } });
+      store.setState({ keepFailure: { error }, isKeepingTracks: false });
     }
     keeping = null;
   }

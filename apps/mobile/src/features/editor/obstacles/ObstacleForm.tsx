@@ -1,5 +1,4 @@
-import { MAX_OBSTACLES, OBSTACLE_TYPES } from "@canyon-topo/core";
-import { OBSTACLE_ICONS } from "@canyon-topo/core/topo";
+import { MAX_OBSTACLES } from "@canyon-topo/core";
 import {
   mdiArrowDown,
   mdiArrowUp,
@@ -12,28 +11,32 @@ import type { ReactElement } from "react";
 import { useWords } from "@/i18n/words";
 import { newId } from "@/platform/crypto";
 import { Button, IconButton } from "@/ui/Button";
-import { Choices } from "@/ui/Chip";
 import { Row } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
 import type { DraftObstacle } from "../draft/format";
-import { useField } from "../draft/useDraft";
+import { useDraft, useEditor } from "../draft/useDraft";
 import type { ListActions } from "../draft/useListOf";
 import { formStyles } from "../Panes";
-import { Alternatives, Dangers, Escape, Measures, NoteField, Rigging } from "./obstacleFields";
+import { Alternatives, Dangers, Escape, Measures, NoteField, Rigging, TypeField } from "./obstacleFields";
 
 type StepsProps = { index: number; onSelect(id: string | null): void };
 type Props = StepsProps & { actions: ListActions<DraftObstacle> };
 
+const useIdAt = (index: number): string | undefined =>
+  useDraft(({ content }) => content.obstacles[index]?.id);
+
 export function ObstacleForm({ index, actions, onSelect }: Props): ReactElement | null {
   const { t } = useWords();
   const { palette } = useTheme();
-  const [obstacles] = useField("obstacles");
-  const obstacle = obstacles[index];
-  if (!obstacle) return null;
-  const { id } = obstacle;
-  const fields = { obstacle, change: (changes: Partial<DraftObstacle>) => actions.change(id, changes) };
+  const editor = useEditor();
+  const id = useIdAt(index);
+  const count = useDraft(({ content }) => content.obstacles.length);
+  if (!id) return null;
+  const fields = { id, change: (changes: Partial<DraftObstacle>) => actions.change(id, changes) };
 
   const duplicate = (): void => {
+    const obstacle = editor.draft().content.obstacles[index];
+    if (!obstacle) return;
     const copy = { ...obstacle, id: newId() };
     actions.insert([copy], index + 1);
     onSelect(copy.id);
@@ -51,13 +54,13 @@ export function ObstacleForm({ index, actions, onSelect }: Props): ReactElement 
         <IconButton
           icon={mdiArrowDown}
           label={t("editor.obstacles.down")}
-          disabled={index === obstacles.length - 1}
+          disabled={index === count - 1}
           onPress={() => actions.move(id, index + 1)}
         />
         <IconButton
           icon={mdiContentDuplicate}
           label={t("editor.obstacles.duplicate")}
-          disabled={obstacles.length >= MAX_OBSTACLES}
+          disabled={count >= MAX_OBSTACLES}
           onPress={duplicate}
         />
         <IconButton
@@ -70,15 +73,7 @@ export function ObstacleForm({ index, actions, onSelect }: Props): ReactElement 
           }}
         />
       </Row>
-      <Choices
-        label={t("editor.obstacle.type")}
-        options={OBSTACLE_TYPES}
-        name={(type) => t(`canyon.type.${type}`)}
-        icon={(type) => OBSTACLE_ICONS[type]}
-        value={obstacle.type}
-        help={t("editor.obstacle.typeHelp")}
-        onPress={(type) => fields.change({ type })}
-      />
+      <TypeField {...fields} />
       <Measures {...fields} />
       <Rigging {...fields} />
       <Alternatives {...fields} />
@@ -92,14 +87,13 @@ export function ObstacleForm({ index, actions, onSelect }: Props): ReactElement 
 /** Goes down the canyon one obstacle at a time, without closing the form. */
 export function ObstacleSteps({ index, onSelect }: StepsProps): ReactElement {
   const { t } = useWords();
-  const [obstacles] = useField("obstacles");
-  const step = (icon: string, label: string, to?: DraftObstacle): ReactElement => (
-    <IconButton icon={icon} label={label} disabled={!to} onPress={() => onSelect(to?.id ?? null)} />
+  const step = (icon: string, label: string, to?: string): ReactElement => (
+    <IconButton icon={icon} label={label} disabled={!to} onPress={() => onSelect(to ?? null)} />
   );
   return (
     <>
-      {step(mdiChevronLeft, t("editor.obstacles.previous"), obstacles[index - 1])}
-      {step(mdiChevronRight, t("editor.obstacles.next"), obstacles[index + 1])}
+      {step(mdiChevronLeft, t("editor.obstacles.previous"), useIdAt(index - 1))}
+      {step(mdiChevronRight, t("editor.obstacles.next"), useIdAt(index + 1))}
       <Button mode="tonal" label={t("editor.done")} onPress={() => onSelect(null)} style={formStyles.fill} />
     </>
   );

@@ -4,28 +4,63 @@ import {
   BANKS,
   ESCAPE_LEVELS,
   HAZARDS,
+  OBSTACLE_TYPES,
   obstacleInputSchema,
   POOLS,
   problemIn,
 } from "@canyon-topo/core";
+import { OBSTACLE_ICONS } from "@canyon-topo/core/topo";
 import type { ReactElement } from "react";
+import { useShallow } from "zustand/react/shallow";
 import { useWords } from "@/i18n/words";
 import { Chip, Choices } from "@/ui/Chip";
 import { Row } from "@/ui/layout";
 import { TextField } from "@/ui/TextField";
+import { newObstacle } from "../draft/content";
 import type { DraftObstacle } from "../draft/format";
-import { useEditor } from "../draft/useDraft";
+import { useDraft, useEditor } from "../draft/useDraft";
 import { chosenOrNone, toggled } from "../fields/choosing";
 import { useSpellings } from "../fields/spellings";
 import { TypedField } from "../fields/TypedField";
 import { formStyles } from "../Panes";
 
-type Props = { obstacle: DraftObstacle; change(changes: Partial<DraftObstacle>): void };
+type Props = { id: string; change(changes: Partial<DraftObstacle>): void };
 
+/** Each group watches its own fields, so typing a note does not draw forty chips again. */
+function useFields<Name extends keyof DraftObstacle>(
+  id: string,
+  ...names: Name[]
+): Pick<DraftObstacle, Name> {
+  return useDraft(
+    useShallow(({ content }) => {
+      // A deleted obstacle's form is asked once more before it closes.
+      const obstacle = content.obstacles.find((other) => other.id === id) ?? GONE;
+      return Object.fromEntries(names.map((name) => [name, obstacle[name]])) as Pick<DraftObstacle, Name>;
+    }),
+  );
+}
+
+const GONE = newObstacle("rappel");
 const limits = obstacleInputSchema.shape;
 const RIGGING = ["handline", "fromBelay"] as const;
 
-export function Measures({ obstacle, change }: Props): ReactElement {
+export function TypeField({ id, change }: Props): ReactElement {
+  const { t } = useWords();
+  return (
+    <Choices
+      label={t("editor.obstacle.type")}
+      options={OBSTACLE_TYPES}
+      name={(type) => t(`canyon.type.${type}`)}
+      icon={(type) => OBSTACLE_ICONS[type]}
+      value={useFields(id, "type").type}
+      help={t("editor.obstacle.typeHelp")}
+      onPress={(type) => change({ type })}
+    />
+  );
+}
+
+export function Measures({ id, change }: Props): ReactElement {
+  const obstacle = useFields(id, "heightM", "competingM", "distanceFromPrevM");
   const { t, measures } = useWords();
   const { length, unit } = useSpellings();
   const setHeight = (heightM: number | null): void => change({ heightM, competingM: undefined });
@@ -42,7 +77,7 @@ export function Measures({ obstacle, change }: Props): ReactElement {
       )}
       <Row style={formStyles.line}>
         <TypedField
-          path={`obstacles/${obstacle.id}/heightM`}
+          path={`obstacles/${id}/heightM`}
           label={`${t("editor.obstacle.height")} (${unit})`}
           spelling={length(limits.heightM)}
           value={obstacle.heightM}
@@ -50,7 +85,7 @@ export function Measures({ obstacle, change }: Props): ReactElement {
           style={formStyles.field}
         />
         <TypedField
-          path={`obstacles/${obstacle.id}/distanceFromPrevM`}
+          path={`obstacles/${id}/distanceFromPrevM`}
           label={`${t("editor.obstacle.distance")} (${unit})`}
           help={t("editor.obstacle.distanceHelp")}
           spelling={length(limits.distanceFromPrevM)}
@@ -63,7 +98,8 @@ export function Measures({ obstacle, change }: Props): ReactElement {
   );
 }
 
-export function Rigging({ obstacle, change }: Props): ReactElement {
+export function Rigging({ id, change }: Props): ReactElement {
+  const obstacle = useFields(id, "anchor", ...RIGGING);
   const { t } = useWords();
   return (
     <>
@@ -74,7 +110,7 @@ export function Rigging({ obstacle, change }: Props): ReactElement {
         value={obstacle.anchor}
         onPress={(anchor) => change({ anchor })}
       />
-      <BankField obstacle={obstacle} change={change} name="bank" />
+      <BankField id={id} change={change} name="bank" />
       <Choices
         label={t("editor.obstacle.rigging")}
         options={RIGGING}
@@ -86,7 +122,8 @@ export function Rigging({ obstacle, change }: Props): ReactElement {
   );
 }
 
-function BankField({ obstacle, change, name }: Props & { name: "bank" | "escapeBank" }): ReactElement {
+function BankField({ id, change, name }: Props & { name: "bank" | "escapeBank" }): ReactElement {
+  const obstacle = useFields(id, name);
   const { t } = useWords();
   return (
     <Choices
@@ -99,11 +136,12 @@ function BankField({ obstacle, change, name }: Props & { name: "bank" | "escapeB
   );
 }
 
-export function Alternatives({ obstacle, change }: Props): ReactElement {
+export function Alternatives({ id, change }: Props): ReactElement {
   const { t } = useWords();
   const { length, unit } = useSpellings();
   const editor = useEditor();
-  const { id, alternatives } = obstacle;
+  const obstacle = useFields(id, "type", "alternatives");
+  const { alternatives } = obstacle;
   const chosen = alternatives.map(({ type }) => type);
   const pathOf = (type: string): string => `obstacles/${id}/alternatives/${type}`;
 
@@ -140,7 +178,8 @@ export function Alternatives({ obstacle, change }: Props): ReactElement {
   );
 }
 
-export function Dangers({ obstacle: { pool, hazards }, change }: Props): ReactElement {
+export function Dangers({ id, change }: Props): ReactElement {
+  const { pool, hazards } = useFields(id, "pool", "hazards");
   const { t } = useWords();
   return (
     <>
@@ -162,7 +201,8 @@ export function Dangers({ obstacle: { pool, hazards }, change }: Props): ReactEl
   );
 }
 
-export function NoteField({ obstacle, change, name }: Props & { name: "note" | "escapeNote" }): ReactElement {
+export function NoteField({ id, change, name }: Props & { name: "note" | "escapeNote" }): ReactElement {
+  const obstacle = useFields(id, name);
   const { t } = useWords();
   return (
     <TextField
@@ -178,8 +218,8 @@ export function NoteField({ obstacle, change, name }: Props & { name: "note" | "
 
 export function Escape(props: Props): ReactElement {
   const { t } = useWords();
-  const { obstacle, change } = props;
-  const { escapeRoute, escapeAt } = obstacle;
+  const { id, change } = props;
+  const { escapeRoute, escapeAt } = useFields(id, "escapeRoute", "escapeAt");
   return (
     <>
       <Row>

@@ -31,7 +31,7 @@ type Stop = { goal: Goal } & (
   | { kind: "failed"; error: unknown }
 );
 
-type Sending = { send(goal: Goal): void; sending: Goal | null; dialog: ReactElement | null };
+export type Sending = { send(goal: Goal): void; sending: Goal | null; dialog: ReactElement | null };
 
 export function useSending(goTo: (target: Target) => void, isCutting: boolean): Sending {
   const words = useWords();
