@@ -41,6 +41,7 @@ jest.mock("expo-crypto", () => {
   };
 });
 
+jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
 jest.mock("expo-document-picker", () => ({
   getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 }));

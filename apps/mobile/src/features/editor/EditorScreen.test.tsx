@@ -1,23 +1,17 @@
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
+import { Slot } from "expo-router";
+import { renderRouter } from "expo-router/testing-library";
 import { session } from "@/api/session";
+import { Providers } from "@/features/shell/Providers";
 import { settings } from "@/storage/settings";
 import { canyonDocument } from "@/testing/canyons";
 import { answerRequests, refusal } from "@/testing/network";
-import { renderOnPhone } from "@/testing/render";
 import { drafts } from "./draft/drafts";
 import { EditorScreen } from "./EditorScreen";
 
 const canyon = canyonDocument();
-const mockRouter = { replace: jest.fn() };
-jest.mock("expo-router", () => ({
-  useLocalSearchParams: () => ({ id: require("@/testing/canyons").canyonDocument().id }),
-  get router() {
-    return mockRouter;
-  },
-}));
-
 const press = async (name, role = "button") =>
   fireEvent.press(await screen.findByRole(role, { name }, { timeout: 30_000 }));
 
@@ -26,8 +20,16 @@ function open(userId) {
   const requests = answerRequests(({ method }) =>
     method === "GET" ? { body: canyon } : refusal(410, "gone", "Deleted"),
   );
-  renderOnPhone(<EditorScreen />);
-  return requests;
+  const layout = () => (
+    <Providers>
+      <Slot />
+    </Providers>
+  );
+  const app = renderRouter(
+    { _layout: layout, "edit/[id]": EditorScreen },
+    { initialUrl: `/edit/${canyon.id}` },
+  );
+  return { requests, app };
 }
 
 test("a stranger is not given the form", async () => {
@@ -38,7 +40,7 @@ test("a stranger is not given the form", async () => {
 
 test("editing in feet changes only what is typed, and the work outlives the canyon's deletion", async () => {
   settings.update({ units: "imperial" });
-  const requests = open(canyon.authorId);
+  const { requests, app } = open(canyon.authorId);
   await press("Obstacles", "tab");
   await press(/^1 · Rappel/);
   fireEvent.changeText(screen.getByLabelText("Height (ft)"), "100");
@@ -66,8 +68,8 @@ test("editing in feet changes only what is typed, and the work outlives the cany
     points: [canyon.end, canyon.arrivalParking],
   });
 
-  await act(() => new Promise((resolve) => mockRouter.replace.mockImplementation(resolve)));
+  await waitFor(() => expect(app.getPathname()).not.toContain(canyon.id), { timeout: 30_000 });
   const [draft, ...others] = Object.values(drafts.read());
   expect([draft.base, draft.content.obstacles[0].heightM, others]).toEqual([null, 30.48, []]);
-  expect(mockRouter.replace).toHaveBeenCalledWith(`/edit/${draft.canyonId}?new=1`);
+  expect(app.getPathname()).toBe(`/edit/${draft.canyonId}`);
 });

@@ -252,8 +252,8 @@ export const editorMessages = defineMessages(
       notTheWriter: "Sign in as the person who wrote this draft to send it.",
     },
     conflict: {
-      title: "This canyon was changed meanwhile",
-      body: "Nothing of yours was sent or lost. Choose what to keep of each part below, then save or publish again. Your other changes stay.",
+      title: "Changed meanwhile",
+      body: "This canyon has a newer version. Nothing of yours is lost. Choose what to keep of each part below, then save or publish again. Your other changes stay.",
       byBoth: "You both changed this: choose one.",
       byThem: "You did not change this.",
       mine: "Mine",
@@ -534,8 +534,8 @@ export const editorMessages = defineMessages(
       notTheWriter: "Pour envoyer ce brouillon, connectez-vous avec le compte qui l’a écrit.",
     },
     conflict: {
-      title: "Ce canyon a été modifié entre-temps",
-      body: "Rien n’a été envoyé ni perdu. Choisissez quoi garder de chaque partie ci-dessous, puis enregistrez ou publiez de nouveau. Vos autres modifications sont conservées.",
+      title: "Modifié entre-temps",
+      body: "Ce canyon a une version plus récente. Rien n’est perdu. Choisissez quoi garder de chaque partie ci-dessous, puis enregistrez ou publiez de nouveau. Vos autres modifications sont conservées.",
       byBoth: "Modifié des deux côtés : choisissez.",
       byThem: "Vous ne l’avez pas modifié.",
       mine: "Ma version",

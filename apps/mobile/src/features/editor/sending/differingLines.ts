@@ -53,6 +53,12 @@ function linesOf(part: Part, { content, tracks }: Version, words: Words): string
     : [word(value)].flat().flatMap((text) => text.split("\n").filter((line) => line.trim()));
 }
 
+/** Each line with the one before it, and without its number: a move then shows, and mere renumbering does not. */
+function inContext(lines: string[]): string[] {
+  const bare = lines.map((line) => line.replace(/^\d+\. /, ""));
+  return bare.map((line, index) => `${bare[index - 1] ?? ""}\n${line}`);
+}
+
 /** A part in words, for each side. Lines that both have are left out, so that a long part shows what changed. */
 export function differingLines(
   part: Part,
@@ -63,8 +69,11 @@ export function differingLines(
   const theirs = linesOf(part, versions.theirs, words);
   const own = (lines: string[], others: string[]): string[] => {
     if (lines.length === 0) return [words.t("editor.conflict.empty")];
-    const shared = new Set(others);
-    const marked = lines.map((line) => (lines.length > 1 && shared.has(line) ? "…" : line));
+    const shared = new Set(inContext(others));
+    const keys = inContext(lines);
+    const marked = lines.map((line, index) =>
+      lines.length > 1 && shared.has(keys[index] ?? "") ? "…" : line,
+    );
     return marked.filter((line, index) => line !== "…" || marked[index - 1] !== "…");
   };
   return { mine: own(mine, theirs), theirs: own(theirs, mine) };

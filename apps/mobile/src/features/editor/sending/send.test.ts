@@ -87,3 +87,19 @@ test("a conflict lists what the other person changed, and keeps the rest of the 
   expect([content.name, content.descriptionMd, base.version]).toEqual(["My name", "One\nTwo\nMine", 2]);
   expect(tracks.map(({ segment }) => segment)).not.toContain("descent");
 });
+
+test("an obstacle taken out of a long list shows where it was, and not every renumbered one", async () => {
+  const { editor } = await editing();
+  const listOf = (heights) => ({
+    tracks: [],
+    content: { obstacles: heights.map((heightM) => ({ ...editor.draft().content.obstacles[0], heightM })) },
+  });
+  const { mine, theirs } = differingLines(
+    "obstacles",
+    { mine: listOf([1, 2, 3, 4, 5, 6]), theirs: listOf([1, 2, 4, 5, 6]) },
+    currentWords(),
+  );
+  const titles = (lines) => lines.map((line) => line.replace(/\sm\..*/, ""));
+  expect(titles(mine)).toEqual(["…", "3. Rappel 3", "4. Rappel 4", "…"]);
+  expect(titles(theirs)).toEqual(["…", "3. Rappel 4", "…"]);
+});
