@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { line, places } from "@canyon-topo/core/testing/canyons";
 import { choice, field, gpxFile, group, newCanyonPath, publish, uploadLeg } from "./support/editor";
 import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
+import { tapMapAt } from "./support/map";
 import { MODERATOR } from "./support/server";
 
 const tick = (page, name) => page.getByRole("checkbox", { name, exact: true }).click();
@@ -136,10 +137,8 @@ test("every field can be edited, on a laptop", async ({ server, openApp }) => {
 
   await openTab(page, "Tracks");
   await button(group(page, "Return track"), "Draw").click();
-  await page
-    .getByTestId("map")
-    .locator("canvas")
-    .click({ position: { x: 200, y: 200 } });
+  await tapMapAt(page, { lat: 44.104, lng: 7.107 });
+  await expect(shown(page, /^Return track · 4\d\d m/)).toBeVisible();
   await button(page, "Done").click();
   await button(group(page, "Approach track"), "Remove").click();
   await button(page, "Undo").click();

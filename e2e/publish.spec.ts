@@ -14,6 +14,7 @@ import {
   uploadLeg,
 } from "./support/editor";
 import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
+import { drawn } from "./support/map";
 
 test("acceptance 2: a canyon with an obstacle, four points and a descent track is published", async ({
   server,
@@ -36,6 +37,7 @@ test("acceptance 2: a canyon with an obstacle, four points and a descent track i
   await expect(shown(page, "day.kml: This is a KML file")).toBeVisible();
   await uploadLeg(page, "Descent", gpxFile(line(places.end, places.start)));
   await expect(shown(page, /starts \d+ m from the start point but ends near it/)).toBeVisible();
+  await drawn(page, "descent").not.toEqual([]);
   await button(page, "Reverse the track").click();
 
   await openTab(page, "Obstacles");
@@ -54,6 +56,7 @@ test("acceptance 2: a canyon with an obstacle, four points and a descent track i
   await button(page, "Back").click();
   await expect(shown(page, "Clue des Hirondelles")).toBeVisible();
   await openTab(page, "Map");
+  await drawn(page, "pin", "name").toEqual(["Clue des Hirondelles"]);
 });
 
 test("acceptance 3: a draft with no descent track is not published", async ({ server, openApp }) => {
@@ -154,4 +157,6 @@ test("a real outing is published, then found, downloaded and read offline by som
   await reader.reload();
   await openTab(reader, "Topo");
   await expect(button(reader, /Rappel 28 m/)).toBeVisible();
+  await openTab(reader, "Map");
+  for (const leg of ["approach", "descent", "return"]) await drawn(reader, leg).not.toEqual([]);
 });

@@ -41,6 +41,15 @@ jest.mock("expo-crypto", () => {
   };
 });
 
+// A phone has no Buffer. Seeing Node's, this library takes Expo's TextDecoder, which is UTF-8 only, for a full one.
+jest.mock("@exodus/bytes/encoding.js", () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual("@exodus/bytes/encoding.js");
+  globalThis.Buffer = Buffer;
+  return library;
+});
+
 jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
 jest.mock("expo-document-picker", () => ({
   getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),

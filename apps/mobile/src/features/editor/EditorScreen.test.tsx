@@ -1,35 +1,35 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
-import { Slot } from "expo-router";
-import { renderRouter } from "expo-router/testing-library";
+import { router, useLocalSearchParams } from "expo-router";
 import { session } from "@/api/session";
-import { Providers } from "@/features/shell/Providers";
 import { settings } from "@/storage/settings";
 import { canyonDocument } from "@/testing/canyons";
 import { answerRequests, refusal } from "@/testing/network";
+import { renderOnPhone } from "@/testing/render";
 import { drafts } from "./draft/drafts";
 import { EditorScreen } from "./EditorScreen";
 
+jest.mock("expo-router", () => ({
+  router: { replace: jest.fn() },
+  useLocalSearchParams: jest.fn(),
+  useFocusEffect: jest.fn(),
+}));
+
 const canyon = canyonDocument();
-const press = async (name, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }, { timeout: 30_000 }));
+async function press(text) {
+  const target = await screen.findByText(text, {}, { timeout: 30_000 });
+  await act(async () => fireEvent.press(target));
+}
 
 function open(userId) {
   session.update({ token: "token", user: { id: userId, role: "canyoner" } });
   const requests = answerRequests(({ method }) =>
     method === "GET" ? { body: canyon } : refusal(410, "gone", "Deleted"),
   );
-  const layout = () => (
-    <Providers>
-      <Slot />
-    </Providers>
-  );
-  const app = renderRouter(
-    { _layout: layout, "edit/[id]": EditorScreen },
-    { initialUrl: `/edit/${canyon.id}` },
-  );
-  return { requests, app };
+  useLocalSearchParams.mockReturnValue({ id: canyon.id });
+  renderOnPhone(<EditorScreen />);
+  return requests;
 }
 
 test("a stranger is not given the form", async () => {
@@ -40,8 +40,8 @@ test("a stranger is not given the form", async () => {
 
 test("editing in feet changes only what is typed, and the work outlives the canyon's deletion", async () => {
   settings.update({ units: "imperial" });
-  const { requests, app } = open(canyon.authorId);
-  await press("Obstacles", "tab");
+  const requests = open(canyon.authorId);
+  await press("Obstacles");
   await press(/^1 · Rappel/);
   fireEvent.changeText(screen.getByLabelText("Height (ft)"), "100");
   await press("Done");
@@ -52,10 +52,8 @@ test("editing in feet changes only what is typed, and the work outlives the cany
     '<gpx><trk><trkseg><trkpt lat="44.103" lon="7.112"/><trkpt lat="44.1" lon="7.1"/></trkseg></trk></gpx>',
   );
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ name: "return.gpx", uri: file.uri }] });
-  await press("Tracks", "tab");
-  await act(async () =>
-    fireEvent.press(within(screen.getByLabelText("Return track")).getByRole("button", { name: "GPX file" })),
-  );
+  await press("Tracks");
+  await act(async () => fireEvent.press(within(screen.getByLabelText("Return track")).getByText("GPX file")));
   await press("Done");
 
   await press("Publish changes");
@@ -68,8 +66,8 @@ test("editing in feet changes only what is typed, and the work outlives the cany
     points: [canyon.end, canyon.arrivalParking],
   });
 
-  await waitFor(() => expect(app.getPathname()).not.toContain(canyon.id), { timeout: 30_000 });
+  await waitFor(() => expect(router.replace).toHaveBeenCalled(), { timeout: 30_000 });
   const [draft, ...others] = Object.values(drafts.read());
   expect([draft.base, draft.content.obstacles[0].heightM, others]).toEqual([null, 30.48, []]);
-  expect(app.getPathname()).toBe(`/edit/${draft.canyonId}`);
+  expect(router.replace).toHaveBeenCalledWith(`/edit/${draft.canyonId}?new=1`);
 });
