@@ -103,13 +103,18 @@ test("the Map leads from a cluster to a canyon, and keeps what was viewed", asyn
 });
 
 base(
-  "with no tiles the tracks draw on the grid, and with no WebGL the places are listed",
+  "with no tiles the tracks draw on the grid, and with no worker or no WebGL the places are listed",
   async ({ server, openApp }) => {
     const canyon = await server.addCanyon(await server.signIn());
-    const page = await openApp(`/canyon/${canyon.id}?tab=map`);
+    const page = await openApp(`/canyon/${canyon.id}?tab=map`, { serviceWorkers: "block" });
     await drawn(page, "descent").not.toEqual([]);
     await expect.poll(() => mapOf(page).evaluate(({ map }) => map.hasImage("grid"))).toBe(true);
 
+    await page.context().route("**/maplibre-gl-worker.mjs", (route) => route.abort());
+    await page.reload();
+    await expect(shown(page, "The map cannot be shown")).toBeVisible();
+
+    await page.context().unrouteAll();
     await page.addInitScript(() => {
       HTMLCanvasElement.prototype.getContext = () => null;
     });

@@ -73,11 +73,17 @@ function createMap(container: HTMLElement, latest: () => MapSurfaceProps): MapLi
     latest().onPress({ lat, lng }, features);
   });
 
+  // An error before anything is drawn, such as a worker that does not start, means that nothing will be.
+  let hasDrawn = false;
+  map.on("sourcedata", ({ tile }) => {
+    if (tile) hasDrawn = true;
+  });
   // Tiles fail whenever there is no signal. The grid shows in their place until it is back.
   const incomplete = new Set<string>();
   map.on("error", (event) => {
     if ("sourceId" in event) incomplete.add(String(event.sourceId));
-    else console.error(event.error);
+    else if (hasDrawn) console.error(event.error);
+    else latest().onFail();
   });
   const stopWaiting = onWake(() => {
     for (const source of incomplete) if (map.getSource(source)) map.refreshTiles(source);

@@ -19,6 +19,8 @@ export function MapControls({ camera, own, credits, isTall, onShowAll }: Props):
   const { palette } = useTheme();
   const plate = [styles.plate, { backgroundColor: palette.card, borderColor: palette.line }];
   const showOwn = async (): Promise<void> => {
+    // A fresh fix can take a minute in a gorge, and the last one is better than nothing.
+    if (own.fix) camera.showOwn(own.fix);
     const fix = await own.locate();
     if (fix) camera.showOwn(fix);
   };
