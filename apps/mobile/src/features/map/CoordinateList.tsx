@@ -1,11 +1,10 @@
 import { bearingDeg, compassPoint, distanceM, formatPosition, type LatLng, stepM } from "@canyon-topo/core";
-import { mdiCrosshairsGps, mdiNavigation } from "@mdi/js";
+import { mdiCrosshairsGps } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
-import { Icon } from "@/ui/Icon";
 import { Muted, Page, Row } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { useTheme } from "@/ui/theme";
@@ -89,15 +88,10 @@ function Place({
         </Text>
       </View>
       {origin && bearing !== null && (
-        <Row>
-          <View style={styles.way}>
-            <Text variant="titleMedium">{measures.distance(distanceM(origin, position))}</Text>
-            <Muted>{`${bearing}° ${t(`map.compass.${compassPoint(bearing)}`)}`}</Muted>
-          </View>
-          <View style={{ transform: [{ rotate: `${bearing}deg` }] }}>
-            <Icon path={mdiNavigation} color={palette.primary} />
-          </View>
-        </Row>
+        <View style={styles.way}>
+          <Text variant="titleMedium">{measures.distance(distanceM(origin, position))}</Text>
+          <Muted>{`${bearing}° ${t(`map.compass.${compassPoint(bearing)}`)}`}</Muted>
+        </View>
       )}
     </Row>
   );
