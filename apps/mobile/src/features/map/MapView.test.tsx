@@ -36,7 +36,7 @@ beforeEach(() => {
 });
 
 // A server that accepts, and says nothing for as long as the tests run.
-let hangUp;
+let hangUp = () => {};
 const silence = new Promise((resolve) => {
   hangUp = resolve;
 });
