@@ -1,3 +1,4 @@
+import { constants, getPriority, setPriority } from "node:os";
 import { Command, Option } from "commander";
 import { DRIVING_SIDES, type DrivingSide } from "../routing/importing/drivingSide";
 import { importRoads } from "../routing/importing/importRoads";
@@ -13,6 +14,8 @@ export function importRoadsCommand(): Command {
       ).choices(DRIVING_SIDES),
     )
     .action(async (extract: string, { data, drivingSide }: { data: string; drivingSide?: DrivingSide }) => {
+      // A server on the same machine comes first. The tools inherit this.
+      setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
       const stopped = new AbortController();
       const stop = (): void =>
         stopped.abort(new Error("The import was stopped. The roads are as they were."));

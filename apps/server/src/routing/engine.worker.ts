@@ -11,7 +11,9 @@ for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});
 process.on("disconnect", () => process.kill(process.pid, "SIGKILL"));
 
 try {
-  const { Actor } = await import("@valhallajs/valhallajs");
+  const { Actor } = await import("@valhallajs/valhallajs").catch(({ code, message }) => {
+    throw new Error(`Valhalla is not installed, or cannot run on this machine (${code ?? message})`);
+  });
   const tileDir = await verifiedTileDir(String(process.argv[2]));
   // Its log would hold people's positions.
   const actor = new Actor(valhallaConfig({ tileDir, logs: false }));

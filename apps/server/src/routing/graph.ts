@@ -54,10 +54,6 @@ export async function verifiedTileDir(roadsDir: string): Promise<string> {
   return tileDir;
 }
 
-export async function tilesIn(tileDir: string): Promise<string[]> {
-  return (await readdir(tileDir, { recursive: true })).filter((name) => name.endsWith(".gph")).sort();
-}
-
 async function flush(path: string, content?: string): Promise<void> {
   const file = await open(path, content ? "w" : "r");
   try {
@@ -71,7 +67,8 @@ async function flush(path: string, content?: string): Promise<void> {
 /** A power cut at any point leaves the old graph or the new one. */
 export async function putInService(roadsDir: string, tileDir: string): Promise<void> {
   const manifest: Manifest = { format: GRAPH_FORMAT, folder: relative(roadsDir, tileDir), tiles: {} };
-  for (const tile of await tilesIn(tileDir)) {
+  const names = await readdir(tileDir, { recursive: true });
+  for (const tile of names.filter((name) => name.endsWith(".gph"))) {
     manifest.tiles[tile] = await checksum(join(tileDir, tile));
     await flush(join(tileDir, tile));
   }

@@ -51,7 +51,7 @@ export async function settleDrivingSide(
   const side = countries[0]?.side;
   if (!side) {
     throw new Error(
-      `${run.extract} holds no whole country boundary, so roundabout exits could be counted on the wrong side. Add --driving-side right, or left.`,
+      "The extract holds no whole country boundary, so roundabout exits could be counted on the wrong side. Add --driving-side right, or left.",
     );
   }
   const names = countries.map(({ name }) => name).join(", ");

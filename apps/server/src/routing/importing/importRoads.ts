@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, mkdtemp, open, readdir, rm } from "node:fs/promises";
+import { mkdir, mkdtemp, open, readdir, rm, symlink } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import { tryLockFile } from "../../db/folderLock";
-import { putInService, readManifest, roadsDirOf, tilesIn } from "../graph";
+import { putInService, readManifest, roadsDirOf } from "../graph";
 import { VALHALLA_PACKAGE } from "../valhalla";
 import { type DrivingSide, settleDrivingSide } from "./drivingSide";
 import { isEngineInstalled, runTool } from "./runTool";
@@ -53,21 +53,27 @@ async function build(
 ): Promise<void> {
   const tileDir = join(roadsDir, `tiles-${randomUUID()}`);
   await mkdir(tileDir);
-  const run = { extract: resolve(extract), tileDir, signal };
+  const workDir = await mkdtemp(join(roadsDir, "work-"));
+  // The tools go by a file's ending, and know it in lower case only.
+  const run = { extract: join(workDir, "extract.osm.pbf"), tileDir, signal };
+  await symlink(resolve(extract), run.extract);
   const announce = (at: number, stage: string): void => onProgress?.(`[${at}/${STAGES.length + 2}] ${stage}`);
 
   announce(1, "Finding the driving side");
-  const workDir = await mkdtemp(join(roadsDir, "work-"));
   const { boundaries, finding } = await settleDrivingSide(drivingSide, run, workDir);
   onProgress?.(finding);
+  let isEmpty = false;
   await runTool("valhalla_build_tiles", {
     ...run,
     boundaries,
     onLine(line) {
+      isEmpty ||= line.includes("with 0 routable ways");
       for (const [at, [sign, stage]] of STAGES.entries()) if (line.includes(sign)) announce(at + 2, stage);
     },
+  }).finally(() => {
+    // The tool goes on, and fails later over a file of its own.
+    if (isEmpty) throw new Error(`${extract} holds no roads.`);
   });
-  if ((await tilesIn(tileDir)).length === 0) throw new Error(`${extract} holds no roads.`);
   announce(STAGES.length + 2, "Saving it");
   await putInService(roadsDir, tileDir);
 }

@@ -1,12 +1,8 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync } from "node:fs";
-import { setPriority } from "node:os";
 import { createInterface } from "node:readline";
 import { type ValhallaSettings, valhallaConfig, valhallaTool } from "../valhalla";
-
-/** Below a server on the same machine. */
-const NICENESS = 10;
 
 export type ToolRun = Omit<ValhallaSettings, "logs"> & {
   extract: string;
@@ -34,7 +30,6 @@ export async function runTool(
   });
   const stop = (): boolean => tool.kill("SIGKILL");
   signal?.addEventListener("abort", stop);
-  if (tool.pid) setPriority(tool.pid, NICENESS);
   let complaint = "";
   createInterface(tool.stdout).on("line", (line) => {
     complaint = /\[ERROR\] (.*)/.exec(line)?.[1] ?? complaint;
@@ -50,6 +45,6 @@ export async function runTool(
   if (killedBy === "SIGKILL") complaint = "it was killed, perhaps for lack of memory";
   if (killedBy === "SIGBUS") complaint = "it could not write its files, perhaps because the disk is full";
   throw new Error(
-    `Valhalla could not import ${extract}: ${complaint || `it ended with ${killedBy ?? code}`}`,
+    `Valhalla could not import the extract: ${complaint || `it ended with ${killedBy ?? code}`}`,
   );
 }
