@@ -27,6 +27,7 @@ import { reportRoutes } from "./reports/routes";
 import { drivingRoutes } from "./routing/routes";
 import type { Api, Services } from "./services";
 import { siteRoutes } from "./siteRoutes";
+import { weatherRoutes } from "./weather/routes";
 
 const AREAS: ((app: Api, services: Services) => Promise<void> | void)[] = [
   siteRoutes,
@@ -40,6 +41,7 @@ const AREAS: ((app: Api, services: Services) => Promise<void> | void)[] = [
   moderationRoutes,
   mapRoutes,
   drivingRoutes,
+  weatherRoutes,
 ];
 
 type AppOptions = { config: Config; db: Database; now?: () => Date; logStream?: LogStream };

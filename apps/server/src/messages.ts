@@ -15,6 +15,7 @@ import { mappingMessages } from "./maps/messages";
 import { moderationMessages } from "./moderation/messages";
 import { postingMessages } from "./reports/messages";
 import { routingMessages } from "./routing/messages";
+import { weatherMessages } from "./weather/messages";
 
 const serverMessages = {
   ...coreMessages,
@@ -25,6 +26,7 @@ const serverMessages = {
   moderation: moderationMessages,
   posting: postingMessages,
   routing: routingMessages,
+  weather: weatherMessages,
 };
 
 export type ServerKey = KeyOf<typeof serverMessages>;

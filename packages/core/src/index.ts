@@ -11,3 +11,4 @@ export * from "./route";
 export * from "./search";
 export * from "./shorthand";
 export * from "./track";
+export * from "./weather/schema";

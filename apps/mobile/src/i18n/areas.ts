@@ -16,6 +16,7 @@ import { outboxMessages } from "./messages/outbox";
 import { overviewMessages } from "./messages/overview";
 import { privacyMessages } from "./messages/privacy";
 import { searchMessages } from "./messages/search";
+import { weatherMessages } from "./messages/weather";
 
 export const appMessages = {
   ...coreMessages,
@@ -37,4 +38,5 @@ export const appMessages = {
   privacy: privacyMessages,
   reportForm: reportFormMessages,
   search: searchMessages,
+  weather: weatherMessages,
 };

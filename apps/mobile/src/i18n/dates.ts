@@ -11,6 +11,8 @@ export type Dates = {
   moment(instant: string | number): string;
   /** Its time of day alone. */
   time(instant: number): string;
+  /** Its day of the week alone, shortened. */
+  weekday(instant: number): string;
 };
 
 /** The calendar date where the device is, as YYYY-MM-DD. */
@@ -42,6 +44,7 @@ export function createDates(language: Language): Dates {
     monthDay: (monthDay) => day(Date.parse(`2000-${monthDay}`)),
     month: (number) => month(Date.UTC(2000, number - 1)),
     time: formatter(time),
+    weekday: formatter({ weekday: "short" }),
     moment(instant) {
       const date = new Date(instant);
       return (isThisYear(today(date)) ? moment : momentAndYear)(date.getTime());

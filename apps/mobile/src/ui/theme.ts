@@ -20,6 +20,7 @@ const light = {
   error: "#B3261E",
   grade: { vertical: "#F3DFCF", aquatic: "#D3E7F8", commitment: "#E4E6E0" },
   leg: { approach: "#D9731A", descent: "#1F7FD1", return: "#7A4BB0" },
+  rain: { fallen: "#1668B0", forecast: "#5A9BD8", thunder: "#B35C00" },
   topo: {
     rock: "#E6DCC9",
     strata: "#D5C8AF",
@@ -53,6 +54,7 @@ const dark: typeof light = {
   error: "#FFB4AB",
   grade: { vertical: "#523722", aquatic: "#1B3E5C", commitment: "#353E3B" },
   leg: { approach: "#F29A4A", descent: "#5FB0F2", return: "#B793E6" },
+  rain: { fallen: "#7CC0F7", forecast: "#3C79AD", thunder: "#FFC15E" },
   topo: {
     rock: "#38342B",
     strata: "#4B4538",

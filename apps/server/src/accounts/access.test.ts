@@ -66,6 +66,7 @@ const TABLE = {
   "GET /tiles/{kind}/{z}/{x}/{y}": [allGet(204), () => ({ params: { kind: "vector" } })],
   "GET /glyphs/{fontstack}/{range}.pbf": [ANYONE, () => ({ params: { range: "0-255" } })],
   "GET /canyons/{id}/package": [ANYONE],
+  "GET /canyons/{id}/rain": [ANYONE],
   "GET /canyons/{id}/package/{sha256}.pmtiles": [allGet(404), () => ({ params: { sha256: "0".repeat(64) } })],
   "DELETE /canyons/{id}/reports/{reportId}": [AUTHOR_ONLY],
   "DELETE /canyons/{id}": [EDITORS],

@@ -5,6 +5,7 @@ export type Units = (typeof UNITS)[number];
 
 export const METRES_PER_FOOT = 0.3048;
 const METRES_PER_MILE = 1609.344;
+const MILLIMETRES_PER_INCH = 25.4;
 
 export type Measures = {
   number(value: number, decimals?: number): string;
@@ -15,6 +16,8 @@ export type Measures = {
   /** A rope, without its unit. Never rounded down. */
   ropeNumber(metres: number): string;
   rope(metres: number): string;
+  /** Never rounded to nothing. */
+  rain(millimetres: number): string;
 };
 
 export function createMeasures(language: Language, units: Units): Measures {
@@ -34,6 +37,11 @@ export function createMeasures(language: Language, units: Units): Measures {
     ropeNumber,
     rope: (metres) => `${ropeNumber(metres)} ${short}`,
     height: (metres) => `${number(convert(metres), metric ? 1 : 0)} ${short}`,
+    rain(mm) {
+      const least = (value: number, step: number): number => value && Math.max(value, step);
+      if (metric) return `${number(least(mm, 0.1), mm < 10 ? 1 : 0)} mm`;
+      return `${number(least(mm / MILLIMETRES_PER_INCH, 0.01), 2)} in`;
+    },
     distance(metres) {
       if (Math.round(convert(metres)) < (metric ? 1000 : 2640)) return `${number(convert(metres))} ${short}`;
       const long = metres / (metric ? 1000 : METRES_PER_MILE);

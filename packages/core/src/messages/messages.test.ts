@@ -19,6 +19,13 @@ test("a rope is never rounded down", () => {
   expect(createMeasures("en", "metric").rope(32.5)).toBe("33 m");
 });
 
+test("a trace of rain is never shown as none", () => {
+  const said = (units) =>
+    [0, 0.04, 2.54, 36.4].map(createMeasures("en", units).rain).join(", ").replaceAll("\u00a0", " ");
+  expect(said("metric")).toBe("0 mm, 0.1 mm, 2.5 mm, 36 mm");
+  expect(said("imperial")).toBe("0 in, 0.01 in, 0.1 in, 1.43 in");
+});
+
 test("figures follow the language", () => {
   expect(createMeasures("fr", "metric").height(7.5)).toBe("7,5 m");
   expect([999.4, 999.6, 1140].map(createMeasures("en", "metric").distance)).toEqual([

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { Gallery, LatestReport } from "@/features/conditions/LatestReport";
+import { RainCard } from "@/features/weather/RainCard";
 import { useWords } from "@/i18n/words";
 import { Card, Muted, Page, Row } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
@@ -38,6 +39,7 @@ export function OverviewTab({ canyon }: { canyon: Canyon }): ReactElement {
       <TimeCard canyon={canyon} />
       <Figures canyon={canyon} />
       <LatestReport canyon={canyon} />
+      <RainCard canyonId={canyon.id} />
       <Equipment items={canyon.equipment} />
       <Facts canyon={canyon} />
       <Gallery canyon={canyon} />

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { path, request } from "@/api/request";
+import { RainSince } from "@/features/weather/RainSince";
 import { useWords } from "@/i18n/words";
 import { Card, Muted, Row } from "@/ui/layout";
 import { Photos } from "./Photos";
@@ -44,6 +45,7 @@ export function LatestReport({ canyon }: { canyon: Canyon }): ReactElement {
             <Row>
               <WaterTag level={level} visitDate={visitDate} />
               {report && <AnchorTag state={report.anchorState} />}
+              <RainSince canyon={canyon} visitDate={visitDate} />
             </Row>
           ) : (
             <Muted>{t("conditions.none")}</Muted>

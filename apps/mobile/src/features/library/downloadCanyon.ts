@@ -2,6 +2,8 @@ import { type Canyon, canyonBbox, PACKAGE_MARGIN_M } from "@canyon-topo/core";
 import { fetchCanyon } from "@/api/canyons";
 import { Unreachable } from "@/api/failure";
 import { fetchReports, packagedReports, type ReportsCopy } from "@/features/conditions/storedReports";
+import { keepRain } from "@/features/weather/keepRain";
+import { fetchRain } from "@/features/weather/storedRain";
 import { keepAppOffline } from "@/platform/appOffline";
 import { newId } from "@/platform/crypto";
 import { files } from "@/platform/files";
@@ -101,6 +103,8 @@ export async function downloadCanyon(canyonId: string, hooks: DownloadHooks): Pr
   const appKept = keepAppOffline(signal);
   // Without a token, so that only what is published is ever kept outside a session.
   const canyon = await fetchCanyon(canyonId, { signal, token: null });
+  // Never waited for, so it may outlive `signal`. It is saved once both it and the guide are here.
+  const rain = fetchRain(canyonId).catch(() => null);
   const reports = await fetchReports(canyonId, { signal });
   const savedAt = new Date().toISOString();
   let failure: unknown = null;
@@ -114,5 +118,7 @@ export async function downloadCanyon(canyonId: string, hooks: DownloadHooks): Pr
   // A package is of no use in a browser that could not load the app to read it.
   if (!(await appKept)) throw new Unreachable();
   await store(canyon, reports, savedAt, map, signal);
-  return !signal.aborted;
+  if (signal.aborted) return false;
+  void rain.then((arrived) => keepRain(canyonId, arrived));
+  return true;
 }

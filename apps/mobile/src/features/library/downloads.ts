@@ -1,6 +1,7 @@
 import { bboxSchema, type Canyon, canyonSchema, packageFileSchema } from "@canyon-topo/core";
 import * as z from "zod";
 import { packagedReports, type ReportsCopy } from "@/features/conditions/storedReports";
+import { savedRain } from "@/features/weather/storedRain";
 import { files } from "@/platform/files";
 import { exclusively } from "@/platform/otherTabs";
 import { createCollection } from "@/storage/collection";
@@ -61,6 +62,7 @@ async function removeUnusedFiles(): Promise<void> {
   for (const folder of [guides, packagedReports]) {
     for (const id of await folder.ids()) if (!guideIds.has(id)) await folder.remove(id);
   }
+  for (const id of await savedRain.ids()) if (!downloads.read()[id]) await savedRain.remove(id);
   for (const path of await files.list(MAPS)) if (!mapPaths.has(path)) await files.remove(path);
 }
 
