@@ -10,6 +10,7 @@ import {
   reportsOn,
   sendReport,
 } from "./support/reports";
+import { MODERATOR } from "./support/server";
 
 const TEXT = "A tree lies across the last rappel.";
 const pending = (page) => shown(page, "Pending", { exact: true });
@@ -209,7 +210,10 @@ test("a download's reports are refreshed unopened, and read offline with a warni
   const page = await openApp(`/canyon/${canyon.id}`);
   await downloadWithoutMap(page);
 
-  await server.call("DELETE", `/canyons/${canyon.id}/reports/${mistaken.id}`, session);
+  await server.call("POST", "/moderation/actions", {
+    token: (await server.signIn(MODERATOR)).token,
+    body: { action: "hide", targetType: "report", targetId: mistaken.id, reason: "Misplaced" },
+  });
   await addReport(server, session, canyon, { visitDate: daysAgo(3), warning: true, text: TEXT });
   await addReport(server, session, canyon, { visitDate: daysAgo(1), waterLevel: "low" });
   await page.goto("/");

@@ -4,5 +4,5 @@ export type ChosenPhoto = {
   shrink(sidePx: number): Promise<string>;
 };
 
-/** At 1600 px this gives about 400 kB, which one bar of signal can carry. */
+/** At 1600 px this gives a few hundred kB, which one bar of signal can carry. */
 export const JPEG_QUALITY = 0.7;

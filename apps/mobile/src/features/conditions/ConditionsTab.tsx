@@ -1,7 +1,7 @@
 import type { Canyon, Report } from "@canyon-topo/core";
 import { mdiArrowUp, mdiWaves } from "@mdi/js";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { type ReactElement, useMemo, useRef } from "react";
+import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { describeFailure, isTemporary } from "@/api/failure";
 import { PendingCard } from "@/features/outbox/PendingCard";
@@ -29,6 +29,11 @@ export function ConditionsTab({ canyon }: { canyon: Canyon }): ReactElement {
     ...new Map([...view.reports, ...older.reports].map((each) => [each.id, each])).values(),
   ].filter(({ id }) => !pending.some((item) => item.id === id));
 
+  // Someone who writes after reading far down comes back to their own report.
+  const newestPendingId = pending[0]?.id;
+  useEffect(() => {
+    if (newestPendingId) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestPendingId]);
   const showNews = async (): Promise<void> => {
     await news.show();
     list.current?.scrollToOffset({ offset: 0 });

@@ -32,7 +32,7 @@ export const legalMessages = defineMessages(
       },
       position: {
         title: "Your position",
-        body: "It is used on your device. The server gets it only to work out a driving route, and does not keep it. The map tiles that you load show the server which area you are looking at.",
+        body: "It is used on your device. The server gets it only to work out a driving route, and does not keep it. The maps and reports that you load show the server which area you are looking at.",
       },
       account: {
         title: "Your account",
@@ -83,7 +83,7 @@ export const legalMessages = defineMessages(
       },
       position: {
         title: "Votre position",
-        body: "Elle sert sur votre appareil. Le serveur ne la reçoit que pour calculer un itinéraire routier, et ne la garde pas. Les tuiles de carte que vous chargez lui indiquent la zone que vous regardez.",
+        body: "Elle sert sur votre appareil. Le serveur ne la reçoit que pour calculer un itinéraire routier, et ne la garde pas. Les cartes et les observations que vous chargez lui indiquent la zone que vous regardez.",
       },
       account: {
         title: "Votre compte",

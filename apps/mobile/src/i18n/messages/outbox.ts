@@ -24,7 +24,7 @@ export const outboxMessages = defineMessages(
     savedSignedOut: "Report saved. Sign in to send it",
     reminder: "A report is waiting. Sign in to send it",
     expired: "Your session has ended. Sign in to send your report",
-    refusedToast: "{{name}}: {{reason}}",
+    refusedToast: "Not accepted for {{name}}: {{reason}}",
     unsigned: {
       title_one: "Did you write this report?",
       title_other: "Did you write these {{count}} reports?",
@@ -62,7 +62,7 @@ export const outboxMessages = defineMessages(
     savedSignedOut: "Observation enregistrée. Connectez-vous pour l’envoyer",
     reminder: "Une observation attend. Connectez-vous pour l’envoyer",
     expired: "Session expirée. Connectez-vous pour envoyer votre observation",
-    refusedToast: "{{name}} : {{reason}}",
+    refusedToast: "Refusé pour {{name}} : {{reason}}",
     unsigned: {
       title_one: "Avez-vous écrit cette observation ?",
       title_other: "Avez-vous écrit ces {{count}} observations ?",
