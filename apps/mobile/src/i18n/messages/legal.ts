@@ -44,7 +44,7 @@ export const legalMessages = defineMessages(
       },
       device: {
         title: "On this device",
-        body: "Your session, settings, favourites, downloads, drafts, unsent reports and what you viewed lately. Removing the app, or clearing the site’s data, removes them.",
+        body: "Your session, settings, favourites, downloads, drafts, unsent reports, an outing in progress and what you viewed lately. Removing the app, or clearing the site’s data, removes them.",
       },
       rights: {
         title: "Export and deletion",
@@ -95,7 +95,7 @@ export const legalMessages = defineMessages(
       },
       device: {
         title: "Sur cet appareil",
-        body: "Votre session, vos réglages, favoris, téléchargements, brouillons, observations non envoyées et ce que vous avez consulté récemment. Supprimer l’application, ou les données du site, les efface.",
+        body: "Votre session, vos réglages, favoris, téléchargements, brouillons, observations non envoyées, la sortie en cours et ce que vous avez consulté récemment. Supprimer l’application, ou les données du site, les efface.",
       },
       rights: {
         title: "Export et suppression",
