@@ -1,5 +1,8 @@
 import { line } from "@canyon-topo/core/testing/canyons";
 import { at } from "@canyon-topo/core/testing/walker";
+import { noEngine } from "../apps/server/src/routing/testing/roads";
+import { sampleIsland } from "../tools/sample-island";
+import { addIslandRoads } from "../tools/sample-island/roads";
 import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
 
 const geolocation = ({ lat, lng }) => ({ latitude: lat, longitude: lng, accuracy: 8 });
@@ -136,4 +139,37 @@ test("acceptance 9: 60 m off the approach for 30 s raises the warning, with no s
   await button(page, /^More/).click();
   await button(page, /^Emergency/).click();
   await expect(shown(page, "No obstacle is marked in the descent view.")).toBeVisible();
+});
+
+test("a drive takes a new route after a wrong turn, and keeps it with no signal and after a restart", async ({
+  server,
+  openApp,
+}) => {
+  test.skip(noEngine, "Valhalla is not installed");
+  await addIslandRoads(server.dataDir);
+  const [twoCars, elsewhere, wrongTurn] = (await sampleIsland()).canyons;
+  const canyon = await server.call("POST", `/canyons/${twoCars.id}`, {
+    ...(await server.signIn()),
+    body: twoCars,
+  });
+  const page = await openApp(`/navigate/${canyon.id}`, standingAt(elsewhere.departureParking));
+  const routeAfter = async (action) =>
+    (await Promise.all([page.waitForResponse(/\/route\?/), action()]))[0].json();
+
+  await expect(button(page, /^Shuttle/)).toContainText(/km · \d+ min/);
+  const first = await routeAfter(() => button(page, /^Departure car park/).click());
+  await expect(shown(page, "to drive")).toBeVisible();
+
+  const second = await routeAfter(() => moveTo(page, wrongTurn.departureParking));
+  expect(second.distance).not.toBe(first.distance);
+  await button(page, "Steps").click();
+  await expect(page.getByRole("listitem")).toContainText(second.steps.map(({ instruction }) => instruction));
+
+  await goOffline(page);
+  await page.goto("/");
+  await expect(shown(page, "to drive")).toBeVisible();
+  await expect(button(page, /^Open in external maps/)).toBeVisible();
+  await moveTo(page, canyon.departureParking);
+  await button(page, "Start the approach").click();
+  await expect(page.getByRole("heading", { name: "Follow the track" })).toBeVisible();
 });

@@ -26,6 +26,17 @@ test.each([
   for (const [name, value] of Object.entries(figures)) expect(turn[name]).toBeCloseTo(value, 0);
 });
 
+test("a roundabout's instruction stays while the car is on it, and a short road has no far stage", () => {
+  const route = routeAlong([
+    [0, 0],
+    [0, 600],
+    [900, 600],
+  ]);
+  route.steps[1].maneuver.type = "roundabout";
+  const turns = [0, 660, 700].map((alongM) => nextTurn(createRoad(route), alongM));
+  expect(turns).toMatchObject([{ index: 1, stage: "soon" }, { index: 1, inM: 0 }, { index: 2 }]);
+});
+
 test("a junction that is crossed twice gives two turns", () => {
   const twice = createRoad(
     routeAlong([

@@ -23,12 +23,14 @@ export type Drive = {
   arrived: boolean;
 };
 
+export const STAGES = ["far", "soon", "now"] as const;
+
 export type NextTurn = {
   index: number;
   step: RouteStep;
   inM: number;
   /** How pressing it is at this road's speed. A turn is spoken once at each stage. */
-  stage: "far" | "soon" | "now";
+  stage: (typeof STAGES)[number];
   remainingM: number;
   remainingS: number;
 };
@@ -41,6 +43,7 @@ const WRONG_WAY_M = 100;
 const ARRIVAL_M = 40;
 /** A turn stays on screen until it is this far behind, since a fix may run ahead of the car. */
 const TURN_PASSED_M = 10;
+const ROUNDABOUT_M = 80;
 const ASK_AGAIN_MS = 10_000;
 const ASK_AGAIN_M = 50;
 
@@ -99,18 +102,26 @@ export function mayAskAgain(asked: Asked | null, now: Asked): boolean {
   return !asked || (now.time - asked.time >= ASK_AGAIN_MS && stepM(asked, now) >= ASK_AGAIN_M);
 }
 
+export const isRoundabout = ({ maneuver }: RouteStep): boolean => /roundabout|rotary/.test(maneuver.type);
+
+/** A roundabout's step begins at its entry, and the exit's number is needed all the way round. */
+const lastsM = (step: RouteStep): number =>
+  isRoundabout(step) ? Math.max(TURN_PASSED_M, Math.min(ROUNDABOUT_M, step.distance / 2)) : TURN_PASSED_M;
+
 export function nextTurn({ route: { steps }, line, turnsM }: Road, alongM: number): NextTurn {
-  const ahead = turnsM.findIndex((turnM, at) => at > 0 && turnM + TURN_PASSED_M > alongM);
+  const ahead = steps.findIndex((step, at) => at > 0 && (turnsM[at] as number) + lastsM(step) > alongM);
   const index = ahead === -1 ? steps.length - 1 : ahead;
   const inM = Math.max(0, (turnsM[index] as number) - alongM);
   const current = steps[index - 1];
   const speed = current && current.duration > 0 ? current.distance / current.duration : 0;
   const isWithin = (seconds: number, atLeastM: number): boolean => inM <= Math.max(atLeastM, speed * seconds);
+  // On a short road the turn is told as the road begins, and a reminder would follow on its heels.
+  const isShort = current !== undefined && current.distance < 2 * Math.max(300, speed * 30);
   return {
     index,
     step: steps[index] as RouteStep,
     inM,
-    stage: isWithin(7, 60) ? "now" : isWithin(30, 300) ? "soon" : "far",
+    stage: isWithin(7, 60) ? "now" : isShort || isWithin(30, 300) ? "soon" : "far",
     remainingM: Math.max(0, line.lengthM - alongM),
     remainingS: steps.slice(index).reduce((sum, { duration }) => sum + duration, speed > 0 ? inM / speed : 0),
   };

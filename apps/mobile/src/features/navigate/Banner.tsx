@@ -12,6 +12,9 @@ import { readingColumn } from "@/ui/layout";
 import { goBack } from "@/ui/Screen";
 import { type Tone, useTheme } from "@/ui/theme";
 
+/** "compact" is for when what matters is below it, "large" for a glance from the wheel. */
+const TITLES = { compact: "headlineSmall", usual: "headlineMedium", large: "displaySmall" } as const;
+
 export type BannerProps = {
   icon: string;
   /** Turns the icon clockwise from north, which is up on the map. */
@@ -19,8 +22,7 @@ export type BannerProps = {
   title: string;
   text?: string;
   tone?: Tone;
-  /** For when what matters is below it. */
-  compact?: boolean;
+  size?: keyof typeof TITLES;
   /** In the place of the button that leaves. */
   action?: { icon: string; label: string; onPress(): void };
 };
@@ -32,7 +34,7 @@ export function Banner({
   title,
   text,
   tone,
-  compact,
+  size = "usual",
   action,
 }: BannerProps): ReactElement {
   const { t } = useWords();
@@ -42,6 +44,7 @@ export function Banner({
   const { background, text: color } = tone
     ? palette.tone[tone]
     : { background: palette.selected, text: palette.onSelected };
+  const compact = size === "compact";
   const isAlarm = tone === "alarm";
   return (
     <View style={{ backgroundColor: background, paddingTop: top }}>
@@ -54,11 +57,11 @@ export function Banner({
           {/* Only the title is an alert: the distance under it changes every second. */}
           <View key={tone} role={isAlarm ? "alert" : undefined}>
             <Text
-              variant={compact ? "headlineSmall" : "headlineMedium"}
+              variant={TITLES[size]}
               role="heading"
               aria-level={1}
               maxFontSizeMultiplier={1.4}
-              style={{ color }}
+              style={{ color, fontWeight: "700" }}
             >
               {title}
             </Text>

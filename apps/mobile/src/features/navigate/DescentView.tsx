@@ -37,7 +37,7 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
   return (
     <>
       <Banner
-        compact
+        size="compact"
         icon={LEGS.descent.icon}
         title={
           current

@@ -32,7 +32,12 @@ function bannerOf(canyon: Canyon, leg: Leg, { fix, driving }: Guidance, words: W
     return { tone: "good", icon: mdiFlagCheckered, title: t("navigate.arrived"), text };
   }
   const { step, inM } = nextTurn(driving.road, driving.drive.progress.alongM);
-  return { icon: turnIcon(step), title: roundedDistance(inM, words), text: stepText(step, false, words) };
+  return {
+    size: "large",
+    icon: turnIcon(step),
+    title: roundedDistance(inM, words),
+    text: stepText(step, false, words),
+  };
 }
 
 export function DriveView({ canyon, outing: { leg }, notices }: LegViewProps): ReactElement {

@@ -1,4 +1,5 @@
 import { formatDuration, type Route, type RouteStep } from "@canyon-topo/core";
+import { isRoundabout } from "@canyon-topo/core/navigation";
 import {
   mdiArrowLeftTop,
   mdiArrowRightTop,
@@ -6,8 +7,8 @@ import {
   mdiArrowTopRight,
   mdiArrowULeftBottom,
   mdiArrowUp,
+  mdiAutorenew,
   mdiFlagCheckered,
-  mdiRotate360,
 } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -30,9 +31,10 @@ const TURN_ICONS: Record<string, string> = {
   uturn: mdiArrowULeftBottom,
 };
 
-export function turnIcon({ maneuver: { type, modifier = "" } }: RouteStep): string {
+export function turnIcon(step: RouteStep): string {
+  const { type, modifier = "" } = step.maneuver;
   if (type === "arrive") return mdiFlagCheckered;
-  if (/roundabout|rotary/.test(type)) return mdiRotate360;
+  if (isRoundabout(step)) return mdiAutorenew;
   return (type !== "depart" && TURN_ICONS[modifier]) || mdiArrowUp;
 }
 

@@ -1,4 +1,4 @@
-import type { LatLng } from "@canyon-topo/core";
+import type { LatLng, Route } from "@canyon-topo/core";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,9 +9,16 @@ import { ListItem } from "@/ui/ListItem";
 import { Muted } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { Sheet } from "@/ui/Sheet";
+import { keepRoute } from "./keptRoutes";
 import { LEGS } from "./legs";
 import { describeDriveTime, GapNotice, RouteSteps } from "./RouteSteps";
 import { describeLine, serverRouter, straightLineRouter } from "./router";
+
+async function shuttleRoute(from: LatLng, to: LatLng): Promise<Route> {
+  const route = await serverRouter.route(from, to);
+  keepRoute("shuttle", to, route);
+  return route;
+}
 
 /** The drive from the arrival car park to the departure one. It needs no position. */
 export function ShuttleItem({ from, to }: { from: LatLng; to: LatLng }): ReactElement {
@@ -20,8 +27,7 @@ export function ShuttleItem({ from, to }: { from: LatLng; to: LatLng }): ReactEl
   const [isOpen, setOpen] = useState(false);
   const { data: route, error } = useQuery({
     queryKey: ["shuttle", from, to, language],
-    queryFn: () => serverRouter.route(from, to),
-    staleTime: Number.POSITIVE_INFINITY,
+    queryFn: () => shuttleRoute(from, to),
     meta: { isPublic: true },
   });
   const places = useMemo(() => ({ arrivalParking: from, departureParking: to }), [from, to]);

@@ -1,31 +1,25 @@
-import { type LatLng, latLngSchema, type Route, routeSchema } from "@canyon-topo/core";
+import type { LatLng, Route } from "@canyon-topo/core";
 import {
   type Asked,
   createRoad,
   mayAskAgain,
   nextTurn,
+  type Road,
   reduceDrive,
+  STAGES,
   startDrive,
   type TimedFix,
   tickDrive,
 } from "@canyon-topo/core/navigation";
-import * as z from "zod";
 import { isTemporary } from "@/api/failure";
 import { currentWords, type Words } from "@/i18n/words";
-import { createFolder } from "@/storage/folder";
-import type { Format } from "@/storage/format";
 import { type Guidance, type Guide, type Show, say } from "./guidanceState";
+import { keepRoute, keptRoutes } from "./keptRoutes";
 import { serverRouter } from "./router";
 
-export const driveFormat: Format<{ goal: LatLng; route: Route }> = {
-  name: "drive",
-  version: 1,
-  schema: z.object({ goal: latLngSchema, route: routeSchema }),
-};
-const drives = createFolder(driveFormat);
-const LATEST = "latest";
-
 const RETRY_MS = 15_000;
+/** A stored route that passes no nearer than this was for another journey. */
+const SAME_JOURNEY_M = 500;
 
 /** Rounded as a passenger would say it: a figure that changes at every fix cannot be read at the wheel. */
 export function roundedDistance(metres: number, { measures, units }: Words): string {
@@ -33,18 +27,20 @@ export function roundedDistance(metres: number, { measures, units }: Words): str
   return measures.distance(Math.round(metres / stepM) * stepM);
 }
 
-/** Starts on the route that was last fetched for this goal, so that a drive outlives both the signal and the app. */
+/** Starts on a route that was fetched earlier, so that a drive outlives both the signal and the app. */
 export async function driveGuide(goal: LatLng, show: Show): Promise<Guide> {
   let driving: Guidance["driving"] = null;
   let routing: Guidance["routing"] = { busy: false, error: null };
   let fix: TimedFix | null = null;
   let asked: Asked | null = null;
-  let spoken = new Set<string>();
+  let spokenCue = -1;
 
-  function take(route: Route): void {
-    const road = createRoad(route);
-    driving = { road, drive: fix ? reduceDrive(road, startDrive(), fix) : startDrive() };
-    spoken = new Set();
+  const kept = (await keptRoutes(goal)).map(createRoad);
+
+  function take(road: Road | undefined): void {
+    if (!road || !fix) return;
+    driving = { road, drive: reduceDrive(road, startDrive(), fix) };
+    spokenCue = -1;
   }
 
   async function ask(from: Asked): Promise<void> {
@@ -53,10 +49,9 @@ export async function driveGuide(goal: LatLng, show: Show): Promise<Guide> {
     show({ routing });
     try {
       const route = await serverRouter.route(from, goal);
-      take(route);
+      take(createRoad(route));
       routing = { busy: false, error: null };
-      // With a full disk the drive goes on all the same.
-      drives.write(LATEST, { goal, route }).catch(() => {});
+      keepRoute("latest", goal, route);
     } catch (error) {
       routing = { busy: false, error };
     }
@@ -72,13 +67,13 @@ export async function driveGuide(goal: LatLng, show: Show): Promise<Guide> {
   }
 
   function announce(): void {
-    if (!driving || !fix || routing.busy || driving.drive.astraySince !== null) return;
+    if (driving?.drive.lost) spokenCue = -1;
+    if (!driving || routing.busy || driving.drive.astraySince !== null) return;
     const { index, step, stage, inM } = nextTurn(driving.road, driving.drive.progress.alongM);
-    const cue = `${index} ${stage}`;
-    if (spoken.has(cue)) return;
-    // A fix that falls back must not repeat an earlier stage.
-    for (const passed of { now: ["now", "soon", "far"], soon: ["soon", "far"], far: ["far"] }[stage])
-      spoken.add(`${index} ${passed}`);
+    const cue = index * STAGES.length + STAGES.indexOf(stage);
+    // Cues only rise, so that a fix that falls back repeats nothing.
+    if (cue <= spokenCue) return;
+    spokenCue = cue;
     const words = currentWords();
     const instruction = stepText(step, stage === "now", words);
     say(
@@ -94,13 +89,11 @@ export async function driveGuide(goal: LatLng, show: Show): Promise<Guide> {
     announce();
   }
 
-  const kept = await drives.read(LATEST).catch(() => undefined);
-  if (kept?.goal.lat === goal.lat && kept.goal.lng === goal.lng) take(kept.route);
-  show({ driving });
   return {
     onFix(latest) {
       fix = latest;
-      driving &&= { ...driving, drive: reduceDrive(driving.road, driving.drive, latest) };
+      if (driving) driving = { ...driving, drive: reduceDrive(driving.road, driving.drive, latest) };
+      else take(kept.find(({ line }) => line.passesNear(latest, 0)[0].offM <= SAME_JOURNEY_M));
       settle(latest.time);
     },
     onTick(time) {

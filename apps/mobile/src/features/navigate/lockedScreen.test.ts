@@ -8,6 +8,7 @@ import { keyValue } from "@/platform/keyValue";
 import { canyonDocument } from "@/testing/canyons";
 import { answerRequests, refusal } from "@/testing/network";
 import { useGuidance } from "./guidanceState";
+import { keepRoute } from "./keptRoutes";
 import "./lockedScreen";
 import { beginOuting, changeOuting, endOuting, navigation, pauseOuting, switchLeg } from "./outing";
 
@@ -155,4 +156,26 @@ test("a fetched route outlives the app and the signal, and a failed one is asked
   await stand(1, 400, 600);
   await stand(16, 400, 600);
   expect(requests).toHaveLength(2);
+});
+
+test("with no signal, the shuttle takes the route fetched for it, never the morning's from home", async () => {
+  answerRequests(() => undefined);
+  keepRoute("latest", canyon.departureParking, firstRoute);
+  await beginOuting(canyon, "shuttle");
+  await stand(2, 3000, 1500);
+  expect(useGuidance.getState().driving).toBeNull();
+
+  await pauseOuting();
+  keepRoute(
+    "shuttle",
+    canyon.departureParking,
+    routeAlong([
+      [3000, 1500],
+      [900, 1500],
+    ]),
+  );
+  await settle();
+  switchLeg("shuttle");
+  await stand(2, 3000, 1500);
+  expect(useGuidance.getState().driving.road.route.distance).toBe(2100);
 });
