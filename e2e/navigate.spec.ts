@@ -1,6 +1,6 @@
 import { line } from "@canyon-topo/core/testing/canyons";
 import { at } from "@canyon-topo/core/testing/walker";
-import { noEngine } from "../apps/server/src/routing/testing/roads";
+import { isEngineInstalled } from "../apps/server/src/routing/importing/runTool";
 import { sampleIsland } from "../tools/sample-island";
 import { addIslandRoads } from "../tools/sample-island/roads";
 import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
@@ -52,7 +52,7 @@ test("acceptance 8: with location denied, Navigate says so, and the descent view
 
   await button(page, /^Descent/).click();
   await expect(heading(page, "Rappel 12 m")).toBeVisible();
-  await expect(shown(page, "At no. 2 · 40 m")).toBeVisible();
+  await expect(shown(page, "Escape · At no. 2 · 40 m")).toBeVisible();
 
   await button(page, "Lock screen").click();
   const next = await shown(page, "Next", { exact: true }).boundingBox();
@@ -145,7 +145,7 @@ test("a drive takes a new route after a wrong turn, and keeps it with no signal 
   server,
   openApp,
 }) => {
-  test.skip(noEngine, "Valhalla is not installed");
+  test.skip(!isEngineInstalled(), "Valhalla is not installed");
   await addIslandRoads(server.dataDir);
   const [twoCars, elsewhere, wrongTurn] = (await sampleIsland()).canyons;
   const canyon = await server.call("POST", `/canyons/${twoCars.id}`, {

@@ -67,7 +67,7 @@ export function Banner({
             </Text>
           </View>
           {text ? (
-            <Text maxFontSizeMultiplier={1.5} style={[styles.text, { color }]}>
+            <Text maxFontSizeMultiplier={1.5} style={[compact ? styles.compactText : styles.text, { color }]}>
               {text}
             </Text>
           ) : null}
@@ -93,5 +93,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: 56, paddingVertical: 4 },
   words: { flex: 1 },
+  compactText: { fontSize: 16, lineHeight: 21 },
   text: { fontSize: 19, lineHeight: 25 },
 });

@@ -38,6 +38,8 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
     <>
       <Banner
         size="compact"
+        // Here too, because the cards below can push it out of sight and a locked screen does not scroll.
+        text={escapes[0] ? `${t("topo.legend.escape")} · ${escapes[0].where}` : t("navigate.escape.none")}
         icon={LEGS.descent.icon}
         title={
           current
@@ -56,6 +58,7 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
       ) : (
         <Page key={at} style={styles.page}>
           {current && <ObstacleCard {...current} />}
+          {forbiddenLater && <Flag tone="alarm" text={forbiddenLater.summary} />}
           {next && (
             <ObstacleCard
               {...next}
@@ -73,8 +76,6 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
               more={note ? `${where}\n${note}` : where}
             />
           ))}
-          {escapes.length === 0 && <Flag tone="neutral" icon={mdiExitRun} text={t("navigate.escape.none")} />}
-          {forbiddenLater && <Flag tone="alarm" text={forbiddenLater.summary} />}
           <Muted small>{t("topo.banks")}</Muted>
         </Page>
       )}
