@@ -1,7 +1,7 @@
 import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
 // The output of the package's `valhalla_build_config`, which needs Python, less its paths and sockets.
-import defaults from "./valhalla.json";
+import defaults from "./valhalla.json" with { type: "json" };
 
 export const VALHALLA_PACKAGE = "@valhallajs/valhallajs";
 
