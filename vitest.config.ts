@@ -8,6 +8,8 @@ export default defineConfig({
         test: {
           name: "server",
           include: ["apps/server/src/**/*.test.ts", "tools/**/*.test.ts"],
+          // Files share a worker, which then loads the server and compiles the embedded database only once.
+          isolate: false,
           testTimeout: 120_000,
           hookTimeout: 120_000,
         },

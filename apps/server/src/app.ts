@@ -11,7 +11,6 @@ import { watchCatalogue } from "./catalogue/head";
 import { catalogueRoutes } from "./catalogue/routes";
 import type { Config } from "./config";
 import type { Database } from "./db/database";
-import { readSite } from "./db/revision";
 import { sendError } from "./http/errors";
 import { useEtags } from "./http/etag";
 import { type LogStream, logOptions } from "./http/logging";
@@ -61,14 +60,8 @@ export async function buildApp({
     frameworkErrors: sendError,
     return503OnClosing: false,
   });
-  const services: Services = {
-    config,
-    db,
-    sessions: await createSessions(db.read, config, (await readSite(db.read)).signingKey, now),
-    catalogueHead: watchCatalogue(db.read),
-    events: new EventEmitter(),
-    now,
-  };
+  const basics = { config, db, catalogueHead: watchCatalogue(db.read), now };
+  const services: Services = { ...basics, sessions: createSessions(basics), events: new EventEmitter() };
 
   app.setErrorHandler(sendError);
   useValidation(app);

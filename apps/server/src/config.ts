@@ -7,6 +7,8 @@ import { WEB_DIR } from "./resources";
 
 const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"] as const;
 
+export const DEFAULT_MAIL_FROM = "Canyon Topo <no-reply@localhost>";
+
 export type Config = {
   dev: boolean;
   dataDir: string;
@@ -67,7 +69,7 @@ const settingsSchema = z.object({
   MAIL_FROM: z
     .string()
     .regex(/^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/, "must be an address, or Name <address>")
-    .default("Canyon Topo <no-reply@localhost>"),
+    .default(DEFAULT_MAIL_FROM),
   MODERATORS: listOf((email) => emailSchema.safeParse(email).success, "e-mail addresses"),
   OPERATOR_CONTACT: z.string().max(1000, "must be at most 1,000 characters").optional(),
   TRUST_PROXY: listOf(isNetwork, 'IP addresses, CIDR ranges or "loopback"'),

@@ -15,6 +15,7 @@ import { mappingMessages } from "./maps/messages";
 import { moderationMessages } from "./moderation/messages";
 import { postingMessages } from "./reports/messages";
 import { routingMessages } from "./routing/messages";
+import { transferMessages } from "./transfer/messages";
 import { weatherMessages } from "./weather/messages";
 
 const serverMessages = {
@@ -27,11 +28,12 @@ const serverMessages = {
   posting: postingMessages,
   routing: routingMessages,
   weather: weatherMessages,
+  transfer: transferMessages,
 };
 
 export type ServerKey = KeyOf<typeof serverMessages>;
 
-const translators: Record<Language, Translate<ServerKey>> = {
+export const translators: Record<Language, Translate<ServerKey>> = {
   en: createTranslator(serverMessages, "en"),
   fr: createTranslator(serverMessages, "fr"),
 };

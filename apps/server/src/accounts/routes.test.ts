@@ -1,6 +1,6 @@
 import { getTableName, sql } from "drizzle-orm";
 import { expect, test } from "vitest";
-import { TABLES } from "../testing/database";
+import { TABLES } from "../db/schema";
 import { photoOf, plainImage } from "../testing/reports";
 import { serverForFile } from "../testing/server";
 

@@ -85,7 +85,7 @@ export function accountRoutes(app: Api, { db, sessions, now }: Services): void {
       },
     },
     async ({ caller, query }) => {
-      const addressHash = sessions.keyedHash("address", caller.email);
+      const addressHash = await sessions.keyedHash("address", caller.email);
       const departure = {
         userId: caller.id,
         addressHash,

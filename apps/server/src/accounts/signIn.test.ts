@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { createServer } from "node:net";
 import { afterAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { signIns } from "../db/schema";
 import { startMailbox } from "../testing/mailbox";
-import { MODERATOR, serverForFile } from "../testing/server";
+import { MODERATOR, serverForFile, startServer } from "../testing/server";
 import { SESSION_DAYS } from "./sessions";
 
 const mailbox = await startMailbox();
@@ -170,4 +172,26 @@ test.each([
   [{ headers: { via: "1.1 proxy" } }, 401],
 ])("the development code from %j gives %i", async (options, status) => {
   expect((await verify("000000", development, options)).status).toBe(status);
+});
+
+test("a mail server that stalls holds up nothing else", async () => {
+  const sockets = [];
+  const silent = createServer((socket) => sockets.push(socket));
+  await once(silent.listen(0, "127.0.0.1"), "listening");
+  const stalled = await startServer({
+    beside: server,
+    settings: { SMTP_URL: `smtp://127.0.0.1:${silent.address().port}` },
+  });
+  onTestFinished(() => stalled.close().finally(() => silent.close()));
+  vi.spyOn(console, "log").mockImplementation(() => {});
+  let answered = 0;
+  const waiting = Array.from({ length: 12 }, (_, n) =>
+    stalled.call("POST", "/auth/request", { body: { email: `${n}${email}` } }).finally(() => answered++),
+  );
+  await vi.waitFor(() => expect(sockets).toHaveLength(12), { timeout: 60_000 });
+  await stalled.addCanyon(await stalled.signIn());
+  await stalled.ok("GET", "/canyons");
+  expect(answered).toBe(0);
+  for (const socket of sockets) socket.end("421 Closing\r\n");
+  for (const reply of await Promise.all(waiting)) expect(reply.status).toBe(503);
 });

@@ -32,7 +32,7 @@ export function signInRoutes(app: Api, { config, db, sessions, now }: Services):
     },
     async (request) => {
       const { email } = request.body;
-      const attempt = { addressHash: sessions.keyedHash("address", email), at: now() };
+      const attempt = { addressHash: await sessions.keyedHash("address", email), at: now() };
       // From 1, so that the development code is never a real one.
       const code = String(randomInt(1, 1_000_000)).padStart(6, "0");
       await db.write((tx) => reserveCode(tx, attempt));
@@ -43,7 +43,8 @@ export function signInRoutes(app: Api, { config, db, sessions, now }: Services):
         await db.write((tx) => cancelCode(tx, attempt));
         throw refuse("unavailable", "account.mailDown");
       }
-      await db.write((tx) => storeCode(tx, attempt, sessions.keyedHash("code", email, code)));
+      const codeHash = await sessions.keyedHash("code", email, code);
+      await db.write((tx) => storeCode(tx, attempt, codeHash));
       return { version: API_VERSION };
     },
   );
@@ -60,10 +61,11 @@ export function signInRoutes(app: Api, { config, db, sessions, now }: Services):
     },
     async (request) => {
       const { email, code } = request.body;
-      const attempt = { addressHash: sessions.keyedHash("address", email), at: now() };
+      const attempt = { addressHash: await sessions.keyedHash("address", email), at: now() };
+      const codeHash = await sessions.keyedHash("code", email, code);
       const waved = config.dev && code === DEVELOPMENT_CODE && isFromThisMachine(request);
       const user = await db.write(async (tx) => {
-        if (!waved && !(await spendCode(tx, attempt, sessions.keyedHash("code", email, code)))) return null;
+        if (!waved && !(await spendCode(tx, attempt, codeHash))) return null;
         const banReason = (await findSignIn(tx, attempt.addressHash))?.banReason;
         if (banReason) await updateSignIn(tx, attempt, { banReason: null });
         return findOrCreateUser(tx, { email, createdAt: attempt.at, banReason });

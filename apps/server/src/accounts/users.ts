@@ -48,7 +48,3 @@ export async function findOrCreateUser(
 
 /** Null for someone who is not signed in. */
 export type Viewer = Pick<Account, "id" | "role"> | null;
-
-export function isAuthorOrModerator({ authorId }: { authorId: string | null }, viewer: Viewer): boolean {
-  return viewer !== null && (viewer.id === authorId || viewer.role === "moderator");
-}

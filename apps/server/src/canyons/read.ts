@@ -2,12 +2,13 @@ import {
   type Canyon,
   type CanyonStatus,
   canyonFigures,
+  mayEdit,
   SEGMENTS,
   type Track,
   type TrackInput,
 } from "@canyon-topo/core";
-import { eq, getTableColumns, sql } from "drizzle-orm";
-import { isAuthorOrModerator, type Viewer } from "../accounts/users";
+import { eq, getTableColumns, type SQL, sql } from "drizzle-orm";
+import type { Viewer } from "../accounts/users";
 import type { Queries } from "../db/engine";
 import { canyons, tracks, users } from "../db/schema";
 import { refuse } from "../http/refusal";
@@ -23,21 +24,27 @@ export type CanyonState = Pick<
   "id" | "status" | "authorId" | "revision" | "conditions" | "hold"
 >;
 
-/** One statement, so that the guide and its tracks are of the same version. */
 export async function findCanyon(db: Queries, id: string): Promise<StoredCanyon | undefined> {
-  const [canyon] = await db
+  return (await findCanyons(db, eq(canyons.id, id)))[0];
+}
+
+/** In the order of their ids. One statement, so that a guide and its tracks are of the same version. */
+export async function findCanyons(db: Queries, where: SQL | undefined, limit = -1): Promise<StoredCanyon[]> {
+  const found = await db
     .select({
       ...getTableColumns(canyons),
       authorNickname: users.nickname,
       tracks: sql<StoredTrack[]>`(
         select coalesce(json_agg(json_build_object(
           'segment', segment, 'points', points, 'breaks', breaks, 'lengthM', length_m
-        )), '[]') from ${tracks} where canyon_id = ${id})`,
+        )), '[]') from ${tracks} where canyon_id = ${canyons.id})`,
     })
     .from(canyons)
     .leftJoin(users, eq(users.id, canyons.authorId))
-    .where(eq(canyons.id, id));
-  return canyon && { ...canyon, tracks: inOutingOrder(canyon.tracks) };
+    .where(where)
+    .orderBy(canyons.id)
+    .limit(limit);
+  return found.map((canyon) => ({ ...canyon, tracks: inOutingOrder(canyon.tracks) }));
 }
 
 export async function findCanyonState(db: Queries, canyonId: string): Promise<CanyonState | undefined> {
@@ -58,14 +65,13 @@ type Live<Found> = Found & { status: CanyonStatus };
 /** Refuses a canyon that is missing, deleted, or not this viewer's to see. */
 export function visible<Found extends CanyonState>(canyon: Found | undefined, viewer: Viewer): Live<Found> {
   if (canyon?.status === "deleted") throw refuse("gone", "guide.deleted");
-  if (canyon && (canyon.status === "published" || isAuthorOrModerator(canyon, viewer)))
-    return canyon as Live<Found>;
+  if (canyon && (canyon.status === "published" || mayEdit(canyon, viewer))) return canyon as Live<Found>;
   throw refuse("not_found", "guide.notFound");
 }
 
 export function editable<Found extends CanyonState>(canyon: Found | undefined, viewer: Viewer): Live<Found> {
   const seen = visible(canyon, viewer);
-  if (!isAuthorOrModerator(seen, viewer)) throw refuse("forbidden", "guide.notYours");
+  if (!mayEdit(seen, viewer)) throw refuse("forbidden", "guide.notYours");
   return seen;
 }
 

@@ -5,11 +5,12 @@ import {
   canyonUpdateSchema,
   doneReplySchema,
   idSchema,
+  mayEdit,
 } from "@canyon-topo/core";
 import * as z from "zod";
-import { isAuthorOrModerator } from "../accounts/users";
 import { prepare, sendPrepared } from "../http/prepared";
 import { DOCUMENT_BYTES } from "../http/validation";
+import { recordIntervention } from "../moderation/record";
 import type { Api, Services } from "../services";
 import { createCanyonCache } from "./cache";
 import { deleteCanyon } from "./delete";
@@ -75,8 +76,10 @@ export function canyonRoutes(app: Api, { db, sessions, catalogueHead, events, no
     async ({ params: { id }, caller }) => {
       await db.write(async (tx) => {
         const canyon = await findCanyonState(tx, id);
-        const isRepeat = canyon?.status === "deleted" && isAuthorOrModerator(canyon, caller);
-        if (!isRepeat) await deleteCanyon(tx, editable(canyon, caller).id, now());
+        const isRepeat = canyon?.status === "deleted" && mayEdit(canyon, caller);
+        if (isRepeat) return;
+        await recordIntervention(tx, "delete", editable(canyon, caller), { editor: caller, at: now() });
+        await deleteCanyon(tx, id, now());
       });
       return { version: API_VERSION };
     },

@@ -4,16 +4,18 @@ import {
   type Canyon,
   type CanyonInput,
   draftProblems,
+  mayEdit,
   publishProblems,
   type TrackInput,
   trackLengthM,
 } from "@canyon-topo/core";
 import { and, eq, inArray } from "drizzle-orm";
-import { type Account, isAuthorOrModerator } from "../accounts/users";
+import type { Account } from "../accounts/users";
 import type { Queries } from "../db/engine";
 import { only } from "../db/only";
 import { canyons, type Guide, reports, tracks } from "../db/schema";
 import { brokenRules, refuse } from "../http/refusal";
+import { recordIntervention } from "../moderation/record";
 import { markChanged } from "./changed";
 import { editable, findCanyon, inOutingOrder, type StoredCanyon, type StoredTrack, toDocument } from "./read";
 import { factsOf } from "./summary";
@@ -26,9 +28,15 @@ export const NO_CONDITIONS = { latestReportDate: null, latestWaterLevel: null, l
 export async function createCanyon(tx: Queries, edit: Edit, input: CanyonInput): Promise<Canyon> {
   const stored = await findCanyon(tx, edit.id);
   if (!stored) return store(tx, edit, input);
+  checkRepeat(input, stored);
+  if (!mayEdit(stored, edit.editor)) throw refuse("id_taken", "guide.idTaken");
+  return toDocument(stored);
+}
+
+/** Refuses a new canyon whose id is in use, unless it is the very one that is stored. */
+export function checkRepeat(input: CanyonInput, stored: StoredCanyon): void {
   if (stored.status === "deleted") throw refuse("gone", "guide.deleted");
-  if (isAuthorOrModerator(stored, edit.editor) && changesNothing(input, stored)) return toDocument(stored);
-  throw refuse("id_taken", "guide.idTaken");
+  if (!changesNothing(input, stored)) throw refuse("id_taken", "guide.idTaken");
 }
 
 export async function updateCanyon(
@@ -81,27 +89,24 @@ function changesNothing(input: CanyonInput, stored: StoredCanyon): boolean {
   );
 }
 
-async function store(
-  tx: Queries,
-  { id, editor, at }: Edit,
-  input: CanyonInput,
-  before?: StoredCanyon,
-): Promise<Canyon> {
+type Content = Pick<StoredCanyon, "status" | "guide" | "facts"> & { legs: StoredTrack[] };
+
+/** What to store for a document, unless it breaks a rule. `keptLegs` stand when it leaves its tracks out. */
+export function checkedContent(input: CanyonInput, keptLegs: StoredTrack[] = []): Content {
   const guide = guideOf(input, () => randomUUID());
-  const legs = input.tracks ? inOutingOrder(input.tracks).map(measured) : (before?.tracks ?? []);
+  const legs = input.tracks ? inOutingOrder(input.tracks).map(measured) : keptLegs;
   const problems = (input.status === "published" ? publishProblems : draftProblems)({
     ...guide,
     tracks: legs,
   });
   if (problems.length > 0) throw brokenRules(problems.map(({ message }) => message));
+  return { status: input.status, guide, facts: factsOf(guide), legs };
+}
 
-  const set = {
-    status: input.status,
-    version: (before?.version ?? 0) + 1,
-    updatedAt: at,
-    guide,
-    facts: factsOf(guide),
-  };
+async function store(tx: Queries, edit: Edit, input: CanyonInput, before?: StoredCanyon): Promise<Canyon> {
+  const { id, editor, at } = edit;
+  const { legs, ...content } = checkedContent(input, before?.tracks);
+  const set = { ...content, version: (before?.version ?? 0) + 1, updatedAt: at };
   const saved = only(
     before
       ? await tx.update(canyons).set(set).where(eq(canyons.id, id)).returning()
@@ -114,7 +119,10 @@ async function store(
     if (before) await tx.delete(tracks).where(eq(tracks.canyonId, id));
     if (legs.length > 0) await tx.insert(tracks).values(legs.map((leg) => ({ canyonId: id, ...leg })));
   }
-  if (before) await unlinkReports(tx, before, guide);
+  if (before) {
+    await unlinkReports(tx, before, content.guide);
+    await recordIntervention(tx, "edit", before, edit);
+  }
   await markChanged(tx, [id]);
   return toDocument({
     ...saved,

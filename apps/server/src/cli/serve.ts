@@ -1,7 +1,8 @@
 import type { AddressInfo } from "node:net";
 import { Command, InvalidArgumentError } from "commander";
 import { buildApp } from "../app";
-import { readConfig } from "../config";
+import { keepDailyBackups } from "../backup/daily";
+import { DEFAULT_MAIL_FROM, readConfig } from "../config";
 import { openDatabase } from "../db/database";
 import type { Api } from "../services";
 
@@ -39,8 +40,14 @@ async function serve(options: Options): Promise<void> {
     const { address, family, port } = app.server.address() as AddressInfo;
     const host = family === "IPv6" ? `[${address}]` : address;
     console.log(`Canyon Topo is at http://${host}:${port}${config.dev ? " (development mode)" : ""}`);
+    if (!config.dev && config.mailFrom === DEFAULT_MAIL_FROM) {
+      app.log.warn("MAIL_FROM is not set, and most mail servers refuse the default sender");
+    }
+    const stopBackups = config.databaseUrl
+      ? null
+      : keepDailyBackups({ db, dataDir: config.dataDir, log: app.log });
     await stopAsked;
-    await drain(app);
+    await Promise.all([stopBackups?.(), drain(app)]);
   } finally {
     await db.close();
   }

@@ -1,20 +1,29 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "drizzle-orm";
 import type { Config } from "../config";
 import { rootCause } from "../http/logging";
-import { DatabaseDown, type Engine, type Queries } from "./engine";
-import { migrate } from "./migrate";
+import { DatabaseDown, type Engine, type Queries, type Transact } from "./engine";
+import { knownFormat, migrate, wasEverMigrated } from "./migrate";
 import { openPostgres } from "./postgres";
 
-export type Database = {
+export type Database = Pick<Engine, "snapshot" | "close"> & {
   /** Never use it inside `write`: the embedded database has one connection, and would wait for itself. */
   read: Queries;
   /**
    * Runs one transaction. Writes take turns across all servers, so each sees all that came before it and none
    * needs locks of its own. Do slow work (mail, images, parsing) before calling.
    */
-  write: Engine["transaction"];
-  close(): Promise<void>;
+  write: Transact;
+  /**
+   * One transaction in two parts, of which only `finish` takes a turn. `prepare` runs beside other writes, so it
+   * may only add rows under new keys.
+   */
+  longWrite<Prepared, Result>(
+    prepare: (tx: Queries) => Promise<Prepared>,
+    finish: (tx: Queries, prepared: Prepared) => Promise<Result>,
+  ): Promise<Result>;
 };
 
 /**
@@ -23,17 +32,40 @@ export type Database = {
  */
 export const SETTLE_MS = 5;
 
-const WRITE_LOCK = 0x746f706f;
+const TAKE_TURN = sql.raw(`select pg_advisory_xact_lock(${0x746f706f})`);
 
-export async function openDatabase(config: Pick<Config, "databaseUrl" | "dataDir">): Promise<Database> {
-  const engine = config.databaseUrl
-    ? openPostgres(config.databaseUrl)
-    : await (await import("./embedded")).openEmbedded(config.dataDir);
+/** With `mustExist`, a mistyped place is refused rather than given a new, empty database. */
+export async function openDatabase(
+  { databaseUrl, dataDir }: Pick<Config, "databaseUrl" | "dataDir">,
+  { mustExist = false } = {},
+): Promise<Database> {
+  if (mustExist && !databaseUrl && !existsSync(join(dataDir, "database"))) {
+    throw new Error(`There is no database in ${dataDir}. Name its folder with --data, or set DATABASE_URL.`);
+  }
+  const engine = databaseUrl
+    ? openPostgres(databaseUrl)
+    : await (await import("./embedded")).openEmbedded(dataDir);
 
-  const takeTurn: Database["write"] = async (work) => {
+  try {
+    await engine.transaction(async (tx) => {
+      await tx.execute(TAKE_TURN);
+      if (mustExist && !(await wasEverMigrated(tx)))
+        throw new Error("The database at DATABASE_URL is empty.");
+      await migrate(tx);
+    });
+  } catch (error) {
+    await engine.close();
+    if (!(error instanceof DatabaseDown)) throw error;
+    throw new Error(`The database at DATABASE_URL cannot be reached: ${rootCause(error).message}`);
+  }
+
+  const longWrite: Database["longWrite"] = async (prepare, finish) => {
+    engine.checkRoom?.();
     const result = await engine.transaction(async (tx) => {
-      await tx.execute(sql.raw(`select pg_advisory_xact_lock(${WRITE_LOCK})`));
-      return work(tx);
+      const prepared = await prepare(tx);
+      await tx.execute(TAKE_TURN);
+      await knownFormat(tx);
+      return finish(tx, prepared);
     });
     const settled = performance.now() + SETTLE_MS;
     // A timer counts from the start of the event loop's turn, so it can fire early.
@@ -41,19 +73,11 @@ export async function openDatabase(config: Pick<Config, "databaseUrl" | "dataDir
     return result;
   };
 
-  try {
-    await takeTurn(migrate);
-  } catch (error) {
-    await engine.close();
-    if (!(error instanceof DatabaseDown)) throw error;
-    throw new Error(`The database at DATABASE_URL cannot be reached: ${rootCause(error).message}`);
-  }
   return {
     read: engine.read,
-    async write(work) {
-      engine.checkRoom?.();
-      return takeTurn(work);
-    },
+    write: (work) => longWrite(async () => {}, work),
+    longWrite,
+    snapshot: engine.snapshot,
     close: engine.close,
   };
 }

@@ -1,11 +1,11 @@
 import { DrizzleQueryError } from "drizzle-orm";
-import { DatabaseDown } from "./engine";
+import { DatabaseDown, NewerDatabase } from "./engine";
 
 type DatabaseFault = "down" | "full" | "missing_reference";
 
 /** Why a statement failed, when the statement itself was not at fault. */
 export function databaseFault(error: unknown): DatabaseFault | null {
-  if (error instanceof DatabaseDown) return "down";
+  if (error instanceof DatabaseDown || error instanceof NewerDatabase) return "down";
   if (!(error instanceof DrizzleQueryError)) return null;
   const { severity, code = "" } = error.cause as { severity?: string; code?: string };
   if (code === "53100") return "full";

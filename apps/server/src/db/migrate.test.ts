@@ -1,39 +1,27 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { generateDrizzleJson, generateMigration } from "drizzle-kit/api";
-import { sql } from "drizzle-orm";
+import { is, sql, Table } from "drizzle-orm";
 import { expect, onTestFinished, test } from "vitest";
 import { MIGRATIONS_DIR } from "../resources";
-import { emptyStore, TABLES } from "../testing/database";
+import { emptyStore } from "../testing/database";
+import { expectFrozenReplies, frozenStore } from "../testing/frozen";
 import { startServer } from "../testing/server";
 import { openDatabase } from "./database";
-import { migrate } from "./migrate";
+import { FORMAT, migrate } from "./migrate";
 import * as schema from "./schema";
 
-const frozen = (name) => readFileSync(new URL(`frozen/${name}`, import.meta.url), "utf8");
-const formats = readdirSync(MIGRATIONS_DIR)
-  .filter((name) => name.endsWith(".sql"))
-  .map((_, index) => index + 1);
+const formats = Array.from({ length: FORMAT }, (_, index) => index + 1);
 
-// N.sql is a dump of a database in format N, and N.json what its server answered. Neither is ever edited.
 test.each(formats)("a database in format %i opens whole", async (format) => {
-  const store = await emptyStore();
-  const loader = await openDatabase(store);
-  await loader.write(async (tx) => {
-    const statements = `drop schema public cascade;\ncreate schema public;\n${frozen(`${format}.sql`)}`.split(
-      ";\n",
-    );
-    for (const statement of statements.filter(Boolean)) await tx.execute(sql.raw(statement));
-  });
-  await loader.close();
-
-  const server = await startServer({ store });
+  const server = await startServer({ store: await frozenStore(format) });
   onTestFinished(server.close);
-  const { takenAt, reads } = JSON.parse(frozen(`${format}.json`));
-  server.clock.aheadMs = Date.parse(takenAt) - Date.now();
-  for (const { url, token, reply } of reads)
-    expect(await server.ok("GET", url, { as: token && { token } })).toMatchObject(reply);
-  if (format < formats.length) return;
-  for (const table of TABLES) expect(await server.db.read.$count(table)).toBeGreaterThan(0);
+  await expectFrozenReplies(server, format);
+  if (format < FORMAT) return;
+  for (const table of schema.TABLES) expect(await server.db.read.$count(table)).toBeGreaterThan(0);
+});
+
+test("no table is left off the list that a backup follows", () => {
+  expect(new Set(schema.TABLES)).toEqual(new Set(Object.values(schema).filter((value) => is(value, Table))));
 });
 
 test("a database from a newer version is refused, and left as it is", async () => {
@@ -47,6 +35,8 @@ test("a database from a newer version is refused, and left as it is", async () =
     await expect(migrate(tx)).rejects.toThrow("newer canyon-topo");
     expect(await tx.$count(schema.site)).toBe(0);
   });
+  // As for an old server that is still running beside an upgraded one.
+  await expect(db.write((tx) => tx.delete(schema.users))).rejects.toThrow("newer canyon-topo");
   await db.close();
   await expect(openDatabase(store)).rejects.toThrow("newer canyon-topo (format 999");
 });

@@ -1,6 +1,7 @@
 import { drizzle } from "drizzle-orm/node-postgres";
+import type { PgTransactionConfig } from "drizzle-orm/pg-core";
 import pg from "pg";
-import { DatabaseDown, type Engine } from "./engine";
+import { DatabaseDown, type Engine, type Transact } from "./engine";
 import { databaseFault } from "./faults";
 
 /** Less than the ten seconds after which the app gives up, so that it hears why. */
@@ -19,27 +20,30 @@ export function openPostgres(url: string): Engine {
   });
   return {
     read: drizzle(readers, { casing: "snake_case" }),
-    // Given a pool, Drizzle never returns a connection on which BEGIN failed, as after a restart.
-    async transaction(work) {
-      const client = await writer.connect().catch((error: unknown) => {
-        throw new DatabaseDown(error);
-      });
-      let broken = false;
-      try {
-        // At a stricter level, a write that waited for its turn would not see the one before it.
-        return await drizzle(client, { casing: "snake_case" }).transaction(work, {
-          isolationLevel: "read committed",
-        });
-      } catch (error) {
-        broken = databaseFault(error) === "down";
-        throw error;
-      } finally {
-        client.release(broken);
-      }
-    },
+    // At a stricter level, a write that waited for its turn would not see the one before it.
+    transaction: transactOn(writer, { isolationLevel: "read committed" }),
+    snapshot: transactOn(readers, { isolationLevel: "repeatable read", accessMode: "read only" }),
     async close() {
       await Promise.all([readers.end(), writer.end()]);
     },
+  };
+}
+
+/** Given a pool, Drizzle never returns a connection on which BEGIN failed, as after a restart. */
+function transactOn(pool: pg.Pool, mode: PgTransactionConfig): Transact {
+  return async (work) => {
+    const client = await pool.connect().catch((error: unknown) => {
+      throw new DatabaseDown(error);
+    });
+    let broken = false;
+    try {
+      return await drizzle(client, { casing: "snake_case" }).transaction(work, mode);
+    } catch (error) {
+      broken = databaseFault(error) === "down";
+      throw error;
+    } finally {
+      client.release(broken);
+    }
   };
 }
 

@@ -1,10 +1,10 @@
 import type {
+  ActionRecord,
   AnchorState,
   CanyonInput,
   CanyonStatus,
   CanyonSummary,
   Conditions,
-  ModerationAction,
   ObstacleInput,
   PoiInput,
   Report,
@@ -215,10 +215,13 @@ export const actions = pgTable(
   {
     revision: bigint(NUMBER).primaryKey(),
     ...target,
-    action: text().$type<ModerationAction>().notNull(),
+    action: text().$type<ActionRecord["action"]>().notNull(),
     reason: text().notNull(),
     moderatorId: uuid().references(() => users.id, { onDelete: "set null" }),
     createdAt: timestamp(INSTANT).notNull(),
   },
   (table) => [index().on(table.targetId)],
 );
+
+/** Each comes after those that it refers to, which is the order in which a backup holds them. */
+export const TABLES = [site, users, signIns, blocks, canyons, tracks, reports, photos, flags, cases, actions];

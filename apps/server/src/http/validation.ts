@@ -23,16 +23,17 @@ export function useValidation(app: FastifyInstance): void {
 
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input, { reportInput: true });
-    if (!error) return { value: data };
-    const problems = error.issues.slice(0, MAX_PROBLEMS);
-    return {
-      error: new Refusal(
-        400,
-        "invalid",
-        problems.map((issue) => (t) => describeFieldIssue(issue, t)),
-      ),
-    };
+    return error ? { error: malformed(error) } : { value: data };
   });
   // Replies are typed by their schemas. Parsing them again would double the cost of a read.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+}
+
+export function malformed({ issues }: z.ZodError): Refusal {
+  const problems = issues.slice(0, MAX_PROBLEMS);
+  return new Refusal(
+    400,
+    "invalid",
+    problems.map((issue) => (t) => describeFieldIssue(issue, t)),
+  );
 }

@@ -1,11 +1,5 @@
-import {
-  ACTIONS_ON,
-  type ActionInput,
-  type ActionRecord,
-  publishProblems,
-  type Target,
-} from "@canyon-topo/core";
-import { desc, eq, getTableColumns, type SQL } from "drizzle-orm";
+import { ACTIONS_ON, type ActionInput, publishProblems, type Target } from "@canyon-topo/core";
+import { eq } from "drizzle-orm";
 import { type Account, findUser, withRole } from "../accounts/users";
 import { markChanged } from "../canyons/changed";
 import { findCanyon, type StoredCanyon, visible } from "../canyons/read";
@@ -102,23 +96,4 @@ async function setHold(
 function statusAfterHold({ hold, status, guide, tracks }: StoredCanyon): StoredCanyon["status"] {
   const unfit = hold?.status === "published" && publishProblems({ ...guide, tracks }).length > 0;
   return hold && !unfit ? hold.status : status;
-}
-
-/** Newest first. */
-export async function readActions(
-  db: Queries,
-  where: SQL | undefined,
-  limit = -1,
-): Promise<{ revision: number; record: ActionRecord }[]> {
-  const rows = await db
-    .select({ ...getTableColumns(actions), moderatorNickname: users.nickname })
-    .from(actions)
-    .leftJoin(users, eq(users.id, actions.moderatorId))
-    .where(where)
-    .orderBy(desc(actions.revision))
-    .limit(limit);
-  return rows.map(({ revision, moderatorId: _, createdAt, ...record }) => ({
-    revision,
-    record: { ...record, createdAt: createdAt.toISOString() },
-  }));
 }

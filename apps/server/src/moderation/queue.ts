@@ -1,10 +1,10 @@
-import type { QueueItem, QueueView, Target } from "@canyon-topo/core";
+import { MODERATION_ACTIONS, type QueueItem, type QueueView, type Target } from "@canyon-topo/core";
 import { and, eq, gt, inArray, sql } from "drizzle-orm";
 import { readOwnCanyons } from "../canyons/summary";
 import type { Queries } from "../db/engine";
 import { actions, canyons, cases, flags, IS_WARNING, reports, users } from "../db/schema";
 import { readPlacedReports } from "../reports/read";
-import { readActions } from "./actions";
+import { readActions } from "./record";
 
 /** `rank` is its place in the view, and does not shift when others are decided. */
 export type Case = Target & { rank: number; authorId: string | null };
@@ -67,7 +67,7 @@ export async function describeCases(db: Queries, page: readonly Case[]): Promise
       ),
     readPlacedReports(db, { where: inArray(reports.id, ids) }),
     readOwnCanyons(db, inArray(canyons.id, ids)),
-    readActions(db, inArray(actions.targetId, ids)),
+    readActions(db, and(inArray(actions.targetId, ids), inArray(actions.action, MODERATION_ACTIONS))),
   ]);
   return page.map(({ targetType, targetId, authorId }) => {
     const isTarget = (other: Target): boolean =>

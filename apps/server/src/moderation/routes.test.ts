@@ -211,3 +211,20 @@ test("what is deleted leaves the queue, and cannot be restored", async () => {
   expect([await itemFor(report), await itemFor(canyon)]).toEqual([undefined, undefined]);
   expect((await act("restore", "report", report)).status).toBe(410);
 });
+
+test("a moderator's edit or deletion of another's canyon is on the record, and an author's is not", async () => {
+  const own = await server.editCanyon(as, await server.addCanyon(as), { name: "By its author" });
+  await act("unpublish", "canyon", own);
+  await server.editCanyon(moderator, own, { name: "Mended", status: "draft", version: 3 });
+  expect((await itemFor(own, "decided")).lastAction.action).toBe("unpublish");
+  for (const _ of [1, 2]) await server.ok("DELETE", `/canyons/${own.id}`, { as: moderator });
+  const { actions } = actionListSchema.parse(
+    await server.ok("GET", "/moderation/actions", { as: moderator }),
+  );
+  const { nickname: moderatorNickname } = moderator.user;
+  expect(actions.filter(({ targetId }) => targetId === own.id)).toMatchObject([
+    { action: "delete", reason: "Mended", moderatorNickname },
+    { action: "edit", reason: "Mended", moderatorNickname },
+    { action: "unpublish" },
+  ]);
+});

@@ -14,9 +14,10 @@ import { readSite } from "../db/revision";
 import { actions } from "../db/schema";
 import { pageOf, readCursor } from "../http/paging";
 import type { Api, Services } from "../services";
-import { readActions, takeAction } from "./actions";
+import { takeAction } from "./actions";
 import { addFlag } from "./flags";
 import { describeCases, readCases } from "./queue";
+import { readActions } from "./record";
 
 export function moderationRoutes(app: Api, { db, config, now }: Services): void {
   app.post(

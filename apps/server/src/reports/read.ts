@@ -1,6 +1,6 @@
-import type { PlacedReport, Report } from "@canyon-topo/core";
+import { mayEdit, type PlacedReport, type Report } from "@canyon-topo/core";
 import { and, desc, eq, getTableColumns, max, ne, type SQL, sql } from "drizzle-orm";
-import { isAuthorOrModerator, type Viewer } from "../accounts/users";
+import type { Viewer } from "../accounts/users";
 import type { Queries } from "../db/engine";
 import { only } from "../db/only";
 import { canyons, flags, photos, reports, users } from "../db/schema";
@@ -56,7 +56,7 @@ export async function findReport(db: Queries, id: string): Promise<ReportRow | u
 /** Refuses a report that is missing, deleted, or hidden from this viewer. */
 export function visibleReport(report: ReportRow | undefined, viewer: Viewer): ReportRow {
   if (report?.state === "deleted") throw refuse("gone", "posting.deleted");
-  if (report && (report.state === "published" || isAuthorOrModerator(report, viewer))) return report;
+  if (report && (report.state === "published" || mayEdit(report, viewer))) return report;
   throw refuse("not_found", "posting.notFound");
 }
 

@@ -3,7 +3,6 @@ import { existsSync, readFileSync } from "node:fs";
 import { cp, mkdtemp, rename, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { is, Table } from "drizzle-orm";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import pg from "pg";
 import { openDatabase } from "../db/database";
@@ -12,8 +11,6 @@ import { MIGRATIONS_DIR } from "../resources";
 
 /** Set, the tests run on this PostgreSQL, each in a database of its own. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
-
-export const TABLES = Object.values(schema).filter((value) => is(value, Table));
 
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), "canyon-topo-test-"));
 export const removeFolder = (folder) => rm(folder, { recursive: true, force: true, maxRetries: 3 });

@@ -1,6 +1,6 @@
 import type { User } from "../account/schema";
 
-/** Only its author or a moderator changes or deletes a canyon. */
+/** Only its author or a moderator changes or deletes a canyon, or sees what is not public. */
 export function mayEdit(
   { authorId }: { authorId: string | null },
   user: Pick<User, "id" | "role"> | null | undefined,

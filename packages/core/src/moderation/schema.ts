@@ -37,7 +37,8 @@ export const actionInputSchema = targetSchema
 export type ActionInput = z.infer<typeof actionInputSchema>;
 
 export const actionRecordSchema = targetSchema.extend({
-  action: z.enum(MODERATION_ACTIONS),
+  /** "edit" and "delete" are a moderator's changes to another's canyon. Their `reason` is the canyon's name. */
+  action: z.enum([...MODERATION_ACTIONS, "edit", "delete"]),
   reason: z.string(),
   /** Null once that moderator has deleted their account. */
   moderatorNickname: z.string().nullable(),

@@ -39,7 +39,14 @@ export const moderationMessages = defineMessages(
       done: "Flagged for the moderators",
     },
     action: { hide: "Hide", restore: "Restore", unpublish: "Unpublish", ban: "Ban" },
-    done: { hide: "Hidden", restore: "Restored", unpublish: "Unpublished", ban: "Banned" },
+    done: {
+      hide: "Hidden",
+      restore: "Restored",
+      unpublish: "Unpublished",
+      ban: "Banned",
+      edit: "Edited",
+      delete: "Deleted",
+    },
     effect: {
       hide: "The report and its photos leave every list. Its author sees your reason.",
       restore:
@@ -86,7 +93,14 @@ export const moderationMessages = defineMessages(
       done: "Signalé à la modération",
     },
     action: { hide: "Masquer", restore: "Rétablir", unpublish: "Dépublier", ban: "Bannir" },
-    done: { hide: "Masquage", restore: "Rétablissement", unpublish: "Dépublication", ban: "Bannissement" },
+    done: {
+      hide: "Masquage",
+      restore: "Rétablissement",
+      unpublish: "Dépublication",
+      ban: "Bannissement",
+      edit: "Modification",
+      delete: "Suppression",
+    },
     effect: {
       hide: "L’observation et ses photos quittent toutes les listes. Son auteur voit votre motif.",
       restore:

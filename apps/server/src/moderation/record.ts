@@ -1,0 +1,46 @@
+import type { ActionRecord } from "@canyon-topo/core";
+import { desc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
+import type { Queries } from "../db/engine";
+import { nextRevision } from "../db/revision";
+import { actions, canyons, users } from "../db/schema";
+
+/**
+ * Records a change to a canyon when its editor is not its author, and so a moderator. Call it before a deletion:
+ * nobody is asked for a reason, so the record holds the canyon's name in its place.
+ */
+export async function recordIntervention(
+  tx: Queries,
+  action: "edit" | "delete",
+  { id, authorId }: { id: string; authorId: string | null },
+  { editor, at }: { editor: { id: string }; at: Date },
+): Promise<void> {
+  if (editor.id === authorId) return;
+  await tx.insert(actions).values({
+    revision: await nextRevision(tx),
+    targetType: "canyon",
+    targetId: id,
+    action,
+    reason: sql`(select facts ->> 'name' from ${canyons} where id = ${id})`,
+    moderatorId: editor.id,
+    createdAt: at,
+  });
+}
+
+/** Newest first. */
+export async function readActions(
+  db: Queries,
+  where: SQL | undefined,
+  limit = -1,
+): Promise<{ revision: number; record: ActionRecord }[]> {
+  const rows = await db
+    .select({ ...getTableColumns(actions), moderatorNickname: users.nickname })
+    .from(actions)
+    .leftJoin(users, eq(users.id, actions.moderatorId))
+    .where(where)
+    .orderBy(desc(actions.revision))
+    .limit(limit);
+  return rows.map(({ revision, moderatorId: _, createdAt, ...record }) => ({
+    revision,
+    record: { ...record, createdAt: createdAt.toISOString() },
+  }));
+}
