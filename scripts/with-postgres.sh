@@ -18,4 +18,6 @@ trap 'postgres pg_ctl -m immediate stop || true; rm -rf "$folder"' EXIT
 postgres initdb --username=postgres --auth=trust --encoding=UTF8 --locale=C.UTF-8 --no-sync
 postgres pg_ctl --wait --log="$folder/log" -o "-h 127.0.0.1 -p $port -k $folder -c max_connections=300" start
 
+# For the trial that restarts it.
+export TEST_PG_CTL="cd '$folder' && ${owner[*]} '$bin/pg_ctl' -D '$folder/data' --wait --log='$folder/log'"
 TEST_DATABASE_URL="postgres://postgres@127.0.0.1:$port/postgres" "$@"

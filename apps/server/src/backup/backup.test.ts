@@ -134,7 +134,7 @@ describe("on a running server", async () => {
 
   test("a snapshot holds one instant, while reads go on and no write is refused", async () => {
     const as = await server.signIn();
-    let write;
+    let write = null;
     await server.db.snapshot(async (state) => {
       const before = await state.$count(users);
       write = server.signIn();

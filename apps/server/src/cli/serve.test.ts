@@ -50,9 +50,7 @@ test("the embedded database refuses a second process, and survives a kill with e
     { timeout: 60_000 },
   );
 
-  const { token } = await (
-    await first.send("POST", "/auth/verify", { email: "ana@example.test", code: "000000" })
-  ).json();
+  const token = await first.signIn();
   const acknowledged = [];
   async function writeUntilKilled() {
     for (;;) {

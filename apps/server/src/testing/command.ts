@@ -1,15 +1,17 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
-import { onTestFinished } from "vitest";
+import { expect, onTestFinished } from "vitest";
 import { OFFLINE } from "./server";
 
 const MAIN = fileURLToPath(new URL("../cli/main.ts", import.meta.url));
+const FROM_SOURCE = [process.execPath, "--import", "tsx", MAIN];
 
-/** Runs `canyon-topo` from source. `ended` gives `{code, stdout, stderr}`. It is killed when the test ends. */
-export function runCommand(args, settings = {}) {
-  const child = spawn(process.execPath, ["--import", "tsx", MAIN, ...args], {
-    env: { ...OFFLINE, ...settings },
+/** Runs `canyon-topo`, from source unless `command` names another. `ended` gives `{code, stdout, stderr}`. It is killed when the test ends. */
+export function runCommand(args, { settings = {}, command = FROM_SOURCE, cwd } = {}) {
+  const child = spawn(command[0], [...command.slice(1), ...args], {
+    cwd,
+    env: { PATH: process.env.PATH, ...OFFLINE, ...settings },
   });
   const output = { stdout: "", stderr: "" };
   for (const name of ["stdout", "stderr"]) {
@@ -26,9 +28,10 @@ export function runCommand(args, settings = {}) {
 }
 
 /** `serve --dev` on a store from `emptyStore`, once it listens. */
-export async function serveInChild({ dataDir, databaseUrl }) {
+export async function serveInChild({ dataDir, databaseUrl }, options = {}) {
   const run = runCommand(["serve", "--dev", "--port", "0", "--data", dataDir], {
-    DATABASE_URL: databaseUrl ?? "",
+    ...options,
+    settings: { DATABASE_URL: databaseUrl ?? "", ...options.settings },
   });
   const url = await new Promise((resolve, reject) => {
     run.child.stdout.on("data", () => {
@@ -43,5 +46,14 @@ export async function serveInChild({ dataDir, databaseUrl }) {
       headers: { "content-type": "application/json", authorization: `Bearer ${token}` },
       body: JSON.stringify(body),
     });
-  return { ...run, url, send };
+  /** The body of a request that must succeed. */
+  async function ok(...request) {
+    const response = await send(...request);
+    const body = await response.json();
+    expect(response.status, `${request[1]}: ${body.message}`).toBe(200);
+    return body;
+  }
+  const signIn = async () =>
+    (await ok("POST", "/auth/verify", { email: "ana@example.test", code: "000000" })).token;
+  return { ...run, url, send, ok, signIn };
 }

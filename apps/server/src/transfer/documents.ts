@@ -54,7 +54,8 @@ function readLine(bytes: Buffer | null): (CanyonInput & { id: string }) | Refusa
   } catch {
     return refuse("invalid", "transfer.notJson");
   }
-  if (typeof value !== "object" || Array.isArray(value)) return refuse("invalid", "transfer.notJson");
+  if (!value || typeof value !== "object" || Array.isArray(value))
+    return refuse("invalid", "transfer.notJson");
   const { data, error } = documentSchema.safeParse(value, { reportInput: true });
   return error ? malformed(error) : data;
 }

@@ -1,0 +1,91 @@
+import { execFile } from "node:child_process";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { basename, join } from "node:path";
+import { pathToFileURL } from "node:url";
+import { promisify } from "node:util";
+import { chromium } from "@playwright/test";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { writeOsmPbf } from "../apps/server/src/routing/importing/osmPbf";
+import { runCommand, serveInChild } from "../apps/server/src/testing/command";
+import { photoOf, plainImage, reportBody } from "../apps/server/src/testing/reports";
+import { findBrowser } from "../scripts/find-browser";
+import { sampleIsland } from "../tools/sample-island";
+import { ROOT, scratchFolder } from "./testing/built";
+
+const TOOLING =
+  /^(expo|react|metro|vitest|jest|playwright|typescript|tsx|esbuild|drizzle-kit|fast-check)(-|$)/;
+
+// `npm run` hands its own folders down as settings.
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(([name]) => !/^npm_config_(local_)?prefix$/.test(name)),
+);
+const npm = (args, cwd) => promisify(execFile)("npm", args, { cwd, env, maxBuffer: 1e8 });
+
+const SOURCES = {
+  async tarball(folder) {
+    await npm(["pack", "--pack-destination", folder], ROOT);
+    return [join(folder, readdirSync(folder)[0])];
+  },
+  // The last commit, and not the working tree.
+  git: async () => ["--install-links", `git+${pathToFileURL(ROOT)}`],
+};
+
+test.each(Object.keys(SOURCES))(
+  "installed from %s, it serves the app and does the main job",
+  async (source) => {
+    const folder = await scratchFolder();
+    const prefix = join(folder, "prefix");
+    const spec = await SOURCES[source](folder);
+    await npm(
+      ["install", "--global", "--prefix", prefix, "--engine-strict", "--prefer-offline", ...spec],
+      folder,
+    );
+    const packages = readdirSync(join(prefix, "lib"), { recursive: true })
+      .filter((path) => /node_modules\/(@[^/]+\/)?[^/]+\/package\.json$/.test(path))
+      .map((path) => basename(join(path, "..")));
+    expect(packages).toContain("fastify");
+    expect(packages.filter((name) => TOOLING.test(name))).toEqual([]);
+
+    const { basemap, terrain, canyons, roads } = await sampleIsland();
+    const installed = {
+      command: [join(prefix, "bin/canyon-topo")],
+      cwd: folder,
+      settings: { BASEMAP: basemap, TERRAIN: terrain },
+    };
+    async function succeed(...args) {
+      const { code, stderr } = await runCommand(args, installed).ended;
+      expect(code, stderr).toBe(0);
+    }
+    const [canyon, ...others] = canyons;
+    writeFileSync(join(folder, "island.jsonl"), others.map((one) => JSON.stringify(one)).join("\n"));
+    writeFileSync(join(folder, "island.osm.pbf"), writeOsmPbf(roads));
+    await succeed("import", "island.jsonl", "--author", "ana@example.test");
+    await succeed("import-roads", "island.osm.pbf", "--driving-side", "right");
+
+    const server = await serveInChild({ dataDir: "data" }, installed);
+    const token = await server.signIn();
+    const path = `/canyons/${canyon.id}`;
+    await server.ok("POST", path, canyon, token);
+    const photos = [photoOf(await plainImage().jpeg().toBuffer())];
+    await server.ok("POST", `${path}/reports`, reportBody({ photos }), token);
+    const { files } = await vi.waitFor(() => server.ok("GET", `${path}/package`), { timeout: 120_000 });
+    expect(files).toHaveLength(2);
+    const at = ({ departureParking: { lat, lng } }) => `${lat},${lng}`;
+    expect((await server.ok("GET", `/route?from=${at(others[0])}&to=${at(canyon)}`)).code).toBe("Ok");
+
+    const browser = await chromium.launch({ executablePath: findBrowser() });
+    onTestFinished(() => browser.close());
+    const page = await browser.newPage();
+    await page.goto(server.url);
+    await page.getByText(canyon.name).first().waitFor({ state: "attached", timeout: 120_000 });
+
+    server.child.kill();
+    expect((await server.ended).code).toBe(0);
+    await succeed("backup", "club.backup");
+    await succeed("restore", "club.backup", "--data", "restored");
+    await succeed("export", "all.jsonl", "--data", "restored");
+    expect(readFileSync(join(folder, "all.jsonl"), "utf8").trimEnd().split("\n")).toHaveLength(
+      canyons.length,
+    );
+  },
+);
