@@ -3,6 +3,7 @@ import fs from "node:fs";
 import { join } from "node:path";
 import { sql } from "drizzle-orm";
 import { afterEach, expect, onTestFinished, test, vi } from "vitest";
+import { runCommand } from "../testing/command";
 import { emptyStore } from "../testing/database";
 import { startServer } from "../testing/server";
 import { openDatabase } from "./database";
@@ -117,4 +118,17 @@ test("a commit whose log cannot be written is never acknowledged, and the next s
   });
   const db = await openDatabase(store);
   expect((await readSite(db.read).finally(db.close)).revision).toBe(1);
+});
+
+test("a folder that does not start is named, and left as it is", async () => {
+  const store = await emptyStore({ embedded: true });
+  onTestFinished(store.remove);
+  const control = join(store.dataDir, "database/global/pg_control");
+  fs.writeFileSync(control, "damaged");
+  const { code, stderr } = await runCommand(["export", `${control}.jsonl`, "--data", store.dataDir]).ended;
+  expect([code, stderr]).toEqual([
+    1,
+    expect.stringContaining(`database in ${join(store.dataDir, "database")}`),
+  ]);
+  expect(fs.readFileSync(control, "utf8")).toBe("damaged");
 });
