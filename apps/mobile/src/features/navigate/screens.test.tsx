@@ -1,4 +1,4 @@
-import { at } from "@canyon-topo/core/testing/walker";
+import { at, routeAlong } from "@canyon-topo/core/testing/walker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Location from "expo-location";
@@ -69,6 +69,27 @@ test("a drive with no route gives the bearing, and guides with the screen locked
   await waitFor(() => expect(Location.stopLocationUpdatesAsync).toHaveBeenCalled());
   expect(deactivateKeepAwake).toHaveBeenCalled();
   expect(navigation.get().outing.running).toBe(false);
+});
+
+test("where the road ends short of the car park, the drive says by how much and then points at it", async () => {
+  const gps = simulateGps();
+  answerRequests(() => ({
+    body: routeAlong(
+      [
+        [0, 2000],
+        [0, 400],
+      ],
+      { gapM: 400 },
+    ),
+  }));
+  await beginOuting(canyon, "departureParking");
+  renderOnPhone(<NavigationScreen />);
+  await waitFor(() => expect(gps.watches.size).toBe(1));
+  await act(async () => gps.move(at(0, 2000)));
+  await screen.findByText("The road ends 400 m short of the car park.");
+  await act(async () => gps.move({ ...at(0, 400), time: Date.now() + 100_000 }));
+  await screen.findByText(/^40[01] m to the south$/);
+  expect(screen.queryByText("You have arrived")).toBeNull();
 });
 
 test("a refused locked-screen task is told, and a window destroyed out of sight pauses nothing", async () => {
