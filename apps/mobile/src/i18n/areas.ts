@@ -1,3 +1,4 @@
+import { recentMessages } from "./messages/recent";
 import { coreMessages } from "@canyon-topo/core";
 import { accountMessages } from "./messages/account";
 import { commonMessages } from "./messages/common";
@@ -37,6 +38,7 @@ export const appMessages = {
   overview: overviewMessages,
   privacy: privacyMessages,
   reportForm: reportFormMessages,
+  recent: recentMessages,
   search: searchMessages,
   weather: weatherMessages,
 };

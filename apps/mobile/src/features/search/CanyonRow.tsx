@@ -15,10 +15,10 @@ import { Muted, Row, readingColumn } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
 import { favourites } from "./favourites";
 
-type Props = { canyon: CanyonSummary /** Where its distance is measured from. */; from?: LatLng };
+type Props = { canyon: CanyonSummary /** Where its distance is measured from. */; from?: LatLng; tab?: "conditions" };
 
 /** A canyon in a list. A tap opens it. */
-export const CanyonRow = memo(function CanyonRow({ canyon, from }: Props): ReactElement {
+export const CanyonRow = memo(function CanyonRow({ canyon, from, tab }: Props): ReactElement {
   const words = useWords();
   const { t } = words;
   const { palette } = useTheme();
@@ -27,7 +27,7 @@ export const CanyonRow = memo(function CanyonRow({ canyon, from }: Props): React
   return (
     <TouchableRipple
       role="link"
-      onPress={() => router.push(`/canyon/${canyon.id}`)}
+      onPress={() => router.push(`/canyon/${canyon.id}${tab ? `?tab=${tab}` : ""}`)}
       style={[readingColumn, styles.row, { borderColor: palette.line }]}
     >
       <View style={styles.lines}>

@@ -1,3 +1,9 @@
+import { router } from "expo-router";
+import { useMemo } from "react";
+import { View } from "react-native";
+import { mdiWaves } from "@mdi/js";
+import { ListItem } from "@/ui/ListItem";
+import { readingColumn } from "@/ui/layout";
 import type { CanyonSummary } from "@canyon-topo/core";
 import { mdiImageFilterHdr, mdiMagnify, mdiPlus } from "@mdi/js";
 import { type ReactElement, useEffect, useRef } from "react";
@@ -42,12 +48,27 @@ export function SearchScreen(): ReactElement {
           data={results}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <CanyonRow canyon={item} from={near} />}
+          ListHeaderComponent={RecentLink}
           ListFooterComponent={<DownloadAll canyons={results} />}
           windowSize={7}
           keyboardShouldPersistTaps="handled"
         />
       )}
     </Screen>
+  );
+}
+
+/** Out of the way once the person is searching, and while nobody has reported anything. */
+function RecentLink(): ReactElement | null {
+  const { t } = useWords();
+  const isSearching = useFilters((filters) => Object.values(filters).some(Boolean));
+  const canyons = useCatalogue((catalogue) => catalogue.canyons);
+  const hasReports = useMemo(() => Boolean(canyons.index.search({ sort: "report" }, { limit: 1 })[0]?.latestReportDate), [canyons]);
+  if (isSearching || !hasReports) return null;
+  return (
+    <View style={[readingColumn, { paddingHorizontal: 16 }]}>
+      <ListItem icon={mdiWaves} title={t("recent.title")} onPress={() => router.push("/recent")} />
+    </View>
   );
 }
 
