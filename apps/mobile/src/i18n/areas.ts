@@ -1,4 +1,3 @@
-import { recentMessages } from "./messages/recent";
 import { coreMessages } from "@canyon-topo/core";
 import { accountMessages } from "./messages/account";
 import { commonMessages } from "./messages/common";
@@ -16,6 +15,7 @@ import { navigateMessages } from "./messages/navigate";
 import { outboxMessages } from "./messages/outbox";
 import { overviewMessages } from "./messages/overview";
 import { privacyMessages } from "./messages/privacy";
+import { recentMessages } from "./messages/recent";
 import { searchMessages } from "./messages/search";
 import { weatherMessages } from "./messages/weather";
 

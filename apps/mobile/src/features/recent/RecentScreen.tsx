@@ -1,4 +1,10 @@
-import { type CanyonSummary, distanceM, type LatLng, placedReportListSchema, type Report } from "@canyon-topo/core";
+import {
+  type CanyonSummary,
+  distanceM,
+  type LatLng,
+  placedReportListSchema,
+  type Report,
+} from "@canyon-topo/core";
 import { mdiCrosshairsGps, mdiWaves } from "@mdi/js";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
@@ -45,7 +51,9 @@ function useLatestReported(scope: Scope, near: LatLng | undefined): CanyonSummar
 export function RecentScreen(): ReactElement {
   const { t, measures } = useWords();
   const { near } = useWhereabouts();
-  const [scope, setScope] = useState<Scope>(near || Object.keys(favourites.use.getState()).length === 0 ? "near" : "favourites");
+  const [scope, setScope] = useState<Scope>(
+    near || Object.keys(favourites.use.getState()).length === 0 ? "near" : "favourites",
+  );
   useEffect(recallWhereabouts, []);
   const canyons = useLatestReported(scope, near);
   const { data } = useQuery({
@@ -67,7 +75,11 @@ export function RecentScreen(): ReactElement {
           <Button mode="filled" label={t("recent.where.action")} onPress={findWhereabouts} />
         </Empty>
       ) : canyons.length === 0 ? (
-        <Empty icon={mdiWaves} title={t("recent.none")} body={t(`recent.${scope}.none`, { distance: measures.distance(NEAR_M) })} />
+        <Empty
+          icon={mdiWaves}
+          title={t("recent.none")}
+          body={t(`recent.${scope}.none`, { distance: measures.distance(NEAR_M) })}
+        />
       ) : (
         <FlatList
           data={canyons}
@@ -76,7 +88,11 @@ export function RecentScreen(): ReactElement {
           renderItem={({ item }) => (
             <>
               <CanyonRow canyon={item} from={near} tab="conditions" />
-              <Quote report={reports.find(({ canyonId, visitDate }) => canyonId === item.id && visitDate === item.latestReportDate)} />
+              <Quote
+                report={reports.find(
+                  ({ canyonId, visitDate }) => canyonId === item.id && visitDate === item.latestReportDate,
+                )}
+              />
             </>
           )}
         />

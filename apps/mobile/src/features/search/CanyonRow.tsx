@@ -15,7 +15,11 @@ import { Muted, Row, readingColumn } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
 import { favourites } from "./favourites";
 
-type Props = { canyon: CanyonSummary /** Where its distance is measured from. */; from?: LatLng; tab?: "conditions" };
+type Props = {
+  canyon: CanyonSummary /** Where its distance is measured from. */;
+  from?: LatLng;
+  tab?: "conditions";
+};
 
 /** A canyon in a list. A tap opens it. */
 export const CanyonRow = memo(function CanyonRow({ canyon, from, tab }: Props): ReactElement {

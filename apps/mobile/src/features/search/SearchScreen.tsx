@@ -1,13 +1,8 @@
-import { router } from "expo-router";
-import { useMemo } from "react";
-import { View } from "react-native";
-import { mdiWaves } from "@mdi/js";
-import { ListItem } from "@/ui/ListItem";
-import { readingColumn } from "@/ui/layout";
 import type { CanyonSummary } from "@canyon-topo/core";
-import { mdiImageFilterHdr, mdiMagnify, mdiPlus } from "@mdi/js";
-import { type ReactElement, useEffect, useRef } from "react";
-import { FlatList } from "react-native";
+import { mdiImageFilterHdr, mdiMagnify, mdiPlus, mdiWaves } from "@mdi/js";
+import { router } from "expo-router";
+import { type ReactElement, useEffect, useMemo, useRef } from "react";
+import { FlatList, View } from "react-native";
 import { useUser } from "@/api/session";
 import { addCanyon } from "@/features/account/addCanyon";
 import { requireSignIn } from "@/features/account/requireSignIn";
@@ -16,6 +11,8 @@ import { syncCatalogue, useCatalogue } from "@/features/catalogue/catalogue";
 import { DownloadAll } from "@/features/library/DownloadAll";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
+import { ListItem } from "@/ui/ListItem";
+import { readingColumn } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
 import { Empty, Failed, Loading } from "@/ui/states";
 import { CanyonRow } from "./CanyonRow";
@@ -63,7 +60,10 @@ function RecentLink(): ReactElement | null {
   const { t } = useWords();
   const isSearching = useFilters((filters) => Object.values(filters).some(Boolean));
   const canyons = useCatalogue((catalogue) => catalogue.canyons);
-  const hasReports = useMemo(() => Boolean(canyons.index.search({ sort: "report" }, { limit: 1 })[0]?.latestReportDate), [canyons]);
+  const hasReports = useMemo(
+    () => Boolean(canyons.index.search({ sort: "report" }, { limit: 1 })[0]?.latestReportDate),
+    [canyons],
+  );
   if (isSearching || !hasReports) return null;
   return (
     <View style={[readingColumn, { paddingHorizontal: 16 }]}>

@@ -16,7 +16,10 @@ export const recentMessages = defineMessages(
     title: "Conditions récentes",
     none: "Aucune observation ici pour l’instant",
     near: { name: "Près de moi", none: "Personne n’a observé de canyon à moins de {{distance}} de vous." },
-    favourites: { name: "Favoris", none: "Touchez l’étoile d’un canyon : sa dernière observation s’affichera ici." },
+    favourites: {
+      name: "Favoris",
+      none: "Touchez l’étoile d’un canyon : sa dernière observation s’affichera ici.",
+    },
     where: {
       title: "Où êtes-vous ?",
       body: "Votre position sert à choisir les canyons proches sur cet appareil. Elle n’est pas envoyée.",
