@@ -15,14 +15,18 @@ export async function seriousViolations(page) {
 
 /**
  * The texts that run off the side of the screen or are clipped, with text `scale` times its size, as a phone's
- * setting makes it. What scrolls sideways is meant to.
+ * setting makes it. What scrolls sideways is meant to, and the lettering of a picture keeps its size.
  */
 export function cutOffTexts(page, scale = 1) {
   return page.evaluate((scale) => {
     const holdsText = (element) =>
       [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE && node.data.trim());
     const texts = [...document.querySelectorAll("#root *, [aria-modal] *")].filter(
-      (element) => element instanceof HTMLElement && holdsText(element) && element.checkVisibility(),
+      (element) =>
+        element instanceof HTMLElement &&
+        holdsText(element) &&
+        element.checkVisibility() &&
+        !element.closest("[role=img]"),
     );
     const sizes = texts
       .map((text) => getComputedStyle(text))

@@ -7,6 +7,7 @@ import { AppState } from "react-native";
 import { sha256 } from "./crypto";
 import { deviceLanguageTags } from "./deviceLocale";
 import { keyValue } from "./keyValue";
+import { linkProps } from "./link";
 import { exclusively } from "./otherTabs";
 import { secrets } from "./secrets";
 import { serverUrl } from "./serverUrl";
@@ -61,6 +62,12 @@ test("a shared file reaches the share sheet with its content and type", async ()
 test("a toast says everything in its title, which is all that Android shows", () => {
   toast("Not saved", "error");
   expect(Burnt.toast).toHaveBeenCalledWith(expect.objectContaining({ title: "Not saved", preset: "error" }));
+});
+
+test("a link is followed at a press", () => {
+  const follow = jest.fn();
+  linkProps("/canyon/a", follow).onPress();
+  expect(follow).toHaveBeenCalledTimes(1);
 });
 
 test("exclusive work takes turns, also after a failure", async () => {

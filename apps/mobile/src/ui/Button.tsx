@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   tight: { paddingHorizontal: 12 },
-  label: { flexShrink: 1, textAlign: "center" },
+  label: { flexShrink: 1, minWidth: 0, textAlign: "center" },
   disabled: { opacity: 0.4 },
   round: {
     width: TOUCH_TARGET,

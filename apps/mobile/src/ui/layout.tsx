@@ -13,7 +13,8 @@ export const pageContent: ViewStyle = { ...readingColumn, padding: 16, gap: 12 }
 /** A screen's scrolling body. */
 export function Page({ children, style }: BoxProps): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[pageContent, style]}>
+    // Focusable, so that a page of plain text scrolls by keyboard.
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[pageContent, style]}>
       {children}
     </ScrollView>
   );

@@ -1,9 +1,9 @@
 import { decode } from "html-entities";
 import { lexer, type MarkedToken, type Token, type Tokens } from "marked";
 import { Fragment, type ReactElement, type ReactNode, useMemo } from "react";
-import { Linking, Text as Span, StyleSheet, View } from "react-native";
+import { Text as Span, StyleSheet, View } from "react-native";
 import { Divider, Text } from "react-native-paper";
-import { attempt } from "@/ui/attempt";
+import { toWebPage } from "@/ui/links";
 import { useTheme } from "@/ui/theme";
 
 /** A description as native text. Raw HTML stays text, an image gives its caption, and only http(s) links open. */
@@ -98,11 +98,7 @@ function inline(token: MarkedToken, depth: number): ReactNode {
 function Link({ href, children }: { href: string; children: ReactNode }): ReactElement {
   const { palette } = useTheme();
   return (
-    <Span
-      role="link"
-      onPress={() => attempt(() => Linking.openURL(href))}
-      style={[styles.link, { color: palette.primary }]}
-    >
+    <Span {...toWebPage(href)} style={[styles.link, { color: palette.primary }]}>
       {children}
     </Span>
   );

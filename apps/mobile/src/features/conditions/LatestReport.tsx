@@ -50,11 +50,7 @@ export function LatestReport({ canyon }: { canyon: Canyon }): ReactElement {
           ) : (
             <Muted>{t("conditions.none")}</Muted>
           )}
-          {report && (
-            <Text variant="bodyMedium" numberOfLines={3}>
-              {report.text}
-            </Text>
-          )}
+          {report && <Text variant="bodyMedium">{report.text}</Text>}
           {view.error && view.copy ? (
             <Muted small>{t("conditions.lastChecked", { time: dates.moment(view.copy.checkedAt) })}</Muted>
           ) : null}

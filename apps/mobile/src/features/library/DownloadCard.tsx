@@ -1,11 +1,11 @@
 import { mdiDeleteOutline, mdiMapOutline, mdiUpdate } from "@mdi/js";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { Button, IconButton } from "@/ui/Button";
 import { Card, Muted, Row } from "@/ui/layout";
+import { toScreen } from "@/ui/links";
 import { Tag } from "@/ui/Tag";
 import { DownloadProgress } from "./DownloadProgress";
 import { startDownload, useDownloadJobs } from "./downloadQueue";
@@ -24,7 +24,7 @@ export function DownloadCard({ download, standing, onDelete }: Props): ReactElem
   return (
     <Card>
       <View style={styles.top}>
-        <TouchableRipple role="link" onPress={() => router.push(`/canyon/${canyonId}`)} style={styles.link}>
+        <TouchableRipple {...toScreen(`/canyon/${canyonId}`)} style={styles.link}>
           <View>
             <Text variant="titleMedium">{name}</Text>
             {region ? <Muted small>{region}</Muted> : null}

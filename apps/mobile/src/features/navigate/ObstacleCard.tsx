@@ -63,7 +63,7 @@ export function Flag({ tone, text, icon = mdiAlert, more }: FlagProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 10 },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
   flag: { borderRadius: 10, paddingHorizontal: 12, paddingVertical: 8 },
   now: { fontSize: 42, lineHeight: 48, fontWeight: "700" },
   nowDetail: { fontSize: 26, lineHeight: 32, fontWeight: "500" },

@@ -21,7 +21,7 @@ import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Muted, readingColumn } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
-import { Empty } from "@/ui/states";
+import { Empty, Loading } from "@/ui/states";
 import { TopTabs } from "@/ui/TopTabs";
 
 const SCOPES = ["near", "favourites"] as const;
@@ -56,6 +56,7 @@ export function RecentScreen(): ReactElement {
   );
   useEffect(recallWhereabouts, []);
   const canyons = useLatestReported(scope, near);
+  const isLoading = useCatalogue(({ mark, error }) => !mark && !error);
   const { data } = useQuery({
     queryKey: ["reports", "recent", canyons.map(({ id, latestReportDate }) => id + latestReportDate)],
     queryFn: ({ signal }) => {
@@ -74,6 +75,8 @@ export function RecentScreen(): ReactElement {
         <Empty icon={mdiCrosshairsGps} title={t("recent.where.title")} body={t("recent.where.body")}>
           <Button mode="filled" label={t("recent.where.action")} onPress={findWhereabouts} />
         </Empty>
+      ) : canyons.length === 0 && isLoading ? (
+        <Loading />
       ) : canyons.length === 0 ? (
         <Empty
           icon={mdiWaves}

@@ -1,6 +1,5 @@
 import { type CanyonSummary, distanceM, formatDuration, type LatLng } from "@canyon-topo/core";
 import { mdiCarabiner, mdiCheckCircle, mdiClockOutline, mdiStar } from "@mdi/js";
-import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
@@ -12,6 +11,7 @@ import { downloads } from "@/features/library/downloads";
 import { useWords } from "@/i18n/words";
 import { Icon } from "@/ui/Icon";
 import { Muted, Row, readingColumn } from "@/ui/layout";
+import { toScreen } from "@/ui/links";
 import { useTheme } from "@/ui/theme";
 import { favourites } from "./favourites";
 
@@ -30,8 +30,7 @@ export const CanyonRow = memo(function CanyonRow({ canyon, from, tab }: Props): 
   const isFavourite = favourites.use((all) => canyon.id in all);
   return (
     <TouchableRipple
-      role="link"
-      onPress={() => router.push(`/canyon/${canyon.id}${tab ? `?tab=${tab}` : ""}`)}
+      {...toScreen(`/canyon/${canyon.id}${tab ? `?tab=${tab}` : ""}`)}
       style={[readingColumn, styles.row, { borderColor: palette.line }]}
     >
       <View style={styles.lines}>
@@ -86,7 +85,10 @@ function Figure({
   return (
     <View style={styles.figure}>
       <Icon path={icon} size={small ? 16 : 18} color={color ?? palette.muted} />
-      <Text variant={small ? "bodySmall" : "bodyLarge"} style={{ color: color ?? palette.text }}>
+      <Text
+        variant={small ? "bodySmall" : "bodyLarge"}
+        style={{ flexShrink: 1, color: color ?? palette.text }}
+      >
         {text}
       </Text>
     </View>
@@ -99,5 +101,5 @@ const styles = StyleSheet.create({
   top: { flexDirection: "row", alignItems: "center", gap: 8 },
   name: { flex: 1 },
   figures: { columnGap: 12, rowGap: 4 },
-  figure: { flexDirection: "row", alignItems: "center", gap: 4 },
+  figure: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: 4 },
 });

@@ -23,6 +23,7 @@ export function FilterBar(): ReactElement {
   const [isOpen, setOpen] = useState(false);
   useFiltersInAddress();
   const active = activeFilters(filters, words);
+  const isByDistance = filters.sort === "distance";
   return (
     <View style={readingColumn}>
       <View style={[styles.box, { backgroundColor: palette.bar }]}>
@@ -61,9 +62,18 @@ export function FilterBar(): ReactElement {
         {active.map(({ name, label }) => (
           <Chip key={name} selected label={label} onPress={() => setFilters({ [name]: undefined })} />
         ))}
-        {filters.sort !== "distance" && <Chip label={t("search.sort.distance")} onPress={sortByDistance} />}
-        {QUICK.filter((name) => !filters[name]).map((name) => (
-          <Chip key={name} label={t(`search.only.${name}`)} onPress={() => setFilters({ [name]: true })} />
+        <Chip
+          label={t("search.sort.distance")}
+          selected={isByDistance}
+          onPress={isByDistance ? () => setFilters({ sort: undefined }) : sortByDistance}
+        />
+        {QUICK.map((name) => (
+          <Chip
+            key={name}
+            label={t(`search.only.${name}`)}
+            selected={filters[name]}
+            onPress={() => setFilters({ [name]: !filters[name] })}
+          />
         ))}
       </ScrollView>
       {isOpen && <FilterSheet onClose={() => setOpen(false)} />}

@@ -1,14 +1,14 @@
 import { formatDuration, type GradeRange } from "@canyon-topo/core";
 import { GRADE_AXES, GRADE_PREFIX } from "@/features/canyon/GradeBadge";
 import type { Words } from "@/i18n/words";
-import { type Filters, SWITCHES } from "./filters";
+import type { Filters } from "./filters";
 
 export type ActiveFilter = { name: keyof Filters; label: string };
 
 const span = ({ min, max }: GradeRange<number | string>): string =>
   min === max ? `${min}` : `${min}–${max}`;
 
-/** The filters that are set, each in a few words. */
+/** The filters that are set and have no chip of their own, each in a few words. */
 export function activeFilters(filters: Filters, { t, measures, dates }: Words): ActiveFilter[] {
   const { maxTotalMin, maxRopeM, month, region, oneCar, sort } = filters;
   const labels: [keyof Filters, string | false | undefined][] = [
@@ -18,14 +18,11 @@ export function activeFilters(filters: Filters, { t, measures, dates }: Words): 
     ]),
     ["maxTotalMin", maxTotalMin !== undefined && t("search.upTo", { limit: formatDuration(maxTotalMin) })],
     ["region", region],
-    ["sort", sort && sort !== "name" && t(`search.sort.${sort}`)],
+    ["sort", (sort === "report" || sort === "time") && t(`search.sort.${sort}`)],
     ["maxRopeM", maxRopeM !== undefined && t("search.withRope", { length: measures.height(maxRopeM) })],
     ["month", month !== undefined && t("search.inMonth", { month: dates.month(month) })],
     ["oneCar", oneCar && t("search.only.oneCar")],
-    ...SWITCHES.map((name): [keyof Filters, string | false | undefined] => [
-      name,
-      filters[name] && t(`search.only.${name}`),
-    ]),
+    ["notClosed", filters.notClosed && t("search.only.notClosed")],
   ];
   return labels.flatMap(([name, label]) => (label ? { name, label } : []));
 }

@@ -65,7 +65,11 @@ function TabBar({
                 >
                   <Icon path={icon} />
                 </View>
-                <Text variant="labelMedium" style={{ fontWeight: name === current ? "700" : "400" }}>
+                <Text
+                  variant="labelMedium"
+                  maxFontSizeMultiplier={1.3}
+                  style={{ maxWidth: "100%", fontWeight: name === current ? "700" : "400" }}
+                >
                   {t(`common.tabs.${name}`)}
                 </Text>
               </>

@@ -1,11 +1,11 @@
 import { outlookOf, type Spell } from "@canyon-topo/core/weather";
 import { mdiClockAlertOutline, mdiFlash } from "@mdi/js";
 import type { ReactElement } from "react";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { useWords } from "@/i18n/words";
-import { attempt } from "@/ui/attempt";
 import { Card, Muted, Row } from "@/ui/layout";
+import { toWebPage } from "@/ui/links";
 import { Tag } from "@/ui/Tag";
 import { TOUCH_TARGET, useTheme } from "@/ui/theme";
 import { ageWarning, amountOf, dayAndTime } from "./describeRain";
@@ -53,11 +53,7 @@ export function RainCard({ canyonId }: { canyonId: string }): ReactElement | nul
       </Muted>
       <Row style={styles.foot}>
         <Muted small>{t("weather.updated", { time: dates.moment(rain.fetchedAt) })}</Muted>
-        <TouchableRipple
-          role="link"
-          onPress={() => attempt(() => Linking.openURL(SOURCE_URL))}
-          style={styles.credit}
-        >
+        <TouchableRipple {...toWebPage(SOURCE_URL)} style={styles.credit}>
           <Text variant="bodySmall" style={[styles.link, { color: palette.primary }]}>
             {t("weather.credit")}
           </Text>
