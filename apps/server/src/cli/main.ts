@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Command } from "commander";
 import packageJson from "../../../../package.json";
 import { rootCause } from "../http/logging";
