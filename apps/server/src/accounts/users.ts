@@ -31,11 +31,16 @@ export async function findUser(db: Queries, id: string): Promise<UserRow | undef
   return user;
 }
 
+export async function findUserByEmail(db: Queries, email: string): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  return user;
+}
+
 export async function findOrCreateUser(
   tx: Queries,
   newcomer: { email: string; createdAt: Date; banReason?: string | null },
 ): Promise<UserRow> {
-  const [known] = await tx.select().from(users).where(eq(users.email, newcomer.email));
+  const known = await findUserByEmail(tx, newcomer.email);
   if (known) return known;
   const nickname = `Canyoner ${randomInt(10_000, 100_000)}`;
   return only(

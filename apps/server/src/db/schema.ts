@@ -42,7 +42,7 @@ export const site = pgTable("site", {
   /** Names this line of revisions. A restore must replace it, so that readers start again. */
   epoch: uuid().primaryKey(),
   signingKey: text().notNull(),
-  /** Counts changes in commit order. Every other revision is a value that this once had. */
+  /** Rises with each change, in commit order. No other revision is above it. */
   revision: bigint(NUMBER).notNull().default(0),
 });
 

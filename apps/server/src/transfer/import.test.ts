@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { canyonBody } from "@canyon-topo/core/testing/canyons";
 import { expect, onTestFinished, test } from "vitest";
-import { nextRevision, readSite } from "../db/revision";
+import { readSite } from "../db/revision";
 import { canyons, users } from "../db/schema";
 import { tell } from "../http/refusal";
 import { translators } from "../messages";
@@ -18,14 +18,14 @@ const document = (changes) => ({ id: randomUUID(), ...canyonBody(changes) });
 const asLines = (documents) => documents.map((one) => `${JSON.stringify(one)}\n`).join("");
 
 /** Gives the result or the `error`, and the `bad` lines. */
-async function importFile(content, { db } = server) {
+async function importFile(content, { db, authorEmail = AUTHOR } = server) {
   const path = join(server.store.dataDir, randomUUID());
   writeFileSync(path, content);
   const bad = {};
   const onBadLine = (line, { sentences }) => {
     bad[line] = sentences.map((sentence) => tell(sentence, translators.en)).join(". ");
   };
-  const job = { path, authorEmail: AUTHOR, onBadLine, onProgress() {} };
+  const job = { path, authorEmail, onBadLine, onProgress() {} };
   return { bad, ...(await importCanyons(db, job).catch(({ message }) => ({ error: message }))) };
 }
 
@@ -86,6 +86,9 @@ test("a file saved on Windows is imported with its ids and statuses, and a secon
 
   expect((await server.ok("GET", "/canyons?q=importado")).canyons).toMatchObject([{ id: documents[0].id }]);
   const as = await server.signIn(AUTHOR);
+  const { version } = await server.ok("GET", "/catalogue");
+  const later = await server.addCanyon(as);
+  expect((await server.ok("GET", `/catalogue?since=${version}`)).canyons).toMatchObject([{ id: later.id }]);
   for (const sent of documents) {
     const read = await server.ok("GET", `/canyons/${sent.id}`, { as });
     expect(read).toMatchObject({ ...sent, version: 1, authorId: as.user.id, ropeM: 60 });
@@ -106,18 +109,37 @@ test("an export holds what the API gives, and imports into another server as the
   const published = parsed(file).find(({ status }) => status === "published");
   expect(published).toEqual(await server.ok("GET", `/canyons/${published.id}`));
 
-  expect(await importFile(file, other)).toEqual({ bad: {}, added: 123, unchanged: 0 });
+  expect(await importFile(file, other)).toEqual({ bad: {}, added: 124, unchanged: 0 });
   const authored = (text) =>
     parsed(text).map((one) => ({ ...one, authorId: 0, authorNickname: 0, updatedAt: 0 }));
   expect(authored(await exported(other))).toEqual(authored(file));
 });
 
-test.skipIf(!POSTGRES_URL)("a server goes on writing while a long write prepares", async () => {
-  const command = await startServer({ beside: server });
-  onTestFinished(command.close);
-  const as = await server.signIn();
-  await command.db.longWrite(
-    () => server.addCanyon(as),
-    async (tx) => expect(await nextRevision(tx)).toBe((await readSite(server.db.read)).revision + 1),
-  );
-});
+test.skipIf(!POSTGRES_URL)(
+  "a server goes on writing during an import, and a phone in sync misses nothing",
+  async () => {
+    const command = await startServer({ beside: server });
+    onTestFinished(command.close);
+    const [slow, quick] = [document(), document()];
+    const authorEmail = "newcomer@example.test";
+    const meanwhile = {};
+    const db = {
+      longWrite: (prepare, finish) =>
+        command.db.longWrite(async (tx) => {
+          const staged = await prepare(tx);
+          meanwhile.as = await server.signIn(authorEmail);
+          await server.addCanyon(meanwhile.as);
+          await importFile(asLines([quick]));
+          meanwhile.version = (await server.ok("GET", "/catalogue")).version;
+          return staged;
+        }, finish),
+    };
+    const people = await server.db.read.$count(users);
+    expect(await importFile(asLines([slow]), { db, authorEmail })).toMatchObject({ added: 1 });
+    expect((await server.ok("GET", `/catalogue?since=${meanwhile.version}`)).canyons).toMatchObject([
+      { id: slow.id },
+    ]);
+    expect((await server.ok("GET", `/canyons/${slow.id}`)).authorId).toBe(meanwhile.as.user.id);
+    expect(await server.db.read.$count(users)).toBe(people + 1);
+  },
+);

@@ -1,11 +1,13 @@
-import { inArray } from "drizzle-orm";
-import { findOrCreateUser } from "../accounts/users";
+import { randomUUID } from "node:crypto";
+import { eq, inArray } from "drizzle-orm";
+import { findOrCreateUser, findUserByEmail, type UserRow } from "../accounts/users";
 import { markChanged } from "../canyons/changed";
 import { findCanyons } from "../canyons/read";
 import { checkedContent, checkRepeat, NO_CONDITIONS } from "../canyons/save";
 import type { Database } from "../db/database";
 import type { Queries } from "../db/engine";
-import { canyons, tracks } from "../db/schema";
+import { readSite } from "../db/revision";
+import { canyons, site, tracks, users } from "../db/schema";
 import { Refusal } from "../http/refusal";
 import { type Document, documentsIn, type OnBadLine } from "./documents";
 import { type OnProgress, readWithShare } from "./files";
@@ -13,9 +15,17 @@ import { type OnProgress, readWithShare } from "./files";
 type Import = { path: string; authorEmail: string; onBadLine: OnBadLine; onProgress: OnProgress };
 type Newcomer = { id: string } & ReturnType<typeof checkedContent>;
 
-/** Adds all the file's canyons or, if a line is bad, none. Those that are already stored as they are stay. */
+/** What is inserted and not yet committed. The canyons have the revisions that follow `baseRevision`. */
+type Staged = { author: UserRow; baseRevision: number; ids: string[]; at: Date };
+
+/** More revisions than the servers will give out during an import. */
+const HEADROOM = 1_000_000;
+
+/**
+ * Adds all the file's canyons or, if a line is bad, none. Those that are already stored as they are stay. However
+ * long the file, the servers' own writes wait for a few statements only.
+ */
 export function importCanyons(db: Database, job: Import): Promise<{ added: number; unchanged: number }> {
-  const at = new Date();
   let badLines = 0;
   let unchanged = 0;
   const onBadLine: OnBadLine = (line, refusal) => {
@@ -23,26 +33,29 @@ export function importCanyons(db: Database, job: Import): Promise<{ added: numbe
     job.onBadLine(line, refusal);
   };
 
-  async function insertAll(tx: Queries): Promise<string[]> {
+  async function stage(tx: Queries): Promise<Staged> {
+    const at = new Date();
+    // A new author has no address yet: signing in would wait for this row, and all writes behind that one.
+    const author =
+      (await findUserByEmail(tx, job.authorEmail)) ??
+      (await findOrCreateUser(tx, { email: randomUUID(), createdAt: at }));
+    const staged: Staged = { author, baseRevision: (await readSite(tx)).revision + HEADROOM, ids: [], at };
     const { stream, share } = readWithShare(job.path);
-    const added: string[] = [];
     for await (const batch of documentsIn(stream, onBadLine)) {
       const newcomers = await newcomersIn(tx, batch, onBadLine);
       unchanged += batch.length - newcomers.length;
-      if (badLines === 0) await insert(tx, newcomers, at);
-      added.push(...newcomers.map(({ id }) => id));
-      job.onProgress(`${share()}, ${added.length + unchanged} canyons`);
+      if (badLines === 0) await insert(tx, newcomers, staged);
+      job.onProgress(`${share()}, ${staged.ids.length + unchanged} canyons`);
     }
     if (badLines > 0) throw new Error(`Nothing was imported. Bad lines: ${badLines}`);
-    if (added.length + unchanged === 0) throw new Error(`${job.path} holds no canyon`);
-    return added;
+    if (staged.ids.length + unchanged === 0) throw new Error(`${job.path} holds no canyon`);
+    return staged;
   }
 
-  // The author comes last: one who signed in meanwhile would wait for the import, and all writes behind them.
-  return db.longWrite(insertAll, async (tx, added) => {
-    const author = await findOrCreateUser(tx, { email: job.authorEmail, createdAt: at });
-    await markChanged(tx, added, { authorId: author.id });
-    return { added: added.length, unchanged };
+  return db.longWrite(stage, async (tx, staged) => {
+    await settleAuthor(tx, staged.author, job.authorEmail);
+    await settleRevisions(tx, staged);
+    return { added: staged.ids.length, unchanged };
   });
 }
 
@@ -64,14 +77,43 @@ async function newcomersIn(tx: Queries, batch: Document[], onBadLine: OnBadLine)
   });
 }
 
-async function insert(tx: Queries, newcomers: Newcomer[], updatedAt: Date): Promise<void> {
-  const rows = newcomers.map(({ legs: _, ...row }) => ({
-    ...row,
-    version: 1,
-    updatedAt,
-    conditions: NO_CONDITIONS,
-  }));
+async function insert(
+  tx: Queries,
+  newcomers: Newcomer[],
+  { author, baseRevision, ids, at }: Staged,
+): Promise<void> {
+  const rows = newcomers.map(({ legs: _, ...row }) => {
+    const revision = baseRevision + ids.push(row.id);
+    const catalogueRevision = row.status === "published" ? revision : null;
+    return {
+      ...row,
+      authorId: author.id,
+      version: 1,
+      updatedAt: at,
+      conditions: NO_CONDITIONS,
+      revision,
+      catalogueRevision,
+    };
+  });
   const legs = newcomers.flatMap(({ id, legs }) => legs.map((leg) => ({ canyonId: id, ...leg })));
   if (rows.length > 0) await tx.insert(canyons).values(rows);
   if (legs.length > 0) await tx.insert(tracks).values(legs);
+}
+
+async function settleAuthor(tx: Queries, { id }: UserRow, email: string): Promise<void> {
+  const holder = await findUserByEmail(tx, email);
+  if (!holder) {
+    await tx.update(users).set({ email }).where(eq(users.id, id));
+  } else if (holder.id !== id) {
+    // They signed in for the first time during the import.
+    await tx.update(canyons).set({ authorId: holder.id }).where(eq(canyons.authorId, id));
+    await tx.delete(users).where(eq(users.id, id));
+  }
+}
+
+async function settleRevisions(tx: Queries, { baseRevision, ids }: Staged): Promise<void> {
+  if (ids.length === 0) return;
+  // Another import has taken these numbers, and readers may already be past them.
+  if ((await readSite(tx)).revision > baseRevision) return markChanged(tx, ids);
+  await tx.update(site).set({ revision: baseRevision + ids.length });
 }
