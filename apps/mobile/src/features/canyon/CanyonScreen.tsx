@@ -74,4 +74,4 @@ export function CanyonScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: 110 } });

@@ -51,13 +51,15 @@ export function Figures({ canyon }: { canyon: Canyon }): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.figures}>
-      {figuresOf(canyon, words).map(({ name, value, atLeast, detail }) => {
+      {figuresOf(canyon, words).map(({ name, value, atLeast, detail }, index) => {
+        // The rope, in the middle, has the most to say.
+        const width = index === 1 ? 116 : 98;
         return (
           <View
             key={name}
             role="group"
             aria-label={name}
-            style={[styles.place, { flexBasis: 100 * fontScale }]}
+            style={[styles.place, { flexBasis: width * fontScale }]}
           >
             <Card style={styles.card}>
               <Muted small>{name}</Muted>

@@ -35,6 +35,6 @@ export function DownloadProgress({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 4 },
-  gauge: { flex: 1, gap: 4 },
+  gauge: { flexGrow: 1, gap: 4 },
   bar: { height: 6, borderRadius: 3 },
 });
