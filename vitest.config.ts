@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: "core", include: ["packages/core/src/**/*.test.ts"], testTimeout: 60_000 } },
+      { test: { name: "prebuild", include: ["apps/mobile/build/*.test.ts"], testTimeout: 120_000 } },
       {
         test: {
           name: "server",

@@ -3,7 +3,6 @@ const ES_MODULES = [
   "@react-native",
   "expo",
   "@expo",
-  "@shopify/flash-list",
   "@maplibre",
   "@exodus",
   "burnt",

@@ -1,5 +1,6 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
+const { serverAddress } = require("./build/serverAddress");
 
 const config = getDefaultConfig(__dirname);
 
@@ -7,6 +8,7 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("pbf");
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  if (name === "@/platform/serverUrl" && platform !== "web") serverAddress({ isRelease: !context.dev });
   // Paper draws every icon with this package's font. Ours are SVG, which spares the 479 kB font.
   if (name === "@react-native-vector-icons/material-design-icons") {
     return { type: "sourceFile", filePath: path.join(__dirname, "src/ui/PaperIcon.tsx") };

@@ -1,5 +1,2 @@
-const configured = process.env.EXPO_PUBLIC_SERVER_URL;
-if (!configured) throw new Error("Set EXPO_PUBLIC_SERVER_URL to the server's address when building the app");
-
-/** With no trailing slash. */
-export const serverUrl: string = configured.replace(/\/+$/, "");
+/** With no trailing slash. A build without it fails (build/serverAddress.js). */
+export const serverUrl: string = String(process.env.EXPO_PUBLIC_SERVER_URL).replace(/\/+$/, "");
