@@ -11,6 +11,7 @@ import { watchCatalogue } from "./catalogue/head";
 import { catalogueRoutes } from "./catalogue/routes";
 import type { Config } from "./config";
 import type { Database } from "./db/database";
+import { appLinkRoutes } from "./http/appLinks";
 import { sendError } from "./http/errors";
 import { useEtags } from "./http/etag";
 import { type LogStream, logOptions } from "./http/logging";
@@ -30,6 +31,7 @@ import { weatherRoutes } from "./weather/routes";
 
 const AREAS: ((app: Api, services: Services) => Promise<void> | void)[] = [
   siteRoutes,
+  appLinkRoutes,
   signInRoutes,
   accountRoutes,
   canyonRoutes,

@@ -19,6 +19,9 @@ export type Config = {
   mailFrom: string;
   moderators: ReadonlySet<string>;
   operatorContact: string | null;
+  /** The phone apps that may open this server's links. */
+  iosAppId: string | null;
+  androidApp: { packageName: string; certificates: string[] };
   /** The proxies whose forwarding headers are believed. */
   trustProxy: string[];
   logLevel: (typeof LOG_LEVELS)[number];
@@ -72,6 +75,18 @@ const settingsSchema = z.object({
     .default(DEFAULT_MAIL_FROM),
   MODERATORS: listOf((email) => emailSchema.safeParse(email).success, "e-mail addresses"),
   OPERATOR_CONTACT: z.string().max(1000, "must be at most 1,000 characters").optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z\d]{10}\.[\w.-]+$/,
+      "must be a team id and a bundle id, such as ABCDE12345.org.canyontopo.app",
+    )
+    .optional(),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, "must be a package name, such as org.canyontopo.app")
+    .default("org.canyontopo.app"),
+  ANDROID_CERT_SHA256: listOf((item) => /^[\da-f]{2}(:[\da-f]{2}){31}$/.test(item), "fingerprints (AB:CD:…)"),
   TRUST_PROXY: listOf(isNetwork, 'IP addresses, CIDR ranges or "loopback"'),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).optional(),
   BASEMAP: archive("https://data.source.coop/protomaps/openstreetmap/v4.pmtiles"),
@@ -101,6 +116,11 @@ export function readConfig(
     mailFrom: settings.MAIL_FROM,
     moderators: new Set(settings.MODERATORS),
     operatorContact: settings.OPERATOR_CONTACT ?? null,
+    iosAppId: settings.IOS_APP_ID ?? null,
+    androidApp: {
+      packageName: settings.ANDROID_PACKAGE,
+      certificates: settings.ANDROID_CERT_SHA256.map((fingerprint) => fingerprint.toUpperCase()),
+    },
     trustProxy: settings.TRUST_PROXY,
     logLevel: settings.LOG_LEVEL ?? (dev ? "warn" : "info"),
     basemap: settings.BASEMAP,
