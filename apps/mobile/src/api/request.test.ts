@@ -1,3 +1,4 @@
+import { fetch } from "expo/fetch";
 import * as z from "zod";
 import { answerRequests, refusal } from "@/testing/network";
 import { Refused, Unreachable } from "./failure";
@@ -35,6 +36,15 @@ test("a server that never answers is given up after 10 s, and nobody is signed o
   await jest.advanceTimersByTimeAsync(1);
   expect(failed).toHaveBeenCalledWith(expect.any(Unreachable));
   expect(session.get().token).toBe("secret");
+});
+
+test("a body that neither ends nor heeds the signal is given up too", async () => {
+  jest.useFakeTimers();
+  fetch.mockResolvedValueOnce({ body: { getReader: () => ({ read: () => new Promise(() => {}) }) } });
+  const failed = jest.fn();
+  request("/me", reply).catch(failed);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(failed).toHaveBeenCalledWith(expect.any(Unreachable));
 });
 
 test("a portal's 401 is no answer from our server", async () => {

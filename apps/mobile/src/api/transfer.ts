@@ -31,16 +31,21 @@ export async function transfer(
     clearTimeout(timer);
     timer = setTimeout(abort, STALL_MS);
   };
+  // On iOS, Expo's fetch stops listening to the signal if the link drops just after the headers, and never settles.
+  const aborted = new Promise<never>((_resolve, reject) => exchange.signal.addEventListener("abort", reject));
   if (signal?.aborted) abort();
   signal?.addEventListener("abort", abort);
   try {
-    const response = await streamingFetch(absoluteUrl(url), { ...init, signal: exchange.signal });
+    const response = await Promise.race([
+      aborted,
+      streamingFetch(absoluteUrl(url), { ...init, signal: exchange.signal }),
+    ]);
     const reader = response.body?.getReader();
     const chunks: Uint8Array[] = [];
     let received = 0;
     for (;;) {
       keepAlive();
-      const chunk = await reader?.read();
+      const chunk = await Promise.race([aborted, reader?.read()]);
       if (!chunk || chunk.done) break;
       chunks.push(chunk.value);
       received += chunk.value.length;
