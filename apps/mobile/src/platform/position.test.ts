@@ -30,6 +30,15 @@ test("a refusal is reported, and starts nothing", async () => {
   expect(Location.watchPositionAsync).not.toHaveBeenCalled();
 });
 
+test("a no to Android's offer of location by Wi-Fi leaves the GPS", async () => {
+  const gps = simulateGps();
+  Location.watchPositionAsync.mockRejectedValueOnce(new Error("Unsatisfied device settings"));
+  const stop = watchPosition(jest.fn());
+  await running(gps, 1);
+  expect(Location.watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
+  stop();
+});
+
 test("listeners share one watch, which ends with the last of them", async () => {
   const gps = simulateGps();
   const [early, late] = [jest.fn(), jest.fn()];
