@@ -50,7 +50,6 @@ jest.mock("@exodus/bytes/encoding.js", () => {
   return library;
 });
 
-jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
 jest.mock("expo-document-picker", () => ({
   getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
 }));

@@ -36,6 +36,8 @@ export function Screen({ title, subtitle, main, wide, actions, footer, children 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the room that was left for it is not needed.
+      keyboardVerticalOffset={main ? 0 : -insets.bottom}
       role="main"
       style={[
         styles.fill,

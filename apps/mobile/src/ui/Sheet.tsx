@@ -1,18 +1,12 @@
 import { mdiClose } from "@mdi/js";
 import type { ReactElement, ReactNode } from "react";
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/i18n/words";
+import { Overlay } from "@/platform/Overlay";
 import { Button, IconButton } from "./Button";
+import { FormScroll } from "./FormScroll";
 import { Row } from "./layout";
 import { useTheme, WIDE_SCREEN } from "./theme";
 
@@ -31,15 +25,10 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
   const insets = useSafeAreaInsets();
   const isWide = useWindowDimensions().width >= WIDE_SCREEN;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onClose?.()}
-    >
+    <Overlay label={title} onBack={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={isWide ? 0 : -insets.bottom}
         style={[
           styles.stage,
           isWide && styles.wideStage,
@@ -66,13 +55,11 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
             </Text>
             {onClose && <IconButton icon={mdiClose} label={t("common.close")} onPress={onClose} />}
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
           {footer ? <Row style={styles.footer}>{footer}</Row> : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

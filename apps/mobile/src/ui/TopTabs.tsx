@@ -4,7 +4,12 @@ import { Text, TouchableRipple } from "react-native-paper";
 import { readingColumn } from "./layout";
 import { TOUCH_TARGET, useTheme } from "./theme";
 
-type Props<Tab> = { tabs: readonly Tab[]; current: Tab; name(tab: Tab): string; onChange(tab: NoInfer<Tab>): void };
+type Props<Tab> = {
+  tabs: readonly Tab[];
+  current: Tab;
+  name(tab: Tab): string;
+  onChange(tab: NoInfer<Tab>): void;
+};
 
 /** Shares the width, and scrolls sideways when the names do not fit. */
 export function TopTabs<Tab extends string>({ tabs, current, name, onChange }: Props<Tab>): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Text } from "react-native-paper";
+import { FormScroll } from "./FormScroll";
 import { READING_WIDTH, useTheme } from "./theme";
 
 type BoxProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
@@ -14,9 +15,9 @@ export const pageContent: ViewStyle = { ...readingColumn, padding: 16, gap: 12 }
 export function Page({ children, style }: BoxProps): ReactElement {
   return (
     // Focusable, so that a page of plain text scrolls by keyboard.
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[pageContent, style]}>
+    <FormScroll tabIndex={0} contentContainerStyle={[pageContent, style]}>
       {children}
-    </ScrollView>
+    </FormScroll>
   );
 }
 

@@ -52,6 +52,7 @@ export function ConditionsTab({ canyon }: { canyon: Canyon }): ReactElement {
         )}
       </View>
       <FlatList
+        keyboardShouldPersistTaps="handled"
         ref={list}
         data={reports}
         keyExtractor={({ id }) => id}

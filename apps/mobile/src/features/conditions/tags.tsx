@@ -69,7 +69,7 @@ export function WaterTag({ level, visitDate }: { level: WaterLevel; visitDate: s
   const color = useTheme().palette.tone[tone].text;
   const label = t(`canyon.water.${level}`);
   return (
-    <View role="img" aria-label={t("conditions.waterIs", { level: label })} style={styles.shrink}>
+    <View accessible role="img" aria-label={t("conditions.waterIs", { level: label })} style={styles.shrink}>
       <Tag tone={tone} label={label} figure={<LevelBars level={level} color={color} />} />
     </View>
   );

@@ -30,6 +30,7 @@ export function OwnReports(): ReactElement {
     <>
       {error && <StaleNotice {...retry} updatedAt={data ? dataUpdatedAt : null} />}
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) =>

@@ -74,6 +74,7 @@ function ScaleBar({ camera }: { camera: Camera }): ReactElement {
   const distance = measures.distance(metres);
   return (
     <View
+      accessible
       role="img"
       aria-label={t("map.scale", { distance })}
       style={[

@@ -1,7 +1,6 @@
 import { canyonBbox } from "@canyon-topo/core";
 import { line, places } from "@canyon-topo/core/testing/canyons";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import * as Burnt from "burnt";
 import { Paths } from "expo-file-system";
 import * as Location from "expo-location";
 import { NativeModules } from "react-native";
@@ -11,6 +10,7 @@ import { simulateGps } from "@/testing/gps";
 import { layOutMap } from "@/testing/map";
 import { answerRequests } from "@/testing/network";
 import { renderOnPhone } from "@/testing/render";
+import { lastToast } from "@/testing/toasts";
 import { MapView } from "./MapView";
 
 // The screen is always in front.
@@ -113,7 +113,7 @@ test("a refused position is explained", async () => {
   renderOnPhone(<MapView canyon={canyon} />);
   await layOutMap();
   fireEvent.press(screen.getByRole("button", { name: "My position" }));
-  await waitFor(() => expect(Burnt.toast.mock.lastCall[0].title).toMatch(/^Enable location/));
+  await waitFor(() => expect(lastToast()).toMatch(/^Enable location/));
   expect(cameraStops()).toEqual([]);
 });
 

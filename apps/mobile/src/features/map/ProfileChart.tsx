@@ -53,6 +53,7 @@ export function ProfileChart({ legs, totalM, heights, height, picked, onPick }: 
 
   return (
     <View
+      accessible
       role="img"
       aria-label={t("map.profile.label", {
         low: altitude(heights.lowM),

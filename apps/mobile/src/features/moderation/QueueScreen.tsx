@@ -73,6 +73,7 @@ function Entries({ tab }: { tab: Tab }): ReactElement {
         <StaleNotice error={error} updatedAt={dataUpdatedAt} retrying={isFetching} onRetry={refetch} />
       )}
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={data.pages.flatMap(({ items }) => items)}
         keyExtractor={(entry, index) =>
           "action" in entry ? String(index) : entry.targetType + entry.targetId

@@ -1,9 +1,10 @@
 import { mdiLock } from "@mdi/js";
 import { type ReactElement, useState } from "react";
-import { Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/i18n/words";
+import { Overlay } from "@/platform/Overlay";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { useTheme } from "@/ui/theme";
@@ -22,13 +23,7 @@ export function TouchLock({ style }: { style: StyleProp<ViewStyle> }): ReactElem
     <>
       <Button icon={mdiLock} label={t("navigate.lock.lock")} onPress={() => setLocked(true)} style={style} />
       {isLocked && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label={t("navigate.lock.lock")}
-          onRequestClose={() => {}}
-        >
+        <Overlay label={t("navigate.lock.lock")}>
           <View style={styles.glass}>
             <Pressable
               role="button"
@@ -55,7 +50,7 @@ export function TouchLock({ style }: { style: StyleProp<ViewStyle> }): ReactElem
               )}
             </Pressable>
           </View>
-        </Modal>
+        </Overlay>
       )}
     </>
   );

@@ -1,5 +1,4 @@
 import NetInfo from "@react-native-community/netinfo";
-import * as Burnt from "burnt";
 import { Stack } from "expo-router";
 import { act, fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
 import { useEffect } from "react";
@@ -17,6 +16,7 @@ import signedIn from "@/storage/frozen/session.1.json";
 import { canyonDocument } from "@/testing/canyons";
 import { answerRequests, refusal } from "@/testing/network";
 import { choosePhotos, reportDocument, reportList } from "@/testing/reports";
+import { lastToast } from "@/testing/toasts";
 import { startOutbox } from "./courier";
 
 const canyon = canyonDocument();
@@ -44,7 +44,6 @@ async function press(text) {
   const button = await find(text);
   await act(async () => fireEvent.press(button));
 }
-const lastToast = () => Burnt.toast.mock.calls.at(-1)[0].title;
 
 afterAll(() => queryClient.clear());
 

@@ -17,9 +17,10 @@ const TABS = [
 /** A bar under the thumb on a phone, a rail at the side on a laptop. */
 export function MainTabs(): ReactElement {
   const isRail = useWindowDimensions().width >= WIDE_SCREEN;
+  const sceneStyle = { backgroundColor: useTheme().palette.background };
   return (
     <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: isRail ? "left" : "bottom" }}
+      screenOptions={{ headerShown: false, sceneStyle, tabBarPosition: isRail ? "left" : "bottom" }}
       tabBar={(props) => <TabBar {...props} isRail={isRail} />}
     >
       {TABS.map(([name]) => (
@@ -39,7 +40,7 @@ function TabBar({
   const { palette } = useTheme();
   const current = state.routes[state.index]?.name;
   const frame = isRail
-    ? { width: 96, paddingTop: insets.top + 16 }
+    ? { width: 96 + insets.left, paddingLeft: insets.left, paddingTop: insets.top + 16 }
     : { ...styles.bar, paddingBottom: insets.bottom };
   return (
     <View role="navigation" style={{ backgroundColor: palette.bar }}>

@@ -17,7 +17,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
       <PaperProvider theme={theme}>
         <StatusBar style={theme.dark ? "light" : "dark"} />
         {children}
-        <Toaster position="top-center" theme={theme.dark ? "dark" : "light"} />
+        <Toaster />
       </PaperProvider>
     </QueryClientProvider>
   );

@@ -9,6 +9,7 @@ import { useResumeNavigation } from "@/features/navigate/useResumeNavigation";
 import { startOutbox } from "@/features/outbox/courier";
 import { UnsignedQuestion } from "@/features/outbox/UnsignedQuestion";
 import { onWake } from "@/platform/wake";
+import { useChosenTheme } from "@/ui/theme";
 import { Providers } from "./Providers";
 import { SafetyNotice } from "./SafetyNotice";
 
@@ -25,9 +26,11 @@ export function Shell(): ReactElement {
   useEffect(startQuietRefresh, []);
   useEffect(followBlocks, []);
   useResumeNavigation();
+  // What shows while a screen loads, in place of the navigator's own light grey.
+  const background = { backgroundColor: useChosenTheme().palette.background };
   return (
     <Providers>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false, contentStyle: background }} />
       <MapQuestion />
       <UnsignedQuestion />
       <SafetyNotice />

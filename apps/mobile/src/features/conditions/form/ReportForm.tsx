@@ -17,7 +17,7 @@ import {
   mdiSend,
 } from "@mdi/js";
 import { type ReactElement, useRef, useState } from "react";
-import { ScrollView, StyleSheet, type TextInput, View } from "react-native";
+import { type ScrollView, StyleSheet, type TextInput, View } from "react-native";
 import { session } from "@/api/session";
 import { BanNotice } from "@/features/account/BanNotice";
 import { outbox, queueReport, type ReportPhoto, type Written } from "@/features/outbox/outbox";
@@ -31,6 +31,7 @@ import { attempt } from "@/ui/attempt";
 import { Button } from "@/ui/Button";
 import { Chip, Choices } from "@/ui/Chip";
 import { DateField } from "@/ui/DateField";
+import { FormScroll } from "@/ui/FormScroll";
 import { Icon } from "@/ui/Icon";
 import { Muted, pageContent, Row } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
@@ -131,11 +132,7 @@ export function ReportForm({ canyonId, canyonName, obstacles, original }: Props)
         />
       }
     >
-      <ScrollView
-        ref={page}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[pageContent, styles.page]}
-      >
+      <FormScroll ref={page} contentContainerStyle={[pageContent, styles.page]}>
         <BanNotice />
         {rejection ? <Notice tone="danger" title={t("outbox.refused")} text={rejection} /> : null}
         {isResumed && (
@@ -221,7 +218,7 @@ export function ReportForm({ canyonId, canyonName, obstacles, original }: Props)
           onChangeText={(waterTempC) => change({ waterTempC })}
           error={shown.waterTempC}
         />
-      </ScrollView>
+      </FormScroll>
     </Screen>
   );
 }
