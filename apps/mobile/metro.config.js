@@ -4,6 +4,9 @@ const { serverAddress } = require("./build/serverAddress");
 
 const config = getDefaultConfig(__dirname);
 
+// The address is inlined, and Metro's cache would otherwise put the previous build's into this one.
+config.cacheVersion += process.env.EXPO_PUBLIC_SERVER_URL ?? "";
+
 // The map's label font.
 config.resolver.assetExts.push("pbf");
 
