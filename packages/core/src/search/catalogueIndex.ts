@@ -1,9 +1,10 @@
 import type { CanyonSummary } from "../canyon/summary";
+import { candidatesOf } from "./candidates";
 import { criterionOf } from "./criteria";
 import type { CanyonFilter } from "./filter";
 import { createRanking, LAST, sortKeyOf } from "./order";
 import { regionsInUse } from "./regions";
-import { addRow, createTable, orderByName, REMOVED, type Table, updateRow } from "./table";
+import { addRow, createTable, orderByName, REMOVED, staysInPlace, type Table, updateRow } from "./table";
 import { createWordIndex, queryWords, type WordIndex } from "./wordIndex";
 
 /** With this many names that begin as typed, the person is still typing rather than mistaken. */
@@ -99,11 +100,7 @@ export function createCatalogueIndex(): CatalogueIndex {
     upsert(summaries) {
       for (const canyon of summaries) {
         const slot = slotOf.get(canyon.id);
-        if (
-          slot !== undefined &&
-          canyonAt(slot).name === canyon.name &&
-          canyonAt(slot).region === canyon.region
-        ) {
+        if (slot !== undefined && staysInPlace(canyonAt(slot), canyon)) {
           updateRow(table, slot, canyon);
         } else {
           drop(canyon.id);
@@ -127,7 +124,8 @@ export function createCatalogueIndex(): CatalogueIndex {
         : criterion;
       const sortKey = sortKeyOf(table, filter);
       const query = filter.q?.trim();
-      if (!query && !sortKey) {
+      const candidates = query ? null : candidatesOf(table, filter);
+      if (!query && !sortKey && !candidates) {
         const listed: CanyonSummary[] = [];
         for (let rank = 0; rank < order.length && listed.length < limit; rank++) {
           if (passes(order[rank] as number)) listed.push(canyonAt(order[rank] as number));
@@ -135,11 +133,13 @@ export function createCatalogueIndex(): CatalogueIndex {
         return listed;
       }
       if (query) indexSome(Number.POSITIVE_INFINITY);
-      const { slots, keys } = query ? findWords(table, words, query) : { slots: order, keys: [] };
+      const { slots, keys } = query
+        ? findWords(table, words, query)
+        : { slots: candidates ?? order, keys: [] };
       const ranking = createRanking(Math.min(limit, slots.length));
       slots.forEach((slot, at) => {
         if (!passes(slot)) return;
-        const key = sortKey ? sortKey(slot) : filter.sort === "name" ? 0 : (keys[at] as number);
+        const key = sortKey ? sortKey(slot) : filter.sort === "name" ? 0 : (keys[at] ?? 0);
         ranking.add(key, ranks[slot] as number);
       });
       return ranking.ranks().map((rank) => canyonAt(order[rank] as number));

@@ -31,6 +31,9 @@ export type Table = {
   /** Each region as spelt, with the number by which `regions` names it. */
   regionNumbers: Map<string | null, number>;
   regions: number[];
+  slotsByRegion: number[][];
+  /** By the square of a quarter of a degree in which each canyon starts. */
+  slotsByCell: Map<number, number[]>;
   /** Each slot's place in `order`, or REMOVED. Both are right only after `orderByName`. */
   ranks: number[];
   order: number[];
@@ -46,25 +49,40 @@ export function createTable(): Table {
     names: [],
     regionNumbers: new Map(),
     regions: [],
+    slotsByRegion: [],
+    slotsByCell: new Map(),
     ranks: [],
     order: [],
     orderedSlots: 0,
   };
 }
 
-/** For a change that leaves the name and region as they were. */
+export const cellLine = (degrees: number): number => Math.floor(degrees * 4);
+export const cellAt = (row: number, column: number): number => row * 2048 + column;
+const cellOf = ({ start }: CanyonSummary): number | null =>
+  start && cellAt(cellLine(start.lat), cellLine(start.lng));
+
+/** Whether a change leaves a canyon where it is filed, so that `updateRow` can take it. */
+export function staysInPlace(before: CanyonSummary, after: CanyonSummary): boolean {
+  return before.name === after.name && before.region === after.region && cellOf(before) === cellOf(after);
+}
+
 export function updateRow(table: Table, slot: number, canyon: CanyonSummary): void {
   table.canyons[slot] = canyon;
   for (const name of FIGURE_NAMES) table.figures[name][slot] = FIGURES[name](canyon) ?? Number.NaN;
 }
 
 export function addRow(table: Table, canyon: CanyonSummary): number {
-  const { regionNumbers } = table;
+  const { regionNumbers, slotsByRegion, slotsByCell } = table;
   const slot = table.canyons.length;
   updateRow(table, slot, canyon);
   table.names.push(foldedWords(canyon.name).join(" "));
-  if (!regionNumbers.has(canyon.region)) regionNumbers.set(canyon.region, regionNumbers.size);
-  table.regions.push(regionNumbers.get(canyon.region) as number);
+  if (!regionNumbers.has(canyon.region)) regionNumbers.set(canyon.region, slotsByRegion.push([]) - 1);
+  const region = regionNumbers.get(canyon.region) as number;
+  table.regions.push(region);
+  slotsByRegion[region]?.push(slot);
+  const cell = cellOf(canyon);
+  if (cell !== null && !slotsByCell.get(cell)?.push(slot)) slotsByCell.set(cell, [slot]);
   table.ranks.push(0);
   return slot;
 }

@@ -1,6 +1,7 @@
 import SearchableMap from "minisearch/SearchableMap";
 import { COMMON_WORDS } from "./commonWords";
 import { fold, foldedWords } from "./fold";
+import { createNearTerms } from "./nearTerms";
 
 /** Words are compared on this many characters, and a query on this many words, which bounds the work. */
 const MAX_WORD_LENGTH = 32;
@@ -65,7 +66,7 @@ function isCommon(words: readonly string[], at: number): boolean {
   return COMMON_WORDS.has(word) || (at < words.length - 1 && /^[a-z]$/.test(word));
 }
 
-function typosAllowed(word: string): number {
+function typosAllowed(word: string): 0 | 1 | 2 {
   if (word.length < 3 || /\d/.test(word)) return 0;
   return word.length < 8 ? 1 : 2;
 }
@@ -74,7 +75,10 @@ export function createWordIndex(): WordIndex {
   // A posting is twice a canyon's number, plus one when the word is in its region.
   const postings = new Map<string, number[]>();
   const tree = new SearchableMap<number[]>();
+  const near = createNearTerms();
   const regionTerms = new Map<string, string[]>();
+  // For each word of a query, what it earns in each canyon. Kept, as zeros: making them anew costs more than a search.
+  const tallies: Uint8Array[] = [];
   let size = 0;
 
   function post(terms: readonly string[], posting: number): void {
@@ -85,20 +89,23 @@ export function createWordIndex(): WordIndex {
         const first = [posting];
         postings.set(term, first);
         tree.set(term, first);
+        near.add(term);
       }
     }
   }
 
   function forgive(word: string, award: Award): void {
-    for (const [term, [list, edits]] of tree.fuzzyGet(word, typosAllowed(word))) {
+    const most = typosAllowed(word);
+    if (most === 0) return;
+    near.within(word, most, (term, edits) => {
       award(
-        list,
+        postings.get(term),
         edits > 1 ? POINTS.twoTypos : term.length > word.length ? POINTS.letterMissed : POINTS.oneTypo,
       );
-    }
+    });
     for (let cut = 1; cut < word.length; cut++) {
       const [head, tail] = [word.slice(0, cut), word.slice(cut)];
-      // Two letters swapped are one slip of the thumb, but two edits to the tree.
+      // Two letters swapped are one slip of the thumb, but two edits.
       award(postings.get(head.slice(0, -1) + tail[0] + head.slice(-1) + tail.slice(1)), POINTS.oneTypo);
       // Two words typed as one.
       const [first, second] = [postings.get(head), postings.get(tail)];
@@ -119,7 +126,8 @@ export function createWordIndex(): WordIndex {
     typos: boolean,
   ): { earned: Uint8Array; slots: number[] } {
     const word = words[at] as string;
-    const earned = new Uint8Array(size);
+    if ((tallies[at]?.length ?? -1) < size) tallies[at] = new Uint8Array(size + (size >> 3));
+    const earned = tallies[at] as Uint8Array;
     const slots: number[] = [];
     const award: Award = (list, points) => {
       for (let index = 0; list && index < list.length; index++) {
@@ -141,9 +149,7 @@ export function createWordIndex(): WordIndex {
     // A gap typed inside what the guide writes as one word.
     if (at > 0) awardTerm(words[at - 1] + word, isLast);
     if (!isLast) awardTerm(word + words[at + 1], at === words.length - 2);
-    if (typos && typosAllowed(word) > 0 && (isLast || !common)) {
-      forgive(word, award);
-    }
+    if (typos && (isLast || !common)) forgive(word, award);
     return { earned, slots };
   }
 
@@ -180,6 +186,7 @@ export function createWordIndex(): WordIndex {
         }
         found(slot, score, whole);
       }
+      for (const { earned } of lookups) earned.fill(0);
     },
   };
 }
