@@ -1,38 +1,81 @@
+import { setImmediate as endOfTurn } from "node:timers/promises";
+import { and, eq, gt, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import type { CatalogueHead } from "../catalogue/head";
 import type { Queries } from "../db/engine";
+import { canyons } from "../db/schema";
 import { MEGABYTE } from "../http/errors";
 import { type Prepared, prepare, sizeOfPrepared } from "../http/prepared";
-import { findCanyon, findCanyonState, toDocument } from "./read";
+import { prepareCanyonQuery, toDocument } from "./read";
 
-type Entry = { prepared: Prepared; revision: number; checkedAt: CatalogueHead };
+/** Past this many changes, all is forgotten. */
+const MOST_CHANGES = 5000;
+/** Bounds the memory that one statement takes, since a canyon can weigh megabytes. */
+const MOST_AT_ONCE = 16;
+
+type Batch = { ids: Set<string>; found: Promise<Map<string, Prepared>> };
 
 /** Gives a published canyon's reply as of `head` or later, and null for any other canyon. */
 export function createCanyonCache(
   db: Queries,
 ): (id: string, head: CatalogueHead) => Promise<Prepared | null> {
-  const entries = new LRUCache<string, Entry>({
-    maxSize: 64 * MEGABYTE,
-    sizeCalculation: ({ prepared }) => sizeOfPrepared(prepared),
-  });
+  const entries = new LRUCache<string, Prepared>({ maxSize: 64 * MEGABYTE, sizeCalculation: sizeOfPrepared });
+  const findPublished = prepareCanyonQuery(
+    db,
+    and(sql`${canyons.id} = any(${sql.placeholder("ids")}::text::uuid[])`, eq(canyons.status, "published")),
+  );
+  /** Every entry is as of this head or later. */
+  let reached: CatalogueHead = { epoch: "", version: 0 };
+  let queue: Promise<unknown> = Promise.resolve();
+  let filling: Batch | null = null;
 
-  async function isUnchanged(id: string, entry: Entry, head: CatalogueHead): Promise<boolean> {
-    return (
-      entry.checkedAt.epoch === head.epoch && (await findCanyonState(db, id))?.revision === entry.revision
-    );
+  async function dropChanged(head: CatalogueHead): Promise<void> {
+    if (head === reached) return;
+    // Heads arrive in order, so a lower version means that the database was put back to an older state.
+    const changed =
+      head.epoch === reached.epoch && head.version > reached.version
+        ? await db
+            .select({ id: canyons.id })
+            .from(canyons)
+            .where(gt(canyons.catalogueRevision, reached.version))
+            .orderBy(canyons.catalogueRevision)
+            .limit(MOST_CHANGES)
+        : null;
+    if (changed && changed.length < MOST_CHANGES) for (const { id } of changed) entries.delete(id);
+    else entries.clear();
+    reached = head;
+  }
+
+  async function load(ids: Set<string>): Promise<Map<string, Prepared>> {
+    await endOfTurn();
+    if (filling?.ids === ids) filling = null;
+    const askedAt = reached;
+    const found = new Map<string, Prepared>();
+    for (const canyon of await findPublished({ ids: `{${[...ids].join()}}` })) {
+      const prepared = prepare(toDocument(canyon), canyon.revision);
+      found.set(canyon.id, prepared);
+      // Otherwise it may have changed since it was read, and that change will not be told again.
+      if (reached === askedAt) entries.set(canyon.id, prepared);
+    }
+    return found;
+  }
+
+  /** Those asked for in one turn of the event loop share a statement. None joins one that has been sent. */
+  async function loadWithOthers(id: string): Promise<Prepared | null> {
+    if (!filling || filling.ids.size === MOST_AT_ONCE) {
+      const ids = new Set<string>();
+      filling = { ids, found: load(ids) };
+    }
+    filling.ids.add(id);
+    return (await filling.found).get(id) ?? null;
   }
 
   return async (id, head) => {
-    const entry = entries.get(id);
-    if (entry && (entry.checkedAt === head || (await isUnchanged(id, entry, head)))) {
-      entry.checkedAt = head;
-      return entry.prepared;
+    if (head !== reached) {
+      const caughtUp = queue.then(() => dropChanged(head));
+      queue = caughtUp.catch(() => {});
+      await caughtUp;
     }
-    entries.delete(id);
-    const canyon = await findCanyon(db, id);
-    if (canyon?.status !== "published") return null;
-    const prepared = prepare(toDocument(canyon), canyon.revision);
-    entries.set(id, { prepared, revision: canyon.revision, checkedAt: head });
-    return prepared;
+    return entries.get(id) ?? loadWithOthers(id);
   };
 }

@@ -29,8 +29,17 @@ export async function findCanyon(db: Queries, id: string): Promise<StoredCanyon 
 }
 
 /** In the order of their ids. One statement, so that a guide and its tracks are of the same version. */
-export async function findCanyons(db: Queries, where: SQL | undefined, limit = -1): Promise<StoredCanyon[]> {
-  const found = await db
+export function findCanyons(db: Queries, where: SQL | undefined, limit = -1): Promise<StoredCanyon[]> {
+  return prepareCanyonQuery(db, where, limit)();
+}
+
+/** Builds the statement once, which takes longer than running it. Call the result with its placeholders' values. */
+export function prepareCanyonQuery(
+  db: Queries,
+  where: SQL | undefined,
+  limit = -1,
+): (values?: Record<string, unknown>) => Promise<StoredCanyon[]> {
+  const query = db
     .select({
       ...getTableColumns(canyons),
       authorNickname: users.nickname,
@@ -43,8 +52,10 @@ export async function findCanyons(db: Queries, where: SQL | undefined, limit = -
     .leftJoin(users, eq(users.id, canyons.authorId))
     .where(where)
     .orderBy(canyons.id)
-    .limit(limit);
-  return found.map((canyon) => ({ ...canyon, tracks: inOutingOrder(canyon.tracks) }));
+    .limit(limit)
+    .prepare("");
+  return async (values) =>
+    (await query.execute(values)).map((canyon) => ({ ...canyon, tracks: inOutingOrder(canyon.tracks) }));
 }
 
 export async function findCanyonState(db: Queries, canyonId: string): Promise<CanyonState | undefined> {

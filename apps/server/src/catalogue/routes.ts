@@ -1,4 +1,5 @@
 import {
+  type CanyonSummary,
   canyonFilterSchema,
   canyonListSchema,
   cataloguePageSchema,
@@ -8,7 +9,7 @@ import { LRUCache } from "lru-cache";
 import * as z from "zod";
 import { MEGABYTE } from "../http/errors";
 import { pageOf, readCursor } from "../http/paging";
-import { type Prepared, prepare, sendPrepared, sizeOfPrepared } from "../http/prepared";
+import { type Prepared, prepare, prepareJson, sendPrepared, sizeOfPrepared } from "../http/prepared";
 import type { Api, Services } from "../services";
 import { changesAfter, partChanges } from "./changes";
 import type { CatalogueHead } from "./head";
@@ -16,6 +17,18 @@ import { createMirror } from "./mirror";
 
 const MAX_CATALOGUE_PAGE = 2000;
 const countSchema = z.int().min(0);
+
+// Serialising a page costs more than finding it. A summary that changes is a new object.
+const serialised = new WeakMap<CanyonSummary, string>();
+
+function jsonOf(summary: CanyonSummary): string {
+  let json = serialised.get(summary);
+  if (json === undefined) {
+    json = JSON.stringify(summary);
+    serialised.set(summary, json);
+  }
+  return json;
+}
 
 export function catalogueRoutes(app: Api, { db, catalogueHead }: Services): void {
   const indexAt = createMirror(db.read);
@@ -27,12 +40,12 @@ export function catalogueRoutes(app: Api, { db, catalogueHead }: Services): void
   /** Both replies depend on the address and the catalogue alone. */
   async function remembered(
     url: string,
-    answer: (head: CatalogueHead) => Promise<unknown>,
+    answer: (head: CatalogueHead) => Promise<Prepared>,
   ): Promise<Prepared> {
     const head = await catalogueHead();
     const known = replies.get(url);
     if (known?.head === head) return known.prepared;
-    const prepared = prepare(await answer(head));
+    const prepared = await answer(head);
     replies.set(url, { head, prepared });
     return prepared;
   }
@@ -57,7 +70,10 @@ export function catalogueRoutes(app: Api, { db, catalogueHead }: Services): void
       const prepared = await remembered(request.url, async (head) => {
         const found = (await indexAt(head)).search(filter, { limit: skip + limit + 1 });
         const { page, next } = pageOf(found.slice(skip), limit, () => skip + limit);
-        return { version: head.version, canyons: page, next };
+        const canyons = page.map(jsonOf).join();
+        return prepareJson(
+          `{"version":${head.version},"canyons":[${canyons}],"next":${JSON.stringify(next)}}`,
+        );
       });
       return sendPrepared(request, reply, prepared);
     },
@@ -85,7 +101,12 @@ export function catalogueRoutes(app: Api, { db, catalogueHead }: Services): void
           limit,
           ({ revision }) => revision,
         );
-        return { version: Math.max(version, page.at(-1)?.revision ?? 0), epoch, ...partChanges(page), next };
+        return prepare({
+          version: Math.max(version, page.at(-1)?.revision ?? 0),
+          epoch,
+          ...partChanges(page),
+          next,
+        });
       });
       return sendPrepared(request, reply, prepared);
     },

@@ -11,8 +11,12 @@ const WORTH_COMPRESSING_BYTES = 1024;
 
 /** A different `stamp` gives the same content another ETag. */
 export function prepare(value: unknown, stamp = 0): Prepared {
-  const json = JSON.stringify(value);
-  return { body: Buffer.from(json), etag: etagOf(`${stamp}${json}`) };
+  return prepareJson(JSON.stringify(value), stamp);
+}
+
+export function prepareJson(json: string, stamp = 0): Prepared {
+  const body = Buffer.from(json);
+  return { body, etag: etagOf(`${stamp}${etagOf(body)}`) };
 }
 
 /** The memory to count for one in a cache: its bytes, their compressed copy, and its key. */

@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from "node:http";
+import { Socket } from "node:net";
 import cors from "@fastify/cors";
 import type { FastifyInstance } from "fastify";
 import helmet from "helmet";
@@ -33,8 +35,14 @@ const setHeaders = helmet({
 });
 
 export async function useSecurityHeaders(app: FastifyInstance, { dev }: Config): Promise<void> {
-  // Not through @fastify/helmet, which builds the middleware again for each request.
-  app.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+  // The headers are the same for every request, so Helmet is asked once.
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(sample.req, sample, () => {});
+  const headers = { ...sample.getHeaders() };
+  app.addHook("onRequest", (_, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
   if (!dev) return;
   // Expo's development server serves the web app from another port.
   await app.register(cors, {
