@@ -1,7 +1,7 @@
 import { METRES_PER } from "../entry/number";
 import type { Way } from "./draft";
 import { GREATEST_HEIGHT_M } from "./heads";
-import type { Figure } from "./terms";
+import type { Figure, Term } from "./terms";
 import type { Span } from "./tokenizer";
 import type { Notation } from "./vocabulary";
 
@@ -25,6 +25,13 @@ function toMetres(value: number, unit: Figure["unit"]): number {
 /** A distance needs its unit. */
 export function lengthM(figure: Figure | undefined): number | null {
   return figure?.unit && !figure.doubtful ? toMetres(figure.values[0] ?? 0, figure.unit) : null;
+}
+
+/** The height of a rappel that a remark speaks of, or 0. A small number after an R is taken for its rank. */
+export function mentionedRappelM(term: Term): number {
+  if (term.kind !== "name" || term.type !== "rappel" || !term.figure) return 0;
+  const [value = 0] = term.figure.values;
+  return term.ranked && value <= SMALL_RANK ? 0 : toMetres(value, term.figure.unit);
 }
 
 const numberOf = ({ name }: Way): number => name.figure?.values[0] ?? 0;

@@ -2,10 +2,10 @@ import { MAX_OBSTACLES, type ObstacleInput, obstacleInputSchema } from "../canyo
 import { splitClauses } from "./clauses";
 import type { Draft } from "./draft";
 import { readLines } from "./grammar";
-import { createHeightReader, lengthM } from "./heights";
+import { createHeightReader, lengthM, mentionedRappelM } from "./heights";
 import { withoutListMarkers } from "./listMarkers";
 import { settle } from "./settle";
-import { readTerms } from "./terms";
+import { type Name, readTerms } from "./terms";
 import { type Span, tokenize, visibleText } from "./tokenizer";
 import type { Notation } from "./vocabulary";
 
@@ -47,8 +47,8 @@ function quoteUnread(text: string, spans: Span[]): string[] {
 export function parseShorthand(typed: string, notation: Notation): Shorthand {
   if (typed.length > MAX_TEXT_LENGTH) return { obstacles: [], unread: [typed], competing: [] };
   const text = visibleText(typed);
-  const lines = withoutListMarkers(tokenize(text)).map((tokens) => splitClauses(readTerms(tokens, notation)));
-  const { drafts, unread } = readLines(lines);
+  const lines = withoutListMarkers(tokenize(text)).map((tokens) => readTerms(tokens, notation));
+  const { drafts, unread } = readLines(lines.map(splitClauses));
   const heightOf = createHeightReader(
     drafts.flatMap(({ ways, fall }) => (fall ? [fall, ...ways] : ways)),
     notation,
@@ -81,5 +81,15 @@ export function parseShorthand(typed: string, notation: Notation): Shorthand {
       obstacles.push(copy === 0 ? obstacle : obstacleInputSchema.parse(fields));
     }
   });
+  const rappelsM = settled.flatMap(({ fields, candidatesM }) =>
+    fields.type === "rappel" ? [fields.heightM ?? 0, ...candidatesM] : [],
+  );
+  const heads = new Set(
+    drafts.flatMap(({ ways, fall }) => [...ways, ...(fall ? [fall] : [])].map(({ name }) => name)),
+  );
+  // "S4, enchaîner sur la C40": left in a note, the longest rappel would not count for the rope.
+  const tallestM = Math.max(0, ...rappelsM);
+  for (const term of lines.flat())
+    if (!heads.has(term as Name) && mentionedRappelM(term) > tallestM) unread.push(term);
   return { obstacles, competing, unread: quoteUnread(text, unread) };
 }

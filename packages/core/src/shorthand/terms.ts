@@ -1,13 +1,13 @@
 import { type LengthUnit, lengthUnitNamed, readNumber } from "../entry/number";
 import type { Span, Token } from "./tokenizer";
-import { type Meaning, type Notation, phraseAt } from "./vocabulary";
+import { COUNT_WORDS, type Meaning, type Notation, PLURALS, phraseAt } from "./vocabulary";
 
 /** A number as it was written. `doubtful` when it has another reading, so that only the author can settle it. */
 export type Figure = Span & { values: number[]; unit: LengthUnit | undefined; doubtful: boolean };
 
 export type Name = Span & Extract<Meaning, { kind: "name" }> & { figure?: Figure };
 export type Length = Figure & { kind: "length" };
-/** A letter and a number that this notation does not have, such as "S5" in English. */
+/** What may be an obstacle but has no sure reading, such as "S5" in English. */
 type Foreign = Span & { kind: "foreign" };
 export type Term = Name | Length | Foreign | (Span & Exclude<Meaning, { kind: "name" }>);
 
@@ -15,6 +15,7 @@ type Line = { tokens: readonly Token[]; notation: Notation };
 
 const OTHER_UNITS =
   /^(min|mn|mins|minutes?|h|hrs?|heures?|hours?|mm|cm|%|°|"|'|l|mi|miles?|yds?|yards?|er|ere|e|eme|st|nd|th)$/;
+const SIZES = /^(petite?|grande?|gros|grosse|small|little|big)$/;
 const FIGURE_LEADS = /^(de|of|[-:.#=])$/;
 
 function boltsAt({ tokens, notation }: Line, at: number): Term | undefined {
@@ -88,6 +89,11 @@ function termAt(line: Line, at: number): Term {
   if (token.key === ">" && next?.kind === "word") return { kind: "link", link: "then", start, end };
   const phrase = phraseAt(tokens, at, notation);
   const isCode = token.kind === "word" && token.key.length <= 2 && next?.kind === "number" && next.glued;
+  // "petit saut 3m" names its obstacle as plainly as "saut 3m".
+  const sized = SIZES.test(token.key) && next && !SIZES.test(next.key) && termAt(line, at + 1);
+  if (!phrase && sized && sized.kind === "name" && sized.figure) return { kind: "about", start, end };
+  // Several rappels must never sink into a note.
+  if (PLURALS.get(token.key) === "rappel") return { kind: "foreign", start, end };
   if (!phrase) return isCode ? { kind: "foreign", start, end: next.end } : { kind: "word", start, end };
   const after = at + phrase.keys.length;
   const term = { ...phrase.meaning, start, end: (tokens[after - 1] as Token).end };
@@ -107,14 +113,35 @@ function termAt(line: Line, at: number): Term {
   return term.kind === "name" ? nameAt(line, term, after) : term;
 }
 
+/**
+ * "3 rappels de 10m" is "3x rappel 10m" where it stands alone. After an obstacle it may be that one's pitches, and
+ * in "3 rappels de 10m, 20m et 35m" the heights differ, so those are left unread.
+ */
+function seriesAt(line: Line, at: number, previous: Term | undefined): Term[] | undefined {
+  const [count, plural] = [line.tokens[at] as Token, line.tokens[at + 1]];
+  const copies = /^[2-9]$/.test(count.key) ? Number(count.key) : COUNT_WORDS.get(count.key);
+  const type = plural && PLURALS.get(plural.key);
+  if (!copies || !type) return undefined;
+  const name = nameAt(line, { kind: "name", type, start: plural.start, end: plural.end }, at + 2) as Name;
+  if (!name.figure) return undefined;
+  const [next, afterNext] = line.tokens.slice(at + 2, at + 8).filter(({ start }) => start >= name.end);
+  const follows = next && termAt(line, line.tokens.indexOf(next, at)).kind;
+  const ends = !follows || (["link", "bank", "anchor"].includes(follows) && afterNext?.kind !== "number");
+  const begins = !previous || (previous.kind === "link" && previous.link === "then");
+  const { start, end } = count;
+  if (!begins || !ends || !name.figure.unit) return [{ kind: "foreign", start, end: name.end }];
+  const length: Term = { kind: "length", values: [copies], unit: undefined, doubtful: false, start, end };
+  return [length, { kind: "times", start: end, end }, name];
+}
+
 /** A line as what its words mean. */
 export function readTerms(tokens: readonly Token[], notation: Notation): Term[] {
   const line = { tokens, notation };
   const terms: Term[] = [];
   for (let at = 0; at < tokens.length; ) {
-    const term = termAt(line, at);
-    terms.push(term);
-    while ((tokens[at]?.start ?? term.end) < term.end) at += 1;
+    terms.push(...(seriesAt(line, at, terms.at(-1)) ?? [termAt(line, at)]));
+    const { end } = terms.at(-1) as Term;
+    while ((tokens[at]?.start ?? end) < end) at += 1;
   }
   return terms;
 }

@@ -156,6 +156,22 @@ const SHARED: Entries = [
   [")|]", link("close")],
 ];
 
+export const COUNT_WORDS = new Map(
+  Object.entries({ deux: 2, trois: 3, quatre: 4, cinq: 5, two: 2, three: 3, four: 4, five: 5 }),
+);
+export const PLURALS = new Map(
+  Object.entries<ObstacleType>({
+    rappels: "rappel",
+    cascades: "rappel",
+    raps: "rappel",
+    abseils: "rappel",
+    sauts: "jump",
+    jumps: "jump",
+    toboggans: "slide",
+    slides: "slide",
+  }),
+);
+
 export type Phrase = { keys: string[]; meaning: Meaning };
 
 /** Phrases by their first word, the longest first. */
