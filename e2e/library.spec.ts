@@ -1,5 +1,6 @@
 import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
 import { downloadWithoutMap } from "./support/library";
+import { addReport, daysAgo } from "./support/reports";
 
 test("acceptance 10: an edit shows Update available on a device that downloaded the canyon", async ({
   server,
@@ -102,4 +103,31 @@ test("the list sorts by distance, Overview offers a plan B, and the favourites d
   await button(page, "Download these 2 canyons").click();
   await button(page, "Save without the map").click();
   await expect(page.getByRole("link")).toHaveText([/Bravo.*Downloaded/, /Charlie.*Downloaded/]);
+});
+
+test("a clock that was set back hides no edit, no withdrawal and no report's age", async ({
+  server,
+  openApp,
+}) => {
+  const author = await server.signIn();
+  const canyon = await server.addCanyon(author);
+  await addReport(server, author, canyon, { visitDate: daysAgo(60) });
+  const page = await openApp(`/canyon/${canyon.id}`);
+  await downloadWithoutMap(page);
+  await page.clock.setFixedTime(new Date("2020-01-01"));
+
+  const edited = await server.editCanyon(author, canyon, { statedRopeM: 80 });
+  await page.reload();
+  await expect(page.getByRole("group", { name: "Rope" })).toContainText("80 m");
+  await expect(button(page, /Latest report.*Clear water/)).not.toContainText("today");
+
+  await server.editCanyon(author, edited, { access: "closed" });
+  await page.context().route(`**/canyons/${canyon.id}`, (route) => route.abort());
+  await button(page, "Back").click();
+  await page.getByRole("link", { name: /Closed/ }).click();
+  await expect(page.getByRole("alert").filter({ hasText: "Closed" })).toBeVisible();
+
+  await server.call("DELETE", `/canyons/${canyon.id}`, author);
+  await page.goto("/offline");
+  await expect(shown(page, "Withdrawn")).toBeVisible();
 });

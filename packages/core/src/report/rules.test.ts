@@ -50,6 +50,14 @@ test("reports age by their visit date", () => {
   ]);
 });
 
+test("on a clock that is far behind, no water level looks fresh and no warning is dropped", () => {
+  expect(["2027-04-03", "2027-04-04"].map((day) => isWaterLevelStale(day, "2027-04-01"))).toEqual([
+    false,
+    true,
+  ]);
+  expect(isRecentWarning("2027-04-04", "2020-01-01")).toBe(true);
+});
+
 test("dangerous water is a warning without being marked as one", () => {
   expect(warningKind({ waterLevel: "dangerous", warning: false })).toBe("dangerous_water");
   expect(warningKind({ waterLevel: "low", warning: true })).toBe("warning");

@@ -40,9 +40,14 @@ export function isOldReport(visitDate: string, today: string): boolean {
   return daysSince(visitDate, today) > OLD_REPORT_DAYS;
 }
 
-/** A water level is greyed once it is a week old. */
+/** Time zones differ by up to 26 hours. A visit further ahead than that means that the device's clock is wrong. */
+export function isAgeUnknown(visitDate: string, today: string): boolean {
+  return daysSince(visitDate, today) < -2;
+}
+
+/** A water level is greyed once it is a week old, or may be. */
 export function isWaterLevelStale(visitDate: string, today: string): boolean {
-  return daysSince(visitDate, today) >= RECENT_DAYS;
+  return daysSince(visitDate, today) >= RECENT_DAYS || isAgeUnknown(visitDate, today);
 }
 
 /** A warning is shown through the seventh day after the visit, whatever was reported since. */

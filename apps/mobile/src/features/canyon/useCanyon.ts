@@ -1,11 +1,17 @@
-import { type Canyon, withFresherSummary } from "@canyon-topo/core";
+import { type Canyon, type CanyonSummary, withFresherSummary } from "@canyon-topo/core";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { fetchCanyon } from "@/api/canyons";
 import { isGone } from "@/api/failure";
 import { queryClient } from "@/api/queryClient";
-import { isWithdrawn, syncCatalogue, useCatalogue } from "@/features/catalogue/catalogue";
-import { type Download, downloads, guides } from "@/features/library/downloads";
+import {
+  type CatalogueState,
+  isSyncedSince,
+  isWithdrawn,
+  syncCatalogue,
+  useCatalogue,
+} from "@/features/catalogue/catalogue";
+import { downloads, guides } from "@/features/library/downloads";
 import { type CanyonCopy, dropViewed, keepViewed, readViewed } from "./viewed";
 
 export type CanyonView = {
@@ -40,14 +46,31 @@ async function fetchCopy(id: string, signal: AbortSignal): Promise<CanyonCopy> {
   }
 }
 
-const newest = (...copies: (CanyonCopy | null | undefined)[]): CanyonCopy | undefined =>
-  copies.filter((copy) => copy !== null && copy !== undefined).sort((a, b) => b.fetchedAt - a.fetchedAt)[0];
-
-async function readStored(id: string, download: Download | undefined): Promise<CanyonCopy | null> {
-  const viewed = await readViewed(id);
-  if (!download || (viewed && viewed.fetchedAt >= Date.parse(download.savedAt))) return viewed ?? null;
+/** The viewed copy or the downloaded one. They are compared by version, since the device's clock may have been set back. */
+export async function readStoredCanyon(id: string): Promise<CanyonCopy | null> {
+  const viewed = (await readViewed(id)) ?? null;
+  const download = downloads.read()[id];
+  if (!download || (viewed && viewed.canyon.version >= download.version)) return viewed;
   const canyon = await guides.read(download.guideId);
-  return canyon ? { canyon, fetchedAt: Date.parse(download.savedAt) } : (viewed ?? null);
+  return canyon ? { canyon, fetchedAt: Date.parse(download.savedAt) } : viewed;
+}
+
+/** The server's answer stands, unless a later download has overtaken it. */
+function fresher(answer?: CanyonCopy, stored?: CanyonCopy): CanyonCopy | undefined {
+  if (!answer || !stored) return answer ?? stored;
+  return stored.canyon.version > answer.canyon.version && stored.fetchedAt > answer.fetchedAt
+    ? stored
+    : answer;
+}
+
+/** The catalogue's summary, when it may know more than the copy. */
+function fresherSummary(
+  { canyons, mark }: CatalogueState,
+  { canyon, fetchedAt }: CanyonCopy,
+): CanyonSummary | undefined {
+  const summary = canyons.index.get(canyon.id);
+  if (!summary || summary.version < canyon.version) return undefined;
+  return summary.version > canyon.version || isSyncedSince(mark, fetchedAt) ? summary : undefined;
 }
 
 /** A canyon from the device at once, then from the server if it answers. */
@@ -55,7 +78,7 @@ export function useCanyon(id: string): CanyonView {
   const download = downloads.use((all) => all[id]);
   const stored = useQuery({
     queryKey: ["stored-canyon", id, download?.guideId],
-    queryFn: () => readStored(id, download),
+    queryFn: () => readStoredCanyon(id),
     placeholderData: (before) => (before?.canyon.id === id ? before : undefined),
     staleTime: Number.POSITIVE_INFINITY,
     gcTime: 0,
@@ -64,10 +87,9 @@ export function useCanyon(id: string): CanyonView {
   const remote = useQuery({ queryKey: keyOf(id), queryFn: ({ signal }) => fetchCopy(id, signal) });
 
   const gone = isGone(remote.error);
-  const copy = gone ? download && newest(stored.data) : newest(remote.data, stored.data);
-  const summary = useCatalogue(({ canyons, mark }) =>
-    copy && mark && mark.syncedAt > copy.fetchedAt ? canyons.index.get(id) : undefined,
-  );
+  const onDevice = stored.data ?? undefined;
+  const copy = gone ? download && onDevice : fresher(remote.data, onDevice);
+  const summary = useCatalogue((catalogue) => copy && fresherSummary(catalogue, copy));
   const leftCatalogue = useCatalogue(
     (catalogue) => copy?.canyon.status === "published" && isWithdrawn(catalogue, id, copy.fetchedAt),
   );

@@ -38,6 +38,9 @@ export async function keepViewed(copy: CanyonCopy): Promise<void> {
   if (status !== "published") return dropViewed(id);
   viewedAt.put(id, { at: copy.fetchedAt });
   await copies.write(id, copy);
-  const newestFirst = Object.entries(viewedAt.read()).sort(([, a], [, b]) => b.at - a.at);
-  for (const [oldId] of newestFirst.slice(MOST_KEPT)) await dropViewed(oldId);
+  // This one is set apart: on a clock that was set back, it would look the oldest.
+  const newestFirst = Object.entries(viewedAt.read())
+    .filter(([other]) => other !== id)
+    .sort(([, a], [, b]) => b.at - a.at);
+  for (const [oldId] of newestFirst.slice(MOST_KEPT - 1)) await dropViewed(oldId);
 }

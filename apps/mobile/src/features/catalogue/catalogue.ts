@@ -112,7 +112,14 @@ export function createCatalogue(): Catalogue {
 
 export const { use: useCatalogue, sync: syncCatalogue } = createCatalogue();
 
+/** Whether the catalogue was read after a moment. A time in the future dates from before the clock was set back. */
+export function isSyncedSince(mark: CatalogueMark | null, moment: number): boolean {
+  if (!mark) return false;
+  const now = Date.now();
+  return mark.syncedAt > now === moment > now ? mark.syncedAt > moment : moment > now;
+}
+
 /** Whether a canyon that was published at `seenAt` has since left the catalogue. */
 export function isWithdrawn({ canyons, mark }: CatalogueState, id: string, seenAt: number): boolean {
-  return mark !== null && mark.syncedAt > seenAt && !canyons.index.get(id);
+  return isSyncedSince(mark, seenAt) && !canyons.index.get(id);
 }

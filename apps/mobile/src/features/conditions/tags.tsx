@@ -2,6 +2,7 @@ import {
   type AnchorState,
   type Conditions,
   daysSince,
+  isAgeUnknown,
   isOldReport,
   isRecentWarning,
   isWaterLevelStale,
@@ -87,7 +88,7 @@ export function WarningTag({ report }: { report: Observation }): ReactElement | 
 
 /** "3 Jan · 3 days ago". An old visit has its date alone. */
 export function describeVisit(visitDate: string, { t, dates }: Words): string {
-  if (isOldReport(visitDate, today())) return dates.day(visitDate);
+  if (isOldReport(visitDate, today()) || isAgeUnknown(visitDate, today())) return dates.day(visitDate);
   const count = daysSince(visitDate, today());
   // Below 0, it is already tomorrow where the canyon is.
   const age =

@@ -2,7 +2,7 @@ import type { Canyon, Conditions, Report } from "@canyon-topo/core";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { useBlockedIds } from "@/features/account/blocks";
-import { useCatalogue } from "@/features/catalogue/catalogue";
+import { isSyncedSince, useCatalogue } from "@/features/catalogue/catalogue";
 import { outbox } from "@/features/outbox/outbox";
 import { loadReports, refreshReports, useReportCopies } from "./reportCopies";
 import type { ReportsCopy } from "./storedReports";
@@ -55,7 +55,7 @@ export function useReports({ id, status }: Pick<Canyon, "id" | "status">): Repor
 /** The conditions from whichever is fresher: the device's reports, or the catalogue. */
 export function useConditions(canyon: Canyon, { copy }: ReportsView): Conditions {
   const summary = useCatalogue(({ canyons, mark }) =>
-    copy && mark && mark.syncedAt > copy.checkedAt ? canyons.index.get(canyon.id) : undefined,
+    copy && isSyncedSince(mark, copy.checkedAt) ? canyons.index.get(canyon.id) : undefined,
   );
   return summary ?? copy?.conditions ?? canyon;
 }

@@ -2,7 +2,7 @@ import type { Canyon } from "@canyon-topo/core";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { fetchCanyon } from "@/api/canyons";
-import { readViewed } from "@/features/canyon/viewed";
+import { readStoredCanyon } from "@/features/canyon/useCanyon";
 import { blankDraft, draftOf } from "./content";
 import { drafts, findDraft, openDraft } from "./drafts";
 import { createEditor, type Editor } from "./editor";
@@ -23,7 +23,7 @@ async function openFromDevice(canyonId: string, ownerId: string | null, isNew: b
     return { editor: createEditor(draft), lostTrack: draft.tracks.length < stored.tracks.length };
   }
   if (isNew) return { editor: createEditor(blankDraft(canyonId, ownerId)) };
-  const canyon = (await readViewed(canyonId))?.canyon;
+  const canyon = (await readStoredCanyon(canyonId))?.canyon;
   return { editor: canyon ? createEditor(await draftOf(canyon, ownerId)) : null, canyon };
 }
 
