@@ -92,6 +92,7 @@ test.describe(() => {
     await button(page, "Actions on the report by pest").click();
     await button(page, "Block pest").click();
     await inSheet(page, "Block");
+    await expect(shown(page, "by people you have blocked")).toBeVisible();
     await expect(shown(page, TEXT)).toHaveCount(0);
     await fillReport(page, "My last word on this canyon.");
     await sendReport(page);

@@ -229,6 +229,43 @@ test("a download's reports are refreshed unopened, and read offline with a warni
   await expect(shown(page, "Anchors good")).toHaveCount(2);
 });
 
+test("a form that is left keeps its words and photos, for its writer alone", async ({ server, openApp }) => {
+  const anna = await server.signIn("anna@example.test");
+  const canyon = await server.addCanyon(anna);
+  const page = await openApp(conditionsOf(canyon), { session: anna });
+  await fillReport(page, TEXT);
+  const picture = sharp({ create: { width: 90, height: 60, channels: 3, background: "brown" } });
+  const file = { name: "tree.png", mimeType: "image/png", buffer: await picture.png().toBuffer() };
+  await choosePhotos(page, file);
+  await expect(button(page, "Remove photo 1")).toBeVisible();
+
+  await page.goto("/you");
+  await button(page, "Sign out").click();
+  await page.goto(`/report/${canyon.id}`);
+  await expect(page.getByLabel("What did you find?")).toHaveValue("");
+
+  await page.goto("/you");
+  await button(page, "Sign in").click();
+  await signInAs(page, "anna@example.test");
+  await expect(button(page, "Sign out")).toBeVisible();
+  await page.goto(`/report/${canyon.id}`);
+  await expect(page.getByLabel("What did you find?")).toHaveValue(TEXT);
+  await page.evaluate(() => {
+    window.setItem = Storage.prototype.setItem;
+    Storage.prototype.setItem = () => {
+      throw new DOMException("Full", "QuotaExceededError");
+    };
+  });
+  await choose(page, "Low");
+  await expect(shown(page, "not saved on this device")).toBeVisible();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = window.setItem;
+  });
+  await sendReport(page);
+  await expect.poll(() => reportsOn(server, canyon)).toMatchObject([{ text: TEXT, photos: [{ width: 90 }] }]);
+  await expect.poll(() => storedFiles(page, "outbox-photos")).toBe("");
+});
+
 /** The text of the device's files whose paths start so. */
 function storedFiles(page, start) {
   return page.evaluate(async (from) => {

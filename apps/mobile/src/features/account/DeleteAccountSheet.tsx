@@ -5,6 +5,7 @@ import { Text } from "react-native-paper";
 import { describeFailure } from "@/api/failure";
 import { request } from "@/api/request";
 import { syncCatalogue } from "@/features/catalogue/catalogue";
+import { removeReportDraftsOf } from "@/features/conditions/form/reportDrafts";
 import { discardDraft, drafts } from "@/features/editor/draft/drafts";
 import { outbox } from "@/features/outbox/outbox";
 import { useWords } from "@/i18n/words";
@@ -28,7 +29,8 @@ export function DeleteAccountSheet({ user, onClose }: { user: User; onClose(): v
         if (author?.id === user.id) outbox.remove(id);
       for (const draft of Object.values(drafts.read()))
         if (draft.ownerId === user.id) await discardDraft(draft);
-      signOut();
+      removeReportDraftsOf(user.id);
+      await signOut();
       toast(t("privacy.deletion.done"));
       void syncCatalogue();
     },

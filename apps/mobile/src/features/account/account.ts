@@ -1,6 +1,7 @@
 import { doneReplySchema, sessionReplySchema, type User, userSchema } from "@canyon-topo/core";
 import { type RequestOptions, request } from "@/api/request";
 import { session } from "@/api/session";
+import { discardDraft, drafts } from "@/features/editor/draft/drafts";
 
 export async function requestCode(email: string): Promise<void> {
   await request("/auth/request", doneReplySchema, { method: "POST", body: { email }, token: null });
@@ -13,8 +14,13 @@ export async function signIn(email: string, code: string): Promise<User> {
   return user;
 }
 
-export function signOut(): void {
+/** Unsent writing stays on the device for its author. Copies of what their account holds do not. */
+export async function signOut(): Promise<void> {
+  const userId = session.get().user?.id;
   session.update({ token: null, user: null });
+  for (const draft of Object.values(drafts.read())) {
+    if (draft.ownerId === userId && !draft.unsent) await discardDraft(draft);
+  }
 }
 
 async function takeUser(options?: RequestOptions): Promise<void> {

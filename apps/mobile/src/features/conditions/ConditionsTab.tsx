@@ -4,6 +4,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { describeFailure, isTemporary } from "@/api/failure";
+import { useBlockedIds } from "@/features/account/blocks";
 import { PendingCard } from "@/features/outbox/PendingCard";
 import { usePending } from "@/features/outbox/usePending";
 import { useWords } from "@/i18n/words";
@@ -108,7 +109,17 @@ function LastChecked({
 function NoReports({ canyon, view }: { canyon: Canyon; view: ReportsView }): ReactElement {
   const { t } = useWords();
   const { copy, error, refreshing, refresh } = view;
-  if (copy) return <Empty icon={mdiWaves} title={t("conditions.none")} body={t("conditions.empty")} />;
+  const blockedIds = useBlockedIds();
+  if (copy) {
+    const hasBlocked = copy.reports.some(({ authorId }) => blockedIds.has(authorId));
+    return (
+      <Empty
+        icon={mdiWaves}
+        title={t(hasBlocked ? "conditions.onlyBlocked" : "conditions.none")}
+        body={t("conditions.empty")}
+      />
+    );
+  }
   if (canyon.status !== "published" || (error && !isTemporary(error))) {
     return <Empty icon={mdiWaves} title={t("conditions.notPublished")} />;
   }

@@ -5,7 +5,8 @@ import { rememberReport, reportsChanged } from "@/features/conditions/reportCopi
 import { currentWords } from "@/i18n/words";
 import { toast } from "@/platform/toast";
 import { onWake } from "@/platform/wake";
-import { outbox, removeUnusedPhotos } from "./outbox";
+import { outbox } from "./outbox";
+import { removeUnusedPhotos } from "./removeUnusedPhotos";
 import { type SendingHooks, sendable, sendWaiting } from "./sending";
 
 const FIRST_RETRY_MS = 5_000;

@@ -7,7 +7,7 @@ import { createFolder } from "@/storage/folder";
 import type { Format } from "@/storage/format";
 
 /** With no address, the photo is still on the device only. */
-const outgoingPhotoSchema = photoSchema.pick({ id: true, url: true, thumbnailUrl: true }).partial({
+export const outgoingPhotoSchema = photoSchema.pick({ id: true, url: true, thumbnailUrl: true }).partial({
   url: true,
   thumbnailUrl: true,
 });
@@ -94,12 +94,4 @@ export function signReports(ids: readonly string[], author: Person): void {
   for (const id of ids) {
     if (outbox.read()[id]?.author === null) amend(id, { author: personSchema.parse(author) });
   }
-}
-
-export function removeUnusedPhotos(): Promise<void> {
-  return exclusively("outbox-photos", async () => {
-    if (!outbox.isWhole()) return;
-    const used = new Set(Object.values(outbox.read()).flatMap(({ photos }) => photos.map(({ id }) => id)));
-    for (const id of await outboxPhotos.ids()) if (!used.has(id)) await outboxPhotos.remove(id);
-  });
 }

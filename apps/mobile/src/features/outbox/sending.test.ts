@@ -38,7 +38,13 @@ const settle = () => new Promise(setImmediate);
 function startApp() {
   const app = {};
   jest.isolateModules(() => {
-    Object.assign(app, require("./outbox"), require("./sending"), require("@/api/session"));
+    Object.assign(
+      app,
+      require("./outbox"),
+      require("./sending"),
+      require("./removeUnusedPhotos"),
+      require("@/api/session"),
+    );
   });
   return app;
 }

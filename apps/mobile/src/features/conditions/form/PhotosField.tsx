@@ -16,7 +16,8 @@ import { Thumbnail } from "../Photos";
 
 type Props = {
   photos: ReportPhoto[];
-  onChange(change: (photos: ReportPhoto[]) => ReportPhoto[]): void;
+  onAdd(photo: ReportPhoto): Promise<void>;
+  onRemove(photo: ReportPhoto): void;
   isAdding: boolean;
   onAdding(isAdding: boolean): void;
 };
@@ -27,7 +28,7 @@ async function shrinkToFit(photo: ChosenPhoto): Promise<string> {
   return data.length * 0.75 > MAX_PHOTO_BYTES ? photo.shrink(PHOTO_SIDE_PX / 2) : data;
 }
 
-export function PhotosField({ photos, onChange, isAdding, onAdding }: Props): ReactElement {
+export function PhotosField({ photos, onAdd, onRemove, isAdding, onAdding }: Props): ReactElement {
   const { t } = useWords();
   const { palette } = useTheme();
   const [problems, setProblems] = useState<string[]>([]);
@@ -49,8 +50,7 @@ export function PhotosField({ photos, onChange, isAdding, onAdding }: Props): Re
         );
         continue;
       }
-      const added = { id: newId(), data };
-      onChange((before) => [...before, added]);
+      await onAdd({ id: newId(), data });
       room--;
     }
     setProblems(found);
@@ -67,7 +67,7 @@ export function PhotosField({ photos, onChange, isAdding, onAdding }: Props): Re
               <IconButton
                 icon={mdiClose}
                 label={t("reportForm.photos.remove", { number: index + 1 })}
-                onPress={() => onChange((before) => before.filter(({ id }) => id !== photo.id))}
+                onPress={() => onRemove(photo)}
                 style={[styles.remove, { backgroundColor: palette.card, borderColor: palette.background }]}
               />
             </View>

@@ -20,7 +20,7 @@ import { type ReactElement, useRef, useState } from "react";
 import { type ScrollView, StyleSheet, type TextInput, View } from "react-native";
 import { session } from "@/api/session";
 import { BanNotice } from "@/features/account/BanNotice";
-import { outbox, queueReport, type ReportPhoto, type Written } from "@/features/outbox/outbox";
+import { outbox, queueReport, type Written } from "@/features/outbox/outbox";
 import { signInToSend } from "@/features/outbox/signInToSend";
 import { today } from "@/i18n/dates";
 import { useWords } from "@/i18n/words";
@@ -38,9 +38,10 @@ import { Notice } from "@/ui/Notice";
 import { goBack, Screen } from "@/ui/Screen";
 import { TextField } from "@/ui/TextField";
 import { ANCHOR_TONES, describeVisit, LevelBars, WATER_TONES } from "../tags";
-import { blankFields, type Fields, fieldsOf, readFields, reportDrafts } from "./fields";
+import { blankFields, fieldsOf, readFields } from "./fields";
 import { ObstacleField } from "./ObstacleField";
 import { PhotosField } from "./PhotosField";
+import { useReportDraft } from "./reportDrafts";
 import { Tiles } from "./Tiles";
 
 const ANCHOR_ICONS: Record<AnchorState, string> = {
@@ -62,12 +63,15 @@ type Props = {
 export function ReportForm({ canyonId, canyonName, obstacles, original }: Props): ReactElement {
   const words = useWords();
   const { t } = words;
-  const draftId = original?.id ?? canyonId;
-  const start = (): Fields => (original ? fieldsOf(original.observation) : blankFields(today()));
   const [id] = useState(() => original?.id ?? newId());
-  const [isResumed, setResumed] = useState(() => draftId in reportDrafts.read());
-  const [fields, setFields] = useState(() => reportDrafts.read()[draftId] ?? start());
-  const [photos, setPhotos] = useState<ReportPhoto[]>(original?.photos ?? []);
+  const { draft, isResumed, isUnkept, change, addPhoto, forget, startAgain } = useReportDraft(
+    original?.id ?? canyonId,
+    () => ({
+      ...(original ? fieldsOf(original.observation) : blankFields(today())),
+      photos: original?.photos ?? [],
+    }),
+  );
+  const { photos, ...fields } = draft;
   const [isAdding, setAdding] = useState(false);
   const [isSaving, setSaving] = useState(false);
   const [wasTried, setTried] = useState(false);
@@ -78,20 +82,6 @@ export function ReportForm({ canyonId, canyonName, obstacles, original }: Props)
   const { observation, problems } = readFields(fields, t, { today: today(), original });
   const shown = wasTried ? problems : { visitDate: problems.visitDate };
 
-  const change = (changes: Partial<Fields>): void => {
-    const changed = { ...fields, ...changes };
-    setFields(changed);
-    try {
-      reportDrafts.put(draftId, changed);
-    } catch {
-      // A full disk is reported when the report is saved, not at each key.
-    }
-  };
-  const startAgain = (): void => {
-    reportDrafts.remove(draftId);
-    setFields(start());
-    setResumed(false);
-  };
   const showProblem = (): void => {
     setTried(true);
     if (problems.visitDate || problems.waterLevel) page.current?.scrollTo({ y: 0 });
@@ -109,7 +99,7 @@ export function ReportForm({ canyonId, canyonName, obstacles, original }: Props)
     ) {
       return setSaving(false);
     }
-    reportDrafts.remove(draftId);
+    forget();
     if (!token) {
       toast(t("outbox.savedSignedOut"));
       await signInToSend(original?.author ? [] : [id]);
@@ -132,6 +122,7 @@ export function ReportForm({ canyonId, canyonName, obstacles, original }: Props)
         />
       }
     >
+      {isUnkept && <Notice band tone="danger" title={t("editor.notKept")} text={t("editor.notKeptAdvice")} />}
       <FormScroll ref={page} contentContainerStyle={[pageContent, styles.page]}>
         <BanNotice />
         {rejection ? <Notice tone="danger" title={t("outbox.refused")} text={rejection} /> : null}
@@ -202,7 +193,13 @@ export function ReportForm({ canyonId, canyonName, obstacles, original }: Props)
             onChange={(obstacleId) => change({ obstacleId })}
           />
         )}
-        <PhotosField photos={photos} onChange={setPhotos} isAdding={isAdding} onAdding={setAdding} />
+        <PhotosField
+          photos={photos}
+          onAdd={addPhoto}
+          onRemove={(photo) => change({ photos: photos.filter((other) => other !== photo) })}
+          isAdding={isAdding}
+          onAdding={setAdding}
+        />
         <Choices
           label={t("reportForm.descended.label")}
           options={[true, false]}

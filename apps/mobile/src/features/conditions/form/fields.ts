@@ -8,12 +8,10 @@ import {
 } from "@canyon-topo/core";
 import * as z from "zod";
 import type { Words } from "@/i18n/words";
-import { createCollection } from "@/storage/collection";
-import type { Format } from "@/storage/format";
 
 const { shape } = observationSchema;
 
-const fieldsSchema = observationSchema.extend({
+export const fieldsSchema = observationSchema.extend({
   visitDate: z.string(),
   waterLevel: shape.waterLevel.nullable(),
   text: z.string(),
@@ -22,10 +20,6 @@ const fieldsSchema = observationSchema.extend({
 /** The form as it is typed, right or wrong. */
 export type Fields = z.infer<typeof fieldsSchema>;
 export type Problems = Partial<Record<keyof Fields, string>>;
-
-export const reportDraftFormat: Format<Fields> = { name: "report-drafts", version: 1, schema: fieldsSchema };
-/** Forms that were left before sending, by the id of the canyon, or of the report that was being edited. */
-export const reportDrafts = createCollection(reportDraftFormat);
 
 export function blankFields(today: string): Fields {
   const unsaid = { waterLevel: null, text: "", obstacleId: null, waterTempC: "" };
