@@ -234,3 +234,55 @@ test("every field can be edited, on a laptop", async ({ server, openApp }) => {
     escapeNote: "The road",
   });
 });
+
+test("an author drags an obstacle down a long list, saves while a moderator holds the canyon, and unpublishes", async ({
+  server,
+  openApp,
+}) => {
+  const session = await server.signIn();
+  const { token } = await server.signIn(MODERATOR);
+  const obstacles = Array.from({ length: 20 }, (_, at) => ({ type: "rappel", heightM: at + 1 }));
+  const { id } = await server.addCanyon(session, { obstacles });
+  const moderate = (action) =>
+    server.call("POST", "/moderation/actions", {
+      token,
+      body: { action, targetType: "canyon", targetId: id, reason: "Wrong order" },
+    });
+  const stored = () => server.call("GET", `/canyons/${id}`, session);
+  const page = await openApp(`/edit/${id}`, { session });
+  const sheet = page.getByRole("dialog");
+
+  await openTab(page, "Obstacles");
+  await page.getByTestId("drag-handle").first().hover();
+  await page.mouse.down();
+  await page.mouse.move(350, 760, { steps: 4 });
+  await expect(shown(page, "20 · Rappel 1 m")).toBeInViewport({ timeout: 60_000 });
+  await page.mouse.up();
+
+  await openTab(page, "Places");
+  await field(page, "Arrival car park").fill("7.1, 44.1");
+  await button(page, "Publish changes").click();
+  await button(sheet, "Swap").click();
+  await expect(sheet).toHaveCount(0);
+
+  await moderate("unpublish");
+  await button(page, "Publish changes").click();
+  await expect(sheet).toContainText("Wrong order");
+  await button(sheet, "Close").click();
+  await button(page, "Save draft").click();
+  await expect.poll(async () => (await stored()).obstacles.at(-1).heightM).toBe(1);
+
+  await moderate("restore");
+  await page.reload();
+  await button(page, "Publish changes").waitFor();
+  await button(page, "More actions").click();
+  await button(sheet, "Unpublish").click();
+  await expect(sheet).toContainText("Unpublish this canyon?");
+  await button(sheet, "Unpublish").click();
+  await expect(shown(page, "It is now a draft")).toBeVisible();
+  expect((await stored()).status).toBe("draft");
+
+  await page.goto("/you");
+  await button(page, "Sign out").click();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Hirondelles");
+});

@@ -238,10 +238,15 @@ export const editorMessages = defineMessages(
       escapeBank: "Escape’s bank, looking downstream",
       escapeNote: "Where the escape leads",
     },
-    sent: { published: "Published", saved: "Draft saved to your account" },
+    sent: {
+      publish: "Published",
+      save: "Draft saved to your account",
+      unpublish: "Unpublished. It is now a draft in your account",
+    },
     stop: {
       publish: "Not published yet",
       save: "Not sent yet",
+      unpublish: "Still published",
       kept: "Your work is still on this device.",
       asNew: "Continue as a new canyon",
       farPlaces: "Are these places right?",
@@ -520,10 +525,15 @@ export const editorMessages = defineMessages(
       escapeBank: "Rive de l’échappatoire, vers l’aval",
       escapeNote: "Où mène l’échappatoire",
     },
-    sent: { published: "Publié", saved: "Brouillon enregistré sur votre compte" },
+    sent: {
+      publish: "Publié",
+      save: "Brouillon enregistré sur votre compte",
+      unpublish: "Dépublié. C’est désormais un brouillon sur votre compte",
+    },
     stop: {
       publish: "Pas encore publié",
       save: "Pas encore envoyé",
+      unpublish: "Toujours publié",
       kept: "Votre travail reste sur cet appareil.",
       asNew: "Continuer comme nouveau canyon",
       farPlaces: "Ces lieux sont-ils justes ?",

@@ -4,7 +4,8 @@ import { type GestureResponderHandlers, PanResponder, type ViewStyle } from "rea
 /** In a browser, keeps a drag from scrolling the page or selecting text. Phones ignore it. */
 export const dragSurface = { touchAction: "none", userSelect: "none", cursor: "pointer" } as ViewStyle;
 
-type Travel = { dx: number; dy: number };
+/** `moveY` is where the finger is on the screen, once it has moved. */
+export type Travel = { dx: number; dy: number; moveY?: number };
 
 /** Handlers for a view that is dragged. A drag that the system takes over ends where it began. */
 export function useDrag(onDrag: (travel: Travel, isDropped: boolean) => void): GestureResponderHandlers {

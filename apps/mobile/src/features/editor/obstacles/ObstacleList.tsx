@@ -9,7 +9,8 @@ import { readingColumn } from "@/ui/layout";
 import { TOUCH_TARGET, useTheme } from "@/ui/theme";
 import type { DraftObstacle } from "../draft/format";
 import { useField } from "../draft/useDraft";
-import { dragSurface, useDrag } from "../fields/useDrag";
+import { dragSurface, type Travel, useDrag } from "../fields/useDrag";
+import { useEdgeScroll } from "./useEdgeScroll";
 
 type Props = {
   header: ReactElement;
@@ -24,17 +25,24 @@ const GAP = 4;
 export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: Props): ReactElement {
   const [obstacles] = useField("obstacles");
   // Rows are of one height, so a finger's travel is a number of places.
-  const pitch = Math.round(24 + 40 * useWindowDimensions().fontScale);
+  const pitch = Math.round(20 + 56 * useWindowDimensions().fontScale);
   const [drag, setDrag] = useState<{ from: number; to: number } | null>(null);
   const last = obstacles.length - 1;
 
+  const edges = useEdgeScroll<DraftObstacle>();
+
   const onDrag = useCallback<RowProps["onDrag"]>(
-    (id, from, travel, isDropped) => {
-      const to = Math.min(Math.max(from + Math.round(travel / pitch), 0), last);
-      setDrag((before) => (isDropped ? null : before?.to === to ? before : { from, to }));
-      if (isDropped && to !== from) onMove(id, to);
+    (id, from, { dy, moveY }, isDropped) => {
+      const dragBy = (scrolled: number): void => {
+        // With no `moveY`, the drag has just begun, or the system has taken it over.
+        const travel = moveY === undefined ? 0 : dy + scrolled;
+        const to = Math.min(Math.max(from + Math.round(travel / pitch), 0), last);
+        setDrag((before) => (isDropped ? null : before?.to === to ? before : { from, to }));
+        if (isDropped && to !== from) onMove(id, to);
+      };
+      edges.follow(isDropped ? null : (moveY ?? null), dragBy);
     },
-    [pitch, last, onMove],
+    [edges, pitch, last, onMove],
   );
 
   function placesMoved(index: number): number {
@@ -45,30 +53,36 @@ export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: P
   }
 
   return (
-    <FlatList
-      data={obstacles}
-      extraData={[drag, selectedId]}
-      keyExtractor={({ id }) => id}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      keyboardShouldPersistTaps="handled"
-      scrollEnabled={!drag}
-      removeClippedSubviews={false}
-      initialNumToRender={30}
-      windowSize={7}
-      contentContainerStyle={[readingColumn, styles.list]}
-      renderItem={({ item, index }) => (
-        <ObstacleLine
-          obstacle={item}
-          index={index}
-          pitch={pitch}
-          moved={placesMoved(index)}
-          marked={item.id === selectedId || index === drag?.from}
-          onSelect={onSelect}
-          onDrag={onDrag}
-        />
-      )}
-    />
+    <View ref={edges.frame} collapsable={false} style={styles.fill}>
+      <FlatList
+        ref={edges.list}
+        onScroll={edges.onScroll}
+        scrollEventThrottle={16}
+        data={obstacles}
+        extraData={[drag, selectedId]}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        keyboardShouldPersistTaps="handled"
+        scrollEnabled={!drag}
+        removeClippedSubviews={false}
+        initialNumToRender={30}
+        // The row in hand must stay mounted, however far the list scrolls.
+        windowSize={drag ? 2 * obstacles.length : 7}
+        contentContainerStyle={[readingColumn, styles.list]}
+        renderItem={({ item, index }) => (
+          <ObstacleLine
+            obstacle={item}
+            index={index}
+            pitch={pitch}
+            moved={placesMoved(index)}
+            marked={item.id === selectedId || index === drag?.from}
+            onSelect={onSelect}
+            onDrag={onDrag}
+          />
+        )}
+      />
+    </View>
   );
 }
 
@@ -78,14 +92,14 @@ type RowProps = Pick<Props, "onSelect"> & {
   pitch: number;
   moved: number;
   marked: boolean;
-  onDrag(id: string, from: number, travel: number, isDropped: boolean): void;
+  onDrag(id: string, from: number, travel: Travel, isDropped: boolean): void;
 };
 
 const ObstacleLine = memo(function ObstacleLine(props: RowProps): ReactElement {
   const { obstacle, index, pitch, moved, marked, onSelect, onDrag } = props;
   const words = useWords();
   const { palette } = useTheme();
-  const handle = useDrag(({ dy }, isDropped) => onDrag(obstacle.id, index, dy, isDropped));
+  const handle = useDrag((travel, isDropped) => onDrag(obstacle.id, index, travel, isDropped));
   const [said] = useMemo(() => describeObstacles([obstacle], words), [obstacle, words]);
   const summary = [said?.forbidden?.title, said?.hazards, said?.details, said?.escape?.title, said?.note];
   const competing = obstacle.competingM?.map(words.measures.height).join(" / ");
@@ -99,11 +113,11 @@ const ObstacleLine = memo(function ObstacleLine(props: RowProps): ReactElement {
       <TouchableRipple role="button" onPress={() => onSelect(obstacle.id)} style={styles.open}>
         <View style={styles.words}>
           <Icon path={OBSTACLE_ICONS[obstacle.type]} color={palette.primary} />
-          <View style={styles.text}>
+          <View style={styles.fill}>
             <Text variant="titleSmall" numberOfLines={1}>{`${index + moved + 1} · ${said?.title}`}</Text>
             <Text
               variant="bodySmall"
-              numberOfLines={1}
+              numberOfLines={2}
               style={{ color: competing ? palette.error : palette.muted }}
             >
               {competing
@@ -126,6 +140,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", borderRadius: 10, marginBottom: GAP, overflow: "hidden" },
   open: { flex: 1, justifyContent: "center" },
   words: { flexDirection: "row", alignItems: "center", gap: 12, paddingLeft: 12 },
-  text: { flex: 1 },
+  fill: { flex: 1 },
   handle: { width: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
 });

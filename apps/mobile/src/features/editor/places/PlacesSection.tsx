@@ -78,7 +78,7 @@ function PlaceField({ place, onAim }: { place: Place; onAim(aim: Aim): void }): 
 }
 
 /** Points so far from the others that they are probably mistyped. */
-export function PlaceQueries(): ReactElement[] {
+export function PlaceQueries({ onSwap }: { onSwap?(): void }): ReactElement[] {
   const { t } = useWords();
   const editor = useEditor();
   return placeQueries(useSettledDraft().content).map(({ place, message, swapped }) => (
@@ -91,7 +91,10 @@ export function PlaceQueries(): ReactElement[] {
           <Button
             mode="text"
             label={t("editor.places.swap")}
-            onPress={() => editor.set({ [place]: swapped })}
+            onPress={() => {
+              editor.set({ [place]: swapped });
+              onSwap?.();
+            }}
           />
         )
       }

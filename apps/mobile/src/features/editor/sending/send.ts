@@ -55,6 +55,10 @@ export async function sendDraft(editor: Editor, goal: Goal, retries = 2): Promis
     editor.note({ base: accepted, unanswered: [], unsent });
     return { kind: "sent", canyon };
   } catch (error) {
+    // A moderator unpublished it under this draft, whose changes can from now on be saved without publishing.
+    if (base && error instanceof Refused && error.code === "moderated") {
+      editor.note({ base: { ...base, status: "unpublished" } });
+    }
     if (!(error instanceof Refused && error.status === 409 && retries > 0)) throw error;
   }
 

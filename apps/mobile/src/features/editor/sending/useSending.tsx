@@ -54,13 +54,12 @@ export function useSending(goTo: (target: Target) => void, isCutting: boolean): 
     return JSON.stringify(placeQueries(content).map(({ place }) => content[place]));
   }
 
-  async function onSent(canyon: Canyon): Promise<void> {
+  async function onSent(canyon: Canyon, goal: Goal): Promise<void> {
     rememberCanyon(canyon);
     void queryClient.invalidateQueries({ queryKey: CONTRIBUTIONS_KEY });
-    const isPublished = canyon.status === "published";
-    toast(t(isPublished ? "editor.sent.published" : "editor.sent.saved"));
+    toast(t(`editor.sent.${goal}`));
     // Whatever was typed while the request was on its way is still to be sent.
-    if (!isPublished || editor.draft().unsent) return;
+    if (canyon.status !== "published" || editor.draft().unsent) return;
     await attempt(editor.discard);
     if (isOnScreen.current) router.dismissTo(`/canyon/${canyon.id}`);
   }
@@ -76,7 +75,7 @@ export function useSending(goTo: (target: Target) => void, isCutting: boolean): 
     setSending(goal);
     try {
       const outcome = await sendDraft(editor, goal);
-      if (outcome.kind === "sent") await onSent(outcome.canyon);
+      if (outcome.kind === "sent") await onSent(outcome.canyon, goal);
       else setStop({ goal, ...outcome });
     } catch (error) {
       if (isOnScreen.current) setStop({ goal, kind: "failed", error });
@@ -100,7 +99,7 @@ export function useSending(goTo: (target: Target) => void, isCutting: boolean): 
       close();
       goTo(target);
     };
-    const title = t(goal === "publish" ? "editor.stop.publish" : "editor.stop.save");
+    const title = t(`editor.stop.${goal}`);
     switch (stopped.kind) {
       case "tasks":
         return (
@@ -125,7 +124,7 @@ export function useSending(goTo: (target: Target) => void, isCutting: boolean): 
         );
         return (
           <Sheet title={t("editor.stop.farPlaces")} footer={footer} onClose={close}>
-            <PlaceQueries />
+            <PlaceQueries onSwap={close} />
           </Sheet>
         );
       }
@@ -142,6 +141,7 @@ export function useSending(goTo: (target: Target) => void, isCutting: boolean): 
         );
       case "failed": {
         const { error } = stopped;
+        const isForbidden = error instanceof Refused && error.status === 403;
         const action = isGone(error) ? (
           <Button mode="filled" label={t("editor.stop.asNew")} onPress={() => attempt(carryOnAsNew)} />
         ) : (
@@ -154,7 +154,7 @@ export function useSending(goTo: (target: Target) => void, isCutting: boolean): 
           />
         );
         return (
-          <Sheet title={title} footer={action} onClose={close}>
+          <Sheet title={title} footer={isForbidden ? undefined : action} onClose={close}>
             <Notice tone="danger" text={describeFailure(error)} />
             {!editor.store.getState().keepFailure && <Text variant="bodyLarge">{t("editor.stop.kept")}</Text>}
           </Sheet>
