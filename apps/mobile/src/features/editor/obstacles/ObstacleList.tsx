@@ -1,14 +1,14 @@
 import { describeObstacles, OBSTACLE_ICONS } from "@canyon-topo/core/topo";
 import { mdiDragHorizontalVariant } from "@mdi/js";
 import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
-import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { Icon } from "@/ui/Icon";
 import { readingColumn } from "@/ui/layout";
 import { TOUCH_TARGET, useTheme } from "@/ui/theme";
 import type { DraftObstacle } from "../draft/format";
-import { useField } from "../draft/useDraft";
+import { useEditor, useField } from "../draft/useDraft";
 import { dragSurface, type Travel, useDrag } from "../fields/useDrag";
 import { useEdgeScroll } from "./useEdgeScroll";
 
@@ -21,14 +21,27 @@ type Props = {
 };
 
 const GAP = 4;
+const ROW_HEIGHT = 64;
+
+/** The row at `from` is held over the place `to`, which is `shift` pixels away. */
+type Drag = { from: number; to: number; shift: number };
+
+/** A row takes its neighbour's place once it has gone past the middle of it. */
+function dragOver(heights: readonly number[], from: number, travel: number): Drag {
+  const way = Math.sign(travel);
+  let [to, passed] = [from, 0];
+  for (let next = heights[to + way]; next && Math.abs(travel) > passed + next / 2; next = heights[to + way]) {
+    to += way;
+    passed += next;
+  }
+  return { from, to, shift: way * passed };
+}
 
 export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: Props): ReactElement {
+  const editor = useEditor();
   const [obstacles] = useField("obstacles");
-  // Rows are of one height, so a finger's travel is a number of places.
-  const pitch = Math.round(20 + 56 * useWindowDimensions().fontScale);
-  const [drag, setDrag] = useState<{ from: number; to: number } | null>(null);
-  const last = obstacles.length - 1;
-
+  const [heights] = useState(() => new Map<string, number>());
+  const [drag, setDrag] = useState<Drag | null>(null);
   const edges = useEdgeScroll<DraftObstacle>();
 
   const onDrag = useCallback<RowProps["onDrag"]>(
@@ -36,13 +49,14 @@ export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: P
       const dragBy = (scrolled: number): void => {
         // With no `moveY`, the drag has just begun, or the system has taken it over.
         const travel = moveY === undefined ? 0 : dy + scrolled;
-        const to = Math.min(Math.max(from + Math.round(travel / pitch), 0), last);
-        setDrag((before) => (isDropped ? null : before?.to === to ? before : { from, to }));
-        if (isDropped && to !== from) onMove(id, to);
+        const pitches = editor.draft().content.obstacles.map((each) => heights.get(each.id) ?? ROW_HEIGHT);
+        const over = dragOver(pitches, from, travel);
+        setDrag((before) => (isDropped ? null : before?.to === over.to ? before : over));
+        if (isDropped && over.to !== from) onMove(id, over.to);
       };
       edges.follow(isDropped ? null : (moveY ?? null), dragBy);
     },
-    [edges, pitch, last, onMove],
+    [edges, editor, heights, onMove],
   );
 
   function placesMoved(index: number): number {
@@ -51,6 +65,8 @@ export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: P
     if (index > drag.from && index <= drag.to) return -1;
     return index < drag.from && index >= drag.to ? 1 : 0;
   }
+
+  const heldHeight = heights.get(obstacles[drag?.from ?? 0]?.id ?? "") ?? ROW_HEIGHT;
 
   return (
     <View ref={edges.frame} collapsable={false} style={styles.fill}>
@@ -74,7 +90,8 @@ export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: P
           <ObstacleLine
             obstacle={item}
             index={index}
-            pitch={pitch}
+            heights={heights}
+            shift={index === drag?.from ? drag.shift : placesMoved(index) * heldHeight}
             moved={placesMoved(index)}
             marked={item.id === selectedId || index === drag?.from}
             onSelect={onSelect}
@@ -89,37 +106,43 @@ export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: P
 type RowProps = Pick<Props, "onSelect"> & {
   obstacle: DraftObstacle;
   index: number;
-  pitch: number;
+  /** Each row writes its own here, by id. */
+  heights: Map<string, number>;
+  shift: number;
   moved: number;
   marked: boolean;
   onDrag(id: string, from: number, travel: Travel, isDropped: boolean): void;
 };
 
 const ObstacleLine = memo(function ObstacleLine(props: RowProps): ReactElement {
-  const { obstacle, index, pitch, moved, marked, onSelect, onDrag } = props;
+  const { obstacle, index, heights, shift, moved, marked, onSelect, onDrag } = props;
   const words = useWords();
   const { palette } = useTheme();
   const handle = useDrag((travel, isDropped) => onDrag(obstacle.id, index, travel, isDropped));
   const [said] = useMemo(() => describeObstacles([obstacle], words), [obstacle, words]);
-  const summary = [said?.forbidden?.title, said?.hazards, said?.details, said?.escape?.title, said?.note];
+  const summary = [
+    said?.forbidden?.title,
+    said?.hazards,
+    said?.details,
+    said?.escape?.title,
+    said?.note && words.t("editor.obstacles.hasNote"),
+  ];
   const competing = obstacle.competingM?.map(words.measures.height).join(" / ");
   const box = {
-    height: pitch - GAP,
     backgroundColor: marked ? palette.selected : palette.card,
-    transform: [{ translateY: moved * pitch }],
+    transform: [{ translateY: shift }],
   };
   return (
-    <View style={[styles.line, box]}>
+    <View
+      style={[styles.line, box]}
+      onLayout={({ nativeEvent }) => heights.set(obstacle.id, nativeEvent.layout.height + GAP)}
+    >
       <TouchableRipple role="button" onPress={() => onSelect(obstacle.id)} style={styles.open}>
         <View style={styles.words}>
           <Icon path={OBSTACLE_ICONS[obstacle.type]} color={palette.primary} />
           <View style={styles.fill}>
-            <Text variant="titleSmall" numberOfLines={1}>{`${index + moved + 1} · ${said?.title}`}</Text>
-            <Text
-              variant="bodySmall"
-              numberOfLines={2}
-              style={{ color: competing ? palette.error : palette.muted }}
-            >
+            <Text variant="titleSmall">{`${index + moved + 1} · ${said?.title}`}</Text>
+            <Text variant="bodySmall" style={{ color: competing ? palette.error : palette.muted }}>
               {competing
                 ? words.t("editor.obstacles.competing", { heights: competing })
                 : summary.flat().filter(Boolean).join(" · ")}
@@ -137,9 +160,15 @@ const ObstacleLine = memo(function ObstacleLine(props: RowProps): ReactElement {
 
 const styles = StyleSheet.create({
   list: { padding: 16 },
-  line: { flexDirection: "row", borderRadius: 10, marginBottom: GAP, overflow: "hidden" },
+  line: {
+    flexDirection: "row",
+    minHeight: ROW_HEIGHT - GAP,
+    borderRadius: 10,
+    marginBottom: GAP,
+    overflow: "hidden",
+  },
   open: { flex: 1, justifyContent: "center" },
-  words: { flexDirection: "row", alignItems: "center", gap: 12, paddingLeft: 12 },
+  words: { flexDirection: "row", alignItems: "center", gap: 12, paddingLeft: 12, paddingVertical: 8 },
   fill: { flex: 1 },
   handle: { width: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
 });
