@@ -69,6 +69,8 @@ test("acceptance 11: a third flag hides a report and puts it in the Moderation Q
   await decide(queue, "Unpublish", "Taken from a book");
   await openTab(queue, "Log");
   await expect(shown(queue, /· moderator ·/)).toHaveText([/^Unpublished/, /^Banned/, /^Hidden/, /^Restored/]);
+  await expect(shown(queue, `Report · ${canyon.name} · author`)).toHaveCount(2);
+  await expect(shown(queue, "Person · author")).toBeVisible();
 
   const own = await openApp("/you", { session: author });
   await expect(shown(own, "Copies guidebooks")).toBeVisible();

@@ -1,8 +1,9 @@
-import type { ActionRecord } from "@canyon-topo/core";
+import type { ActionRecord, TargetType } from "@canyon-topo/core";
 import { desc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 import type { Queries } from "../db/engine";
 import { nextRevision } from "../db/revision";
-import { actions, canyons, users } from "../db/schema";
+import { actions, canyons, reports, users } from "../db/schema";
 
 /**
  * Records a change to a canyon when its editor is not its author, and so a moderator. Call it before a deletion:
@@ -26,6 +27,11 @@ export async function recordIntervention(
   });
 }
 
+const person = alias(users, "person");
+const targetIf = (type: TargetType): SQL =>
+  sql`case when ${actions.targetType} = ${type} then ${actions.targetId} end`;
+const targetName = sql<string>`concat_ws(' · ', nullif(${canyons.facts} ->> 'name', '-'), ${person.nickname})`;
+
 /** Newest first. */
 export async function readActions(
   db: Queries,
@@ -33,9 +39,13 @@ export async function readActions(
   limit = -1,
 ): Promise<{ revision: number; record: ActionRecord }[]> {
   const rows = await db
-    .select({ ...getTableColumns(actions), moderatorNickname: users.nickname })
+    .select({ ...getTableColumns(actions), moderatorNickname: users.nickname, targetName })
     .from(actions)
     .leftJoin(users, eq(users.id, actions.moderatorId))
+    // By type too: a client chooses the id of its report, and could give it a canyon's.
+    .leftJoin(reports, eq(reports.id, targetIf("report")))
+    .leftJoin(canyons, eq(canyons.id, sql`coalesce(${reports.canyonId}, ${targetIf("canyon")})`))
+    .leftJoin(person, eq(person.id, sql`coalesce(${reports.authorId}, ${targetIf("user")})`))
     .where(where)
     .orderBy(desc(actions.revision))
     .limit(limit);

@@ -194,7 +194,12 @@ test("actions that make no sense are refused, and the others are recorded", asyn
   const record = await server.ok("GET", "/moderation/actions?limit=1", { as: moderator });
   expect(actionListSchema.parse(record)).toEqual(record);
   expect(record.actions).toMatchObject([
-    { action: "restore", targetId: report.id, moderatorNickname: moderator.user.nickname },
+    {
+      action: "restore",
+      targetId: report.id,
+      targetName: `Clue des Hirondelles · ${report.authorNickname}`,
+      moderatorNickname: moderator.user.nickname,
+    },
   ]);
   const older = await server.ok("GET", `/moderation/actions?limit=1&cursor=${record.next}`, {
     as: moderator,

@@ -40,6 +40,8 @@ export const actionRecordSchema = targetSchema.extend({
   /** "edit" and "delete" are a moderator's changes to another's canyon. Their `reason` is the canyon's name. */
   action: z.enum([...MODERATION_ACTIONS, "edit", "delete"]),
   reason: z.string(),
+  /** The person, the canyon, or a report's canyon and author. A name that was deleted is left out. */
+  targetName: z.string(),
   /** Null once that moderator has deleted their account. */
   moderatorNickname: z.string().nullable(),
   createdAt: z.string(),

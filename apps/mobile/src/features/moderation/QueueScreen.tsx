@@ -80,7 +80,9 @@ function Entries({ tab }: { tab: Tab }): ReactElement {
         }
         renderItem={({ item }) =>
           "action" in item ? (
-            <Card title={t(`moderation.target.${item.targetType}`)}>
+            <Card
+              title={[t(`moderation.target.${item.targetType}`), item.targetName].filter(Boolean).join(" · ")}
+            >
               <Text variant="bodyMedium">{describeAction(item, words)}</Text>
             </Card>
           ) : (
