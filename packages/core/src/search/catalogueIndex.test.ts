@@ -57,6 +57,12 @@ describe("words", () => {
     expect(find(index, { q: "perdrix" })).toEqual(["Mont Perdrix", "Tine"]);
   });
 
+  test("a typo in a name is forgiven although it begins the name of a large region", () => {
+    const region = ["Ia", "Ib", "Ic", "Id", "Ie"].map((name) => summary(name, { region: "Varese" }));
+    const found = find(indexOf([...region, summary("Ravin de Vabre")]), { q: "vare" });
+    expect(found).toEqual(["Ravin de Vabre", "Ia", "Ib", "Ic", "Id", "Ie"]);
+  });
+
   test("every word that names the canyon must match, and a number is no typo", () => {
     for (const q of ["lobo boeuf", "sector 13", "zzz", "?!", "constructor"])
       expect(find(index, { q }), q).toEqual([]);

@@ -37,12 +37,13 @@ type Matches = { slots: number[]; keys: number[] };
 function findWords({ names, ranks }: Table, words: WordIndex, query: string): Matches {
   const typed = queryWords(query);
   const phrase = typed.join(" ");
-  const attempt = (typos: boolean): Matches & { anyWhole: boolean } => {
-    const matches = { slots: [] as number[], keys: [] as number[], anyWhole: false };
-    words.match(typed, typos, (slot, score, whole) => {
+  const attempt = (typos: boolean): Matches & { anyWhole: boolean; named: number } => {
+    const matches = { slots: [] as number[], keys: [] as number[], anyWhole: false, named: 0 };
+    words.match(typed, typos, (slot, score, whole, named) => {
       if (ranks[slot] === REMOVED) return;
       const name = names[slot] as string;
       matches.anyWhole ||= whole;
+      if (named) matches.named++;
       matches.slots.push(slot);
       // Among equal matches, the name with the least else in it.
       matches.keys.push(name === phrase ? 0 : LAST - score * 256 + Math.min(name.length, 255));
@@ -50,7 +51,7 @@ function findWords({ names, ranks }: Table, words: WordIndex, query: string): Ma
     return matches;
   };
   const strict = attempt(false);
-  return strict.anyWhole || strict.slots.length >= ENOUGH_MATCHES ? strict : attempt(true);
+  return strict.anyWhole || strict.named >= ENOUGH_MATCHES ? strict : attempt(true);
 }
 
 export function createCatalogueIndex(): CatalogueIndex {

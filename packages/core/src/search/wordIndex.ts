@@ -29,11 +29,14 @@ export type WordIndex = {
   /** How many canyons were added. They are numbered from 0 in that order. */
   readonly size: number;
   add(name: string, region: string | null): void;
-  /** Calls back with each canyon that matches. Its score depends on its own words and the query alone. */
+  /**
+   * Calls back with each canyon that matches. Its score depends on its own words and the query alone.
+   * `whole`: every word is there in full. `named`: one begins a word of the name, and not just of the region.
+   */
   match(
     words: readonly string[],
     typos: boolean,
-    found: (slot: number, score: number, whole: boolean) => void,
+    found: (slot: number, score: number, whole: boolean, named: boolean) => void,
   ): void;
 };
 
@@ -178,13 +181,15 @@ export function createWordIndex(): WordIndex {
       candidates: for (const slot of rarest?.slots ?? []) {
         let score = 0;
         let whole = true;
+        let named = false;
         for (const { earned, required } of lookups) {
           const points = earned[slot] as number;
           if (required && points === 0) continue candidates;
           if (required && points !== POINTS.whole[0] && points !== POINTS.whole[1]) whole = false;
+          if (required && points >= POINTS.start[0]) named = true;
           score += required ? points * 8 : points;
         }
-        found(slot, score, whole);
+        found(slot, score, whole, named);
       }
       for (const { earned } of lookups) earned.fill(0);
     },
