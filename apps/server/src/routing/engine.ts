@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from "fastify";
 import pLimit from "p-limit";
-import { within } from "../maps/within";
+import { within } from "../waiting/within";
 import { type Answer, type EngineProcess, startEngineProcess } from "./engineProcess";
 import { graphStamp } from "./graph";
 

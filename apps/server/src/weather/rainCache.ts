@@ -1,7 +1,7 @@
 import type { LatLng, Rain } from "@canyon-topo/core";
 import { LRUCache } from "lru-cache";
-import { singleFlight } from "../maps/singleFlight";
-import { within } from "../maps/within";
+import { singleFlight } from "../waiting/singleFlight";
+import { within } from "../waiting/within";
 import { BURST, createAllowance } from "./allowance";
 
 /** The source's models run hourly at best. */

@@ -1,12 +1,12 @@
 import type { Bbox } from "@canyon-topo/core";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
+import { singleFlight } from "../../waiting/singleFlight";
+import { within } from "../../waiting/within";
 import type { DiskCache } from "../diskCache";
 import { fingerprint } from "../fingerprint";
-import { singleFlight } from "../singleFlight";
 import type { TileSet } from "../tiles/tileSets";
 import type { TileStore } from "../tiles/tileStore";
-import { within } from "../within";
 import { archiveName, type Cut, cutArea, cutSchema, openSets } from "./cut";
 
 type AreaMap = Omit<Cut, "formatVersion" | "stamp">;

@@ -4,9 +4,9 @@ import type { Bbox } from "@canyon-topo/core";
 import { decodeHTML } from "entities";
 import { Compression, PMTiles, ResolvedValueCache, TileType } from "pmtiles";
 import * as z from "zod";
+import { singleFlight } from "../../waiting/singleFlight";
 import { fingerprint } from "../fingerprint";
 import type { TileAddress, Zooms } from "../grid";
-import { singleFlight } from "../singleFlight";
 import type { Range, RangeReader } from "./ranges";
 
 export type SourceName = "BASEMAP" | "TERRAIN";

@@ -1,5 +1,5 @@
 import { rootCause } from "../../http/logging";
-import { singleFlight } from "../singleFlight";
+import { singleFlight } from "../../waiting/singleFlight";
 import { type Archive, editionOf, HEAD_BYTES, openArchive, type SourceName } from "./archive";
 import type { RangeReader } from "./ranges";
 

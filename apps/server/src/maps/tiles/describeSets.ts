@@ -1,5 +1,5 @@
 import { API_VERSION, type ArchiveKind, type TileSources } from "@canyon-topo/core";
-import { within } from "../within";
+import { within } from "../../waiting/within";
 import { type TileEdition, type TileSet, TOP_ZOOM } from "./tileSets";
 import { SOURCE_MAX_AGE_MS } from "./tileStore";
 

@@ -1,8 +1,8 @@
 import type { ArchiveKind, Bbox } from "@canyon-topo/core";
 import { LRUCache } from "lru-cache";
+import { singleFlight } from "../../waiting/singleFlight";
 import { fingerprint } from "../fingerprint";
 import { type TileAddress, tileName, type Zooms } from "../grid";
-import { singleFlight } from "../singleFlight";
 import type { Archive } from "../sources/archive";
 import { type Source, SourceFailure } from "../sources/source";
 import { planContours } from "./contourPlan";

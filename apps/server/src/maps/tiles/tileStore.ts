@@ -1,8 +1,8 @@
+import { singleFlight } from "../../waiting/singleFlight";
+import { within } from "../../waiting/within";
 import type { DiskCache } from "../diskCache";
 import { FINGERPRINT_LENGTH, fingerprint } from "../fingerprint";
 import { type TileAddress, tileName } from "../grid";
-import { singleFlight } from "../singleFlight";
-import { within } from "../within";
 import type { TileEdition, TileSet } from "./tileSets";
 
 /** `data` is empty where there is no tile. */
