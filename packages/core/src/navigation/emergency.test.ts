@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { obstacleInputSchema } from "../canyon/obstacle";
 import { formatDegreesMinutes } from "./degreesMinutes";
-import { escapesAhead } from "./escapes";
+import { escapeBehind, escapesAhead } from "./escapes";
 
 test.each([
   [{ lat: 42.563847, lng: 1.577179 }, "42°33.831'N 1°34.631'E"],
@@ -44,4 +44,25 @@ test.each([
   expect(escapesAhead(obstacles, current).map(({ index, distanceM }) => [index, distanceM])).toEqual(
     expected,
   );
+});
+
+const walk = drop({ type: "walk" });
+
+test.each([
+  ["at the foot of the last drop", [exit("above"), exit("below"), drop(forbidden)], [1, true]],
+  ["a walk away", [exit("below"), walk, drop()], [0, true]],
+  ["on a walk", [exit(null, { type: "walk" }), drop()], [0, true]],
+  ["above the last drop", [exit("above"), drop()], [0, false]],
+  ["at an unknown level", [exit(null), drop()], [0, false]],
+  ["beyond a drop", [exit("below"), drop(), walk, drop()], [0, false]],
+  [
+    "beyond a swim, which is against the current",
+    [exit("below"), drop({ type: "swim" }), drop()],
+    [0, false],
+  ],
+  ["from a belay in the wall", [exit("below"), drop({ fromBelay: true })], [0, false]],
+  ["none but the obstacle's own", [drop(), exit("above")], null],
+])("the escape behind the last obstacle: %s", (_name, obstacles, expected) => {
+  const found = escapeBehind(obstacles, obstacles.length - 1);
+  expect(found && [found.index, found.isWithinReach]).toEqual(expected);
 });

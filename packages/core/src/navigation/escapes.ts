@@ -29,3 +29,21 @@ export function escapesAhead(obstacles: readonly ObstacleInput[], at: number): E
   }
   return found;
 }
+
+/**
+ * The last escape upstream of a party at the top of an obstacle. It is within reach while only walking lies
+ * between, as when it leaves from the foot of the drop that they have just come down.
+ */
+export function escapeBehind(
+  obstacles: readonly ObstacleInput[],
+  at: number,
+): { index: number; isWithinReach: boolean } | null {
+  let isWithinReach = !obstacles[at]?.fromBelay;
+  for (let index = at - 1; index >= 0; index--) {
+    const { type, escapeRoute, escapeAt } = obstacles[index] as ObstacleInput;
+    if (escapeRoute)
+      return { index, isWithinReach: isWithinReach && (escapeAt === "below" || type === "walk") };
+    isWithinReach &&= type === "walk";
+  }
+  return null;
+}

@@ -2,5 +2,5 @@ export * from "./degreesMinutes";
 export * from "./drive";
 export * from "./escapes";
 export type { TimedFix } from "./follow";
-export { OFF_TRACK_M } from "./offTrack";
+export { isWeak, OFF_TRACK_M } from "./offTrack";
 export * from "./walk";

@@ -30,6 +30,11 @@ export const ON_TRACK: OffTrack = {
   heardAt: null,
 };
 
+/** Too vague or too old to say where someone is, where there is no track to hold it against. */
+export function isWeak(fix: { accuracyM: number | null; time: number }, now: number): boolean {
+  return (fix.accuracyM ?? 0) > WEAK_ACCURACY_M || now - fix.time >= WEAK_AFTER_MS;
+}
+
 /** A vague fix still tells something when all of its circle of error lies off the track. */
 export function isUsable(offM: number, accuracyM: number | null): boolean {
   return accuracyM === null || accuracyM <= WEAK_ACCURACY_M || offM - accuracyM > OFF_TRACK_M;

@@ -25,6 +25,8 @@ import { rescueMessage, type Whereabouts, whereabouts } from "./situation";
 
 /** Older than this, a position is where the party was, not where it is. */
 const PRESENT_MS = 120_000;
+/** Beyond this, a position may be on the wrong side of the ridge, as one from a mobile mast is. */
+const ROUGH_M = 100;
 /** A party may be stuck for days, but what was marked on an earlier visit must not reach the rescuers. */
 const SAME_OUTING_MS = 3 * 24 * 3_600_000;
 
@@ -144,6 +146,7 @@ function PositionCard({ fix }: { fix: TimedFix }): ReactElement {
         </View>
       ))}
       {isOld && <Notice text={t("emergency.old")} />}
+      {!isOld && (fix.accuracyM ?? 0) > ROUGH_M && <Notice text={t("emergency.rough")} />}
     </Card>
   );
 }
@@ -164,7 +167,7 @@ function InCanyon({ marked, escapes, behind }: Whereabouts): ReactElement {
       {[...escapes, ...(behind ? [behind] : [])].map((exit) => (
         <Notice
           key={exit.where}
-          tone={exit === behind ? "neutral" : "good"}
+          tone={exit === behind && !behind.isWithinReach ? "neutral" : "good"}
           icon={mdiExitRun}
           title={exit.title}
           text={exit.note ? `${exit.where}\n${exit.note}` : exit.where}

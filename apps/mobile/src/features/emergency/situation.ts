@@ -1,7 +1,12 @@
 import { type Canyon, formatPosition } from "@canyon-topo/core";
 import { formatDegreesMinutes, type TimedFix } from "@canyon-topo/core/navigation";
 import { describeObstacles } from "@canyon-topo/core/topo";
-import { describeEscapesAhead, type EscapeWords } from "@/features/navigate/escapeWords";
+import {
+  describeEscapeBehind,
+  describeEscapesAhead,
+  type EscapeBehind,
+  type EscapeWords,
+} from "@/features/navigate/escapeWords";
 import { describeAccuracy } from "@/features/navigate/fixAge";
 import type { Outing } from "@/features/navigate/outing";
 import type { Words } from "@/i18n/words";
@@ -13,26 +18,24 @@ export type Whereabouts = {
   marked: { text: string; time: number } | null;
   /** Those within reach of the marked obstacle. With none marked, all of them. */
   escapes: EscapeWords[];
-  /** The last one above the marked obstacle: no way out for the party, but a way in for a rescuer. */
-  behind: EscapeWords | null;
+  behind: EscapeBehind | null;
 };
 
 export function whereabouts({ obstacles }: Canyon, mark: Outing["mark"], words: Words): Whereabouts {
   const { t } = words;
   const described = describeObstacles(obstacles, words);
-  const escapesIn = (where: "at" | "behind", end?: number): EscapeWords[] =>
-    described
-      .slice(0, end)
-      .flatMap(({ escape: exit, number }) =>
-        exit ? { ...exit, where: t(`navigate.escape.${where}`, { number }) } : [],
-      );
   const obstacle = mark && described[mark.index];
-  if (!mark || !obstacle) return { marked: null, escapes: escapesIn("at"), behind: null };
+  if (!mark || !obstacle) {
+    const escapes = described.flatMap(({ escape: exit, number }) =>
+      exit ? { ...exit, where: t("navigate.escape.at", { number }) } : [],
+    );
+    return { marked: null, escapes, behind: null };
+  }
   const { number, title } = obstacle;
   return {
     marked: { text: t("emergency.obstacle", { number, total: obstacles.length, title }), time: mark.time },
     escapes: describeEscapesAhead(obstacles, described, mark.index, words),
-    behind: escapesIn("behind", mark.index).at(-1) ?? null,
+    behind: describeEscapeBehind(obstacles, described, mark.index, words),
   };
 }
 
@@ -42,7 +45,7 @@ type Situation = { canyon: Canyon | undefined; fix: TimedFix | null; place: Wher
 export function rescueMessage({ canyon, fix, place }: Situation, words: Words): string {
   const { t, dates } = words;
   const marked = place?.marked;
-  const exit = marked && place.escapes[0];
+  const exit = marked && (place.behind?.isWithinReach ? place.behind : place.escapes[0]);
   return [
     t("emergency.message.opening"),
     fix

@@ -10,7 +10,7 @@ import { Button } from "@/ui/Button";
 import { Muted, Page, readingColumn } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
 import { Banner } from "./Banner";
-import { describeEscapesAhead } from "./escapeWords";
+import { describeEscapeBehind, describeEscapesAhead, type EscapeWords } from "./escapeWords";
 import { LEGS } from "./legs";
 import { Flag, ObstacleCard } from "./ObstacleCard";
 import { markObstacle, switchLeg } from "./outing";
@@ -28,6 +28,7 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
     return obstacle && said && { type: obstacle.type, words: said };
   });
   const escapes = describeEscapesAhead(obstacles, described, at, words);
+  const behind = describeEscapeBehind(obstacles, described, at, words);
   const forbiddenLater = described.slice(at + 2).find(({ forbidden }) => forbidden)?.forbidden;
 
   const moveTo = (index: number): void => {
@@ -58,6 +59,7 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
       ) : (
         <Page key={at} style={styles.page}>
           {current && <ObstacleCard {...current} />}
+          {behind?.isWithinReach && <EscapeFlag {...behind} />}
           {forbiddenLater && <Flag tone="alarm" text={forbiddenLater.summary} />}
           {next && (
             <ObstacleCard
@@ -67,14 +69,8 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
                 .join(" · ")}
             />
           )}
-          {escapes.map(({ title, where, note }) => (
-            <Flag
-              key={where}
-              tone="good"
-              icon={mdiExitRun}
-              text={title}
-              more={note ? `${where}\n${note}` : where}
-            />
+          {escapes.map((exit) => (
+            <EscapeFlag key={exit.where} {...exit} />
           ))}
           <Muted small>{t("topo.banks")}</Muted>
         </Page>
@@ -102,6 +98,10 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
       </Panel>
     </>
   );
+}
+
+function EscapeFlag({ title, where, note }: EscapeWords): ReactElement {
+  return <Flag tone="good" icon={mdiExitRun} text={title} more={note ? `${where}\n${note}` : where} />;
 }
 
 type BigButtonProps = { label: string; main?: boolean; disabled?: boolean; onPress(): void };

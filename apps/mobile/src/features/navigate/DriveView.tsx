@@ -13,6 +13,7 @@ import { Banner, type BannerProps } from "./Banner";
 import { bearingBanner } from "./bearingBanner";
 import { roundedDistance, stepText } from "./driveGuide";
 import { ExternalMapsButton } from "./ExternalMapsButton";
+import { useNow } from "./fixAge";
 import { askForRoute } from "./guidance";
 import { type Guidance, useGuidance } from "./guidanceState";
 import { goalOf, LEGS, legName } from "./legs";
@@ -44,6 +45,8 @@ export function DriveView({ canyon, outing: { leg }, notices }: LegViewProps): R
   const words = useWords();
   const { t, measures } = words;
   const guidance = useGuidance();
+  // The last position grows old while no other comes.
+  useNow();
   const { fix, driving, routing } = guidance;
   const [showsSteps, setShowsSteps] = useState(false);
   const goal = goalOf(canyon, leg);

@@ -1,4 +1,5 @@
 import type { Canyon } from "@canyon-topo/core";
+import { isWeak } from "@canyon-topo/core/navigation";
 import { mdiArrowRight, mdiCheck, mdiMenu } from "@mdi/js";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -15,7 +16,7 @@ import { describeAccuracy, describeAge, useNow } from "./fixAge";
 import { useGuidance } from "./guidanceState";
 import { finishOuting, LegMenu } from "./LegMenu";
 import { legAfter, legName } from "./legs";
-import { type Leg, type Outing, switchLeg } from "./outing";
+import { continueTo, type Leg, type Outing } from "./outing";
 import { TouchLock } from "./TouchLock";
 
 export type LegViewProps = { canyon: Canyon; outing: Outing; notices: ReactNode };
@@ -69,9 +70,9 @@ export function GpsStatus(): ReactElement {
   const words = useWords();
   const now = useNow();
   const fix = useGuidance((state) => state.fix);
-  const isWeak = useGuidance(({ walking }) => walking?.walk.offTrack.weak);
+  const isDoubtful = useGuidance(({ walking }) => walking?.walk.offTrack.weak) ?? (fix && isWeak(fix, now));
   const reading = fix && `${describeAccuracy(fix, words)} · ${describeAge(fix.time, now, words)}`;
-  if (isWeak)
+  if (isDoubtful)
     return <Tag tone="caution" label={[words.t("navigate.gps.weak"), reading].filter(Boolean).join(" ")} />;
   return <Muted small>{reading ? `GPS ${reading}` : words.t("navigate.gps.none")}</Muted>;
 }
@@ -108,7 +109,7 @@ export function NextLegButton({
       mode={isDue ? "filled" : "text"}
       icon={next ? mdiArrowRight : mdiCheck}
       label={t(`navigate.next.${next ?? "finish"}`)}
-      onPress={() => attempt(() => (next ? switchLeg(next) : finishOuting(canyon.id)))}
+      onPress={() => attempt(() => (next ? continueTo(next) : finishOuting(canyon.id)))}
     />
   );
 }

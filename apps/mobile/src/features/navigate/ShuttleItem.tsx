@@ -1,4 +1,4 @@
-import type { LatLng, Route } from "@canyon-topo/core";
+import { distanceM, type LatLng, type Route } from "@canyon-topo/core";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,7 +9,7 @@ import { ListItem } from "@/ui/ListItem";
 import { Muted } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { Sheet } from "@/ui/Sheet";
-import { keepRoute } from "./keptRoutes";
+import { keepRoute, keptRoutes, SAME_JOURNEY_M } from "./keptRoutes";
 import { LEGS } from "./legs";
 import { describeDriveTime, GapNotice, RouteSteps } from "./RouteSteps";
 import { describeLine, serverRouter, straightLineRouter } from "./router";
@@ -20,16 +20,29 @@ async function shuttleRoute(from: LatLng, to: LatLng): Promise<Route> {
   return route;
 }
 
+/** Two canyons may share their departure car park and not their arrival one. */
+function startsNear({ geometry }: Route, place: LatLng): boolean {
+  const [lng = 0, lat = 0] = geometry.coordinates[0] ?? [];
+  return distanceM(place, { lat, lng }) <= SAME_JOURNEY_M;
+}
+
 /** The drive from the arrival car park to the departure one. It needs no position. */
 export function ShuttleItem({ from, to }: { from: LatLng; to: LatLng }): ReactElement {
   const words = useWords();
   const { t, measures, language } = words;
   const [isOpen, setOpen] = useState(false);
-  const { data: route, error } = useQuery({
+  const { data: fetched, error } = useQuery({
     queryKey: ["shuttle", from, to, language],
     queryFn: () => shuttleRoute(from, to),
     meta: { isPublic: true },
   });
+  const { data: kept } = useQuery({
+    queryKey: ["kept-shuttle", from, to],
+    queryFn: () => keptRoutes(to, ["shuttle"]),
+    gcTime: 0,
+    meta: { isPublic: true },
+  });
+  const route = fetched ?? kept?.find((other) => startsNear(other, from));
   const places = useMemo(() => ({ arrivalParking: from, departureParking: to }), [from, to]);
   const line = useMemo(() => route?.geometry.coordinates.map(([lng, lat]) => ({ lat, lng })), [route]);
   const summary = route

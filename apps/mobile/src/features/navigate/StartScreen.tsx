@@ -64,7 +64,8 @@ function Choices({ canyon, view }: { canyon: Canyon; view: CanyonView }): ReactE
             <Button
               mode="filled"
               icon={mdiPlay}
-              label={t("navigate.start.resume", { leg: legName(paused.leg, words) })}
+              label={t("navigate.start.resume")}
+              description={`${t("navigate.start.resume")} · ${legName(paused.leg, words)}`}
               onPress={() => begin(paused.leg)}
               style={styles.action}
             />

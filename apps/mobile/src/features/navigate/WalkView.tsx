@@ -1,5 +1,5 @@
 import { bearingDeg, type Canyon, distanceM } from "@canyon-topo/core";
-import { ARRIVAL_M, OFF_TRACK_M } from "@canyon-topo/core/navigation";
+import { ARRIVAL_M, isWeak, OFF_TRACK_M } from "@canyon-topo/core/navigation";
 import { mdiCrosshairsQuestion, mdiFlagCheckered, mdiNavigation, mdiVolumeOff } from "@mdi/js";
 import type { ReactElement } from "react";
 import { MapView } from "@/features/map/MapView";
@@ -7,6 +7,7 @@ import { useWords, type Words } from "@/i18n/words";
 import { Notice } from "@/ui/Notice";
 import { Banner, type BannerProps } from "./Banner";
 import { bearingBanner } from "./bearingBanner";
+import { useNow } from "./fixAge";
 import { type Guidance, useGuidance } from "./guidanceState";
 import { goalOf, LEGS, trackOf } from "./legs";
 import type { Leg } from "./outing";
@@ -24,7 +25,10 @@ function bannerOf(canyon: Canyon, leg: Leg, { fix, walking, silenced }: Guidance
     text: place,
   } as const;
   const isWithin = (metres: number): boolean => Boolean(fix && goal && distanceM(fix, goal) <= metres);
-  if (!walking) return isWithin(ARRIVAL_M) ? arrived : bearingBanner(canyon, leg, fix, words);
+  if (!walking)
+    return fix && !isWeak(fix, Date.now()) && isWithin(ARRIVAL_M)
+      ? arrived
+      : bearingBanner(canyon, leg, fix, words);
 
   const { wayBack, offTrack } = walking.walk;
   // A track may stop short of its goal.
@@ -55,6 +59,8 @@ export function WalkView({ canyon, outing: { leg }, notices }: LegViewProps): Re
   const words = useWords();
   const { t, measures } = words;
   const guidance = useGuidance();
+  // The last position grows old while no other comes.
+  useNow();
   const { fix, walking } = guidance;
   const banner = bannerOf(canyon, leg, guidance, words);
   const hasTrack = trackOf(canyon, leg) !== undefined;

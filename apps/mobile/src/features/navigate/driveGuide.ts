@@ -14,12 +14,12 @@ import {
 import { isTemporary } from "@/api/failure";
 import { currentWords, type Words } from "@/i18n/words";
 import { type Guidance, type Guide, type Show, say } from "./guidanceState";
-import { keepRoute, keptRoutes } from "./keptRoutes";
+import { keepRoute, keptRoutes, SAME_JOURNEY_M } from "./keptRoutes";
 import { serverRouter } from "./router";
 
 const RETRY_MS = 15_000;
-/** A stored route that passes no nearer than this was for another journey. */
-const SAME_JOURNEY_M = 500;
+/** A stored route keeps quiet this long, so that a new one does not say the same turn over it. */
+const QUICK_ANSWER_MS = 1000;
 
 /** Rounded as a passenger would say it: a figure that changes at every fix cannot be read at the wheel. */
 export function roundedDistance(metres: number, { measures, units }: Words): string {
@@ -66,9 +66,10 @@ export async function driveGuide(goal: LatLng, show: Show): Promise<Guide> {
     if (!asked || (isWanted && (isDue || mayAskAgain(asked, now)))) void ask(now);
   }
 
-  function announce(): void {
+  function announce(time: number): void {
     if (driving?.drive.lost) spokenCue = -1;
-    if (!driving || routing.busy || driving.drive.astraySince !== null) return;
+    const isAwaited = routing.busy && asked !== null && time - asked.time < QUICK_ANSWER_MS;
+    if (!driving || isAwaited || driving.drive.astraySince !== null) return;
     const { index, step, stage, inM } = nextTurn(driving.road, driving.drive.progress.alongM);
     const cue = index * STAGES.length + STAGES.indexOf(stage);
     // Cues only rise, so that a fix that falls back repeats nothing.
@@ -86,7 +87,7 @@ export async function driveGuide(goal: LatLng, show: Show): Promise<Guide> {
   function settle(time: number): void {
     show({ driving });
     askIfNeeded(time);
-    announce();
+    announce(time);
   }
 
   return {

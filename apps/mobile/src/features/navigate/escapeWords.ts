@@ -1,5 +1,5 @@
 import type { Obstacle } from "@canyon-topo/core";
-import { escapesAhead } from "@canyon-topo/core/navigation";
+import { escapeBehind, escapesAhead } from "@canyon-topo/core/navigation";
 import type { ObstacleWords } from "@canyon-topo/core/topo";
 import type { Words } from "@/i18n/words";
 
@@ -21,4 +21,21 @@ export function describeEscapesAhead(
     const where = t(`navigate.escape.${index === at ? here : "ahead"}`, { number, distance });
     return { title: exit.title, where, note: exit.note };
   });
+}
+
+export type EscapeBehind = EscapeWords & { isWithinReach: boolean };
+
+/** The last escape upstream. Out of the party's reach, it is still a way in for a rescuer. */
+export function describeEscapeBehind(
+  obstacles: readonly Obstacle[],
+  described: readonly ObstacleWords[],
+  at: number,
+  { t }: Words,
+): EscapeBehind | null {
+  const behind = escapeBehind(obstacles, at);
+  const exit = behind && described[behind.index]?.escape;
+  if (!exit) return null;
+  const { index, isWithinReach } = behind;
+  const where = t(`navigate.escape.${isWithinReach ? "justBehind" : "behind"}`, { number: index + 1 });
+  return { title: exit.title, where, note: exit.note, isWithinReach };
 }

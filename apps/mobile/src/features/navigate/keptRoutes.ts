@@ -12,15 +12,19 @@ const drives = createFolder(driveFormat);
 
 /** The shuttle has a place of its own: it is fetched at home, and driven from a car park with no signal. */
 const SLOTS = ["latest", "shuttle"] as const;
+type Slot = (typeof SLOTS)[number];
 
-export function keepRoute(slot: (typeof SLOTS)[number], goal: LatLng, route: Route): void {
+/** A stored route that passes no nearer than this was for another journey. */
+export const SAME_JOURNEY_M = 500;
+
+export function keepRoute(slot: Slot, goal: LatLng, route: Route): void {
   // With a full disk the drive goes on all the same.
   drives.write(slot, { goal, route }).catch(() => {});
 }
 
 /** The stored routes that lead to this goal. */
-export async function keptRoutes(goal: LatLng): Promise<Route[]> {
-  const kept = await Promise.all(SLOTS.map((slot) => drives.read(slot).catch(() => undefined)));
+export async function keptRoutes(goal: LatLng, slots: readonly Slot[] = SLOTS): Promise<Route[]> {
+  const kept = await Promise.all(slots.map((slot) => drives.read(slot).catch(() => undefined)));
   return kept.flatMap((drive) =>
     drive?.goal.lat === goal.lat && drive.goal.lng === goal.lng ? drive.route : [],
   );

@@ -179,3 +179,12 @@ test("with no signal, the shuttle takes the route fetched for it, never the morn
   await stand(2, 3000, 1500);
   expect(useGuidance.getState().driving.road.route.distance).toBe(2100);
 });
+
+test("a stored route is spoken at once, without waiting for a server that never answers", async () => {
+  answerRequests(() => new Promise(() => {}));
+  keepRoute("latest", canyon.departureParking, firstRoute);
+  await settle();
+  await beginOuting(canyon, "departureParking");
+  await stand(2, 0, 1460);
+  expect(spoken()).toEqual(["Turn onto D1."]);
+});

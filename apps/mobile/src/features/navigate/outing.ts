@@ -59,20 +59,34 @@ export function switchLeg(leg: Leg): void {
   changeOuting({ leg, running: true, touchedAt: Date.now(), ...(!isSame && { alongM: 0 }) });
 }
 
+const isOnTheWayIn = (leg: Leg): boolean => leg !== "descent" && leg !== "return" && leg !== "shuttle";
+
+/** Goes on from a leg that is done. The way in leads to the first obstacle, whichever was looked at before. */
+export function continueTo(leg: Leg): void {
+  const done = navigation.get().outing?.leg;
+  if (done && isOnTheWayIn(done)) changeOuting({ mark: null });
+  switchLeg(leg);
+}
+
 export function markObstacle(index: number): void {
   changeOuting({ mark: { index, time: Date.now() }, touchedAt: Date.now() });
 }
 
+/** Someone who sets out this long after marking an obstacle did so at home, and is not in the canyon. */
+const LEAFED_THROUGH_MS = 4 * 3_600_000;
+
 /** A descent in progress keeps its version of the canyon: obstacles must not be renumbered under the party. */
 export async function beginOuting(canyon: Canyon, leg: Leg): Promise<void> {
   const before = recentOuting();
-  const goesOn = before?.canyonId === canyon.id && (before.mark !== null || before.leg === leg);
-  const isDescending = goesOn && (before.mark !== null || before.leg === "descent");
+  const isSame = before?.canyonId === canyon.id;
+  const markedAt = isSame && (before.mark?.time ?? (before.leg === "descent" && before.touchedAt));
+  const isDescending =
+    isSame && markedAt && !(isOnTheWayIn(leg) && Date.now() - markedAt > LEAFED_THROUGH_MS);
   if (isDescending && (await outingGuides.read(before.guideId))) return switchLeg(leg);
 
   const guideId = `${canyon.id}-${canyon.version}`;
   await outingGuides.write(guideId, canyon);
-  const alongM = goesOn && before.guideId === guideId ? before.alongM : 0;
+  const alongM = isSame && before.leg === leg && before.guideId === guideId ? before.alongM : 0;
   const lastFix = before?.lastFix ?? null;
   navigation.update({
     outing: {

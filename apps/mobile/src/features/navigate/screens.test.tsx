@@ -3,12 +3,14 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Location from "expo-location";
 import { AppState, Linking, Platform, Share } from "react-native";
+import { queryClient } from "@/api/queryClient";
 import { canyonDocument } from "@/testing/canyons";
 import { simulateGps } from "@/testing/gps";
 import { answerRequests, refusal } from "@/testing/network";
 import { renderOnPhone } from "@/testing/render";
 import { EmergencyScreen, NavigationScreen, StartScreen, TripPlanScreen } from "./bundle";
-import { beginOuting, changeOuting, endOuting, markObstacle, navigation } from "./outing";
+import { beginOuting, changeOuting, endOuting, markObstacle, navigation, pauseOuting } from "./outing";
+import { ShuttleItem } from "./ShuttleItem";
 
 const canyon = canyonDocument();
 jest.mock("expo-router", () => ({
@@ -150,4 +152,77 @@ test("the trip plan names the canyon, its car park, the party and when to call r
   // Out at 9:00, 4:15 in the guide, 2 h to spare rounded up, and half an hour more.
   for (const part of [canyon.name, "16:00 (UTC", "Party size: 3", "Departure car park: 44.10000, 7.10000"])
     expect(share.mock.calls[0][0].message).toContain(part);
+});
+
+test("the escape at the foot of the last drop stays in view until the party goes down the next", async () => {
+  simulateGps("denied");
+  const [first, second] = canyon.obstacles;
+  const exitBelow = { ...first, escapeRoute: true, escapeAt: "below", escapeBank: "left" };
+  const forbidden = { ...second, escapeRoute: false, fromBelay: false, hazards: ["do_not_descend"] };
+  await beginOuting({ ...canyon, obstacles: [exitBelow, forbidden] }, "descent");
+  markObstacle(1);
+  for (const Screen of [NavigationScreen, EmergencyScreen]) {
+    renderOnPhone(<Screen />);
+    await screen.findByText("Just behind you, at no. 1. Decide before you go down");
+    expect(screen.getByText("No escape recorded ahead")).toBeTruthy();
+    if (Screen === NavigationScreen) screen.unmount();
+  }
+  await press("Text message");
+  expect(opened()).toContain("Escape below, left bank");
+});
+
+test("obstacles leafed through at home are not where the next day's descent begins", async () => {
+  simulateGps();
+  await beginOuting(canyon, "descent");
+  changeOuting({ mark: { index: 1, time: Date.now() - 10 * 3_600_000 } });
+  await pauseOuting();
+  await beginOuting({ ...canyon, version: 7 }, "departureParking");
+  expect(navigation.get().outing).toMatchObject({ mark: null, guideId: `${canyon.id}-7` });
+
+  // A look at another leg from inside the canyon loses nothing, but the approach leads to the first obstacle.
+  markObstacle(1);
+  await beginOuting(canyon, "approach");
+  expect(navigation.get().outing.mark.index).toBe(1);
+  renderOnPhone(<NavigationScreen />);
+  await press("Start the descent");
+  await screen.findByText("Obstacle 1 of 2");
+});
+
+test.each([
+  ["old", { time: Date.now() - 3_600_000 }],
+  ["vague", { accuracy: 2000 }],
+])("a position that is %s is no arrival, and its bearing is not to be relied on", async (_, reading) => {
+  const gps = simulateGps();
+  await beginOuting(canyon, "return");
+  renderOnPhone(<NavigationScreen />);
+  await waitFor(() => expect(gps.watches.size).toBe(1));
+  await act(async () => gps.move({ ...at(0, 10), ...reading }));
+  await screen.findByText("GPS weak. Do not rely on the position");
+  expect(screen.getByText("10 m to the south")).toBeTruthy();
+  await act(async () => gps.move({ ...at(0, 10), time: Date.now() + 1000 }));
+  await screen.findByText("You have arrived");
+});
+
+test("Emergency says when the position is too vague to find anyone by", async () => {
+  const gps = simulateGps();
+  renderOnPhone(<EmergencyScreen />);
+  await waitFor(() => expect(gps.watches.size).toBe(1));
+  await act(async () => gps.move({ ...at(0, 10), accuracy: 2000 }));
+  await screen.findByText(/^This position is rough/);
+});
+
+test("the shuttle that was fetched at home is still shown with no signal", async () => {
+  const route = routeAlong([
+    [0, 2000],
+    [500, 2000],
+    [500, 0],
+    [0, 0],
+  ]);
+  for (const answer of [{ body: route }, undefined]) {
+    answerRequests(() => answer);
+    queryClient.clear();
+    renderOnPhone(<ShuttleItem from={at(0, 2000)} to={at(0, 0)} />);
+    await screen.findByText(/^3 km · \d+ min$/);
+    screen.unmount();
+  }
 });

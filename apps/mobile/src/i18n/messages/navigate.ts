@@ -29,7 +29,7 @@ export const navigateMessages = defineMessages(
       obstacles_one: "{{count}} obstacle",
       obstacles_other: "{{count}} obstacles, one at a time",
       download: "This canyon is not downloaded, so its map may be blank where there is no signal.",
-      resume: "Resume: {{leg}}",
+      resume: "Resume",
     },
     shuttle: {
       title: "Shuttle",
@@ -107,6 +107,7 @@ export const navigateMessages = defineMessages(
       here: "Here, at no. {{number}}",
       hereAbove: "Here, at no. {{number}}. Decide before you go down",
       ahead: "At no. {{number}} · {{distance}}",
+      justBehind: "Just behind you, at no. {{number}}. Decide before you go down",
       behind: "Upstream, at no. {{number}}: out of reach once the rope is pulled",
       none: "No escape recorded ahead",
     },
@@ -140,7 +141,7 @@ export const navigateMessages = defineMessages(
       obstacles_one: "{{count}} obstacle",
       obstacles_other: "{{count}} obstacles, un à un",
       download: "Ce canyon n’est pas téléchargé : sans réseau, sa carte risque de rester vide.",
-      resume: "Reprendre : {{leg}}",
+      resume: "Reprendre",
     },
     shuttle: {
       title: "Navette",
@@ -219,6 +220,7 @@ export const navigateMessages = defineMessages(
       here: "Ici, au n° {{number}}",
       hereAbove: "Ici, au n° {{number}}. Décidez avant de descendre",
       ahead: "Au n° {{number}} · {{distance}}",
+      justBehind: "Juste derrière vous, au n° {{number}}. Décidez avant de descendre",
       behind: "En amont, au n° {{number}} : hors d’atteinte une fois la corde rappelée",
       none: "Aucune échappatoire connue en aval",
     },
