@@ -21,26 +21,29 @@ const env = Object.fromEntries(
 );
 const npm = (args, cwd) => promisify(execFile)("npm", args, { cwd, env, maxBuffer: 1e8 });
 
+const install = (args, folder) => npm(["install", "--engine-strict", "--prefer-offline", ...args], folder);
+
+/** Each installs into a folder, and gives the command's path. */
 const SOURCES = {
   async tarball(folder) {
     await npm(["pack", "--pack-destination", folder], ROOT);
-    return [join(folder, readdirSync(folder)[0])];
+    await install(["--global", "--prefix", folder, join(folder, readdirSync(folder)[0])], folder);
+    return join(folder, "bin/canyon-topo");
   },
   // The last commit, and not the working tree.
-  git: async () => ["--install-links", `git+${pathToFileURL(ROOT)}`],
+  async git(folder) {
+    writeFileSync(join(folder, "package.json"), "{}");
+    await install([`git+${pathToFileURL(ROOT)}`], folder);
+    return join(folder, "node_modules/.bin/canyon-topo");
+  },
 };
 
 test.each(Object.keys(SOURCES))(
   "installed from %s, it serves the app and does the main job",
   async (source) => {
     const folder = await scratchFolder();
-    const prefix = join(folder, "prefix");
-    const spec = await SOURCES[source](folder);
-    await npm(
-      ["install", "--global", "--prefix", prefix, "--engine-strict", "--prefer-offline", ...spec],
-      folder,
-    );
-    const packages = readdirSync(join(prefix, "lib"), { recursive: true })
+    const bin = await SOURCES[source](folder);
+    const packages = readdirSync(folder, { recursive: true })
       .filter((path) => /node_modules\/(@[^/]+\/)?[^/]+\/package\.json$/.test(path))
       .map((path) => basename(join(path, "..")));
     expect(packages).toContain("fastify");
@@ -48,7 +51,7 @@ test.each(Object.keys(SOURCES))(
 
     const { basemap, terrain, canyons, roads } = await sampleIsland();
     const installed = {
-      command: [join(prefix, "bin/canyon-topo")],
+      command: [bin],
       cwd: folder,
       settings: { BASEMAP: basemap, TERRAIN: terrain },
     };

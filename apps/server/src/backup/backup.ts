@@ -45,20 +45,22 @@ export async function backUp(db: Database, path: string, onProgress: OnProgress)
 
 async function* rowsOf(state: Queries, table: PgTable, limit: number): AsyncIterable<string[]> {
   const { columns, primaryKeys } = getTableConfig(table);
-  const names = primaryKeys[0]?.columns.map(({ name }) => name);
-  const key = columns.filter(({ name, primary }) => primary || names?.includes(name));
+  const names = primaryKeys[0]?.columns.map((column) => column.name);
+  const key = columns.filter((column) => column.primary || names?.includes(column.name));
   if (names) key.sort((a, b) => names.indexOf(a.name) - names.indexOf(b.name));
   const keyList = sql.join(key, sql`, `);
+  const name = sql.identifier(getTableName(table));
   for (let after: unknown[] | undefined; ; ) {
+    // Chosen first and converted after: a plan that sorts would otherwise convert all rows for every batch.
+    const chosen = sql`select * from ${table} where ${after ? sql`(${keyList}) > ${after}` : sql`true`}
+      order by ${keyList} limit ${limit}`;
     const batch = await state
       .select({
-        row: sql<string>`row_to_json(${sql.identifier(getTableName(table))})::text`,
+        row: sql<string>`row_to_json(${name})::text`,
         key: sql<unknown[]>`json_build_array(${keyList})`,
       })
-      .from(table)
-      .where(after && sql`(${keyList}) > ${after}`)
-      .orderBy(...key)
-      .limit(limit);
+      .from(sql`(${chosen}) as ${name}`)
+      .orderBy(keyList);
     if (batch.length > 0) yield batch.map(({ row }) => row);
     if (batch.length < limit) return;
     after = batch.at(-1)?.key;

@@ -30,10 +30,7 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 
-const bytea = customType<{ data: Buffer; driverData: Uint8Array }>({
-  dataType: () => "bytea",
-  fromDriver: (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength),
-});
+const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
 const INSTANT = { withTimezone: true, precision: 3 } as const;
 const NUMBER = { mode: "number" } as const;
 
