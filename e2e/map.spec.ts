@@ -102,6 +102,38 @@ test("the Map leads from a cluster to a canyon, and keeps what was viewed", asyn
   await drawn(page, "server-contour-label").not.toEqual([]);
 });
 
+test("of the tiles that were viewed, the oldest go past the bound, and one that hangs is given up", async ({
+  openApp,
+}) => {
+  const page = await openApp("/health");
+  // Filling the real bound takes a minute.
+  await page.context().route("**/sw.js", async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      body: (await response.text()).replace("maxEntries:1e3", "maxEntries:3"),
+    });
+  });
+  await page.goto("/");
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
+  const kept = () =>
+    page.evaluate(async () =>
+      (await (await caches.open("viewed-tiles")).keys()).map(({ url }) => Number(url.split("/").at(-2))),
+    );
+  for (const column of [0, 1, 2, 3, 4]) {
+    await page.evaluate((x) => fetch(`/tiles/vector/15/${x}/0`), column);
+    await expect.poll(kept).toEqual([column - 2, column - 1, column].filter((x) => x >= 0));
+  }
+
+  await page.context().route("**/tiles/vector/15/9/0", () => {});
+  const [worker] = page.context().serviceWorkers();
+  await worker.evaluate(() => {
+    const timeout = AbortSignal.timeout.bind(AbortSignal);
+    AbortSignal.timeout = (ms) => timeout(ms / 100);
+  });
+  await expect(page.evaluate(() => fetch("/tiles/vector/15/9/0"))).rejects.toThrow("Failed to fetch");
+});
+
 base(
   "with no tiles the tracks draw on the grid, and with no worker or no WebGL the places are listed",
   async ({ server, openApp }) => {

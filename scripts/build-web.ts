@@ -37,6 +37,13 @@ async function writeServiceWorker(): Promise<void> {
           cacheName: "viewed-tiles",
           cacheableResponse: { statuses: [200, 204] },
           expiration: { maxEntries: VIEWED_TILES, purgeOnQuotaError: true },
+          // The page cannot cancel these requests, and six that hang would take all of its connections.
+          plugins: [
+            {
+              requestWillFetch: async ({ request }) =>
+                new Request(request, { signal: AbortSignal.timeout(20_000) }),
+            },
+          ],
         },
       },
     ],
