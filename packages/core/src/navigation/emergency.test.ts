@@ -1,7 +1,9 @@
 import { expect, test } from "vitest";
 import { obstacleInputSchema } from "../canyon/obstacle";
+import { at } from "../testing/walker";
 import { formatDegreesMinutes } from "./degreesMinutes";
 import { escapeBehind, escapesAhead } from "./escapes";
+import { surerFix } from "./surerFix";
 
 test.each([
   [{ lat: 42.563847, lng: 1.577179 }, "42°33.831'N 1°34.631'E"],
@@ -65,4 +67,15 @@ test.each([
 ])("the escape behind the last obstacle: %s", (_name, obstacles, expected) => {
   const found = escapeBehind(obstacles, obstacles.length - 1);
   expect(found && [found.index, found.isWithinReach]).toEqual(expected);
+});
+
+test.each([
+  ["a mast's fix a few minutes later", { ...at(900, 0), accuracyM: 2000, time: 300_000 }, "before"],
+  ["the same an hour later", { ...at(900, 0), accuracyM: 2000, time: 3_600_000 }, "latest"],
+  ["one that rules the old place out", { ...at(3000, 0), accuracyM: 2000, time: 300_000 }, "latest"],
+  ["a fair fix", { ...at(5, 0), accuracyM: 30, time: 1000 }, "latest"],
+  ["one of unknown accuracy", { ...at(5, 0), accuracyM: null, time: 1000 }, "latest"],
+])("after a good fix, %s", (_name, latest, surer) => {
+  const before = { ...at(0, 0), accuracyM: 8, time: 0 };
+  expect(surerFix(before, latest)).toBe({ before, latest }[surer]);
 });

@@ -1,5 +1,5 @@
 import { formatPosition } from "@canyon-topo/core";
-import { formatDegreesMinutes, type TimedFix } from "@canyon-topo/core/navigation";
+import { formatDegreesMinutes, surerFix, type TimedFix } from "@canyon-topo/core/navigation";
 import { mdiAccountClockOutline, mdiExitRun, mdiMessageText, mdiPhone, mdiShareVariant } from "@mdi/js";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
@@ -13,7 +13,7 @@ import { useLocationAccess } from "@/features/navigate/useLocationAccess";
 import { useOutingCanyon } from "@/features/navigate/useOutingCanyon";
 import { useWords } from "@/i18n/words";
 import { call, writeTextMessage } from "@/platform/otherApps";
-import { type Fix, watchPosition } from "@/platform/position";
+import { watchPosition } from "@/platform/position";
 import { attempt } from "@/ui/attempt";
 import { Button } from "@/ui/Button";
 import { ListItem } from "@/ui/ListItem";
@@ -45,12 +45,11 @@ export function EmergencyScreen(): ReactElement {
   const place = useMemo(() => canyon && whereabouts(canyon, mark, words), [canyon, mark, words]);
 
   const access = useLocationAccess();
-  const [live, setLive] = useState<Fix | null>(null);
-  useEffect(
-    () => (access.permission === "granted" ? watchPosition(setLive) : undefined),
-    [access.permission],
-  );
-  const fix = live ?? outing?.lastFix ?? null;
+  const [fix, setFix] = useState(outing?.lastFix ?? null);
+  useEffect(() => {
+    if (access.permission === "granted")
+      return watchPosition((next) => setFix((last) => surerFix(last, next)));
+  }, [access.permission]);
   const message = (): string => rescueMessage({ canyon, fix, place }, words);
 
   return (

@@ -1,4 +1,5 @@
 import { stepM } from "@canyon-topo/core";
+import { surerFix } from "@canyon-topo/core/navigation";
 import { stopLockedFixes } from "@/platform/lockedFixes";
 import { type Fix, watchPosition } from "@/platform/position";
 import { driveGuide } from "./driveGuide";
@@ -50,7 +51,8 @@ navigation.use.subscribe(({ outing }) => {
 
 function save({ lat, lng, accuracyM, time }: Fix): void {
   const last = navigation.get().outing?.lastFix;
-  const lastFix = { lat, lng, accuracyM, time };
+  const lastFix = surerFix(last ?? null, { lat, lng, accuracyM, time });
+  if (lastFix === last) return;
   if (last && time - last.time < SAVE_EVERY_MS && stepM(last, lastFix) < SAVE_EVERY_M) return;
   try {
     changeOuting({ lastFix, alongM: useGuidance.getState().walking?.walk.progress.alongM ?? 0 });

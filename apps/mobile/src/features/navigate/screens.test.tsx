@@ -203,12 +203,15 @@ test.each([
   await screen.findByText("You have arrived");
 });
 
-test("Emergency says when the position is too vague to find anyone by", async () => {
+test("Emergency says when the position is rough, and keeps a good one over a rough one that follows", async () => {
   const gps = simulateGps();
   renderOnPhone(<EmergencyScreen />);
   await waitFor(() => expect(gps.watches.size).toBe(1));
   await act(async () => gps.move({ ...at(0, 10), accuracy: 2000 }));
   await screen.findByText(/^This position is rough/);
+  await act(async () => gps.move(at(0, 0)));
+  await act(async () => gps.move({ ...at(0, 900), accuracy: 2000 }));
+  expect(screen.getByText("44.10000, 7.10000")).toBeTruthy();
 });
 
 test("the shuttle that was fetched at home is still shown with no signal", async () => {
