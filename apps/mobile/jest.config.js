@@ -27,5 +27,7 @@ module.exports = {
     },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join("|")})`],
   })),
+  // Jest would leave one core idle, which on two doubles the time.
+  maxWorkers: Math.min(require("node:os").availableParallelism(), 4),
   testTimeout: 60_000,
 };

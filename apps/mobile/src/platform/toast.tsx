@@ -1,5 +1,5 @@
 import * as Burnt from "burnt";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { Text, useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,7 +12,6 @@ const READING_MS_PER_CHARACTER = 60;
 const HEADER_HEIGHT = 68;
 
 const useBanner = create<{ text: string; isError: boolean } | null>(() => null);
-let hiding: ReturnType<typeof setTimeout> | undefined;
 
 /** A failure, or anything that the system's toast would cut short, gets a banner that wraps and stays to be read. */
 export function toast(text: string, preset: "done" | "error" = "done"): void {
@@ -23,9 +22,6 @@ export function toast(text: string, preset: "done" | "error" = "done"): void {
   }
   useBanner.setState({ text, isError }, true);
   AccessibilityInfo.announceForAccessibility(text);
-  clearTimeout(hiding);
-  const shownMs = NOTICING_MS + text.length * READING_MS_PER_CHARACTER;
-  hiding = setTimeout(() => useBanner.setState(null, true), shownMs);
 }
 
 /** Draws the banner. Each window needs one: the app's, and a modal's. */
@@ -33,6 +29,12 @@ export function Toaster(): ReactElement | null {
   const banner = useBanner();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    if (!banner) return;
+    const shownMs = NOTICING_MS + banner.text.length * READING_MS_PER_CHARACTER;
+    const hiding = setTimeout(() => useBanner.setState(null, true), shownMs);
+    return () => clearTimeout(hiding);
+  }, [banner]);
   if (!banner) return null;
   const [backgroundColor, color] = banner.isError
     ? [colors.error, colors.onError]
