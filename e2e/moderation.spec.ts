@@ -78,6 +78,17 @@ test("acceptance 11: a third flag hides a report and puts it in the Moderation Q
   await expect(shown(own, "Taken from a book")).toBeVisible();
   await openTab(own, "Reports");
   await expect(shown(own, "By a moderator: The water was low that day")).toBeVisible();
+
+  // Someone who has written no report is flagged from their canyon.
+  const other = await server.addCanyon(await server.signIn("quiet@example.test"));
+  await reader.goto(`/canyon/${other.id}`);
+  await button(reader, "More").click();
+  await button(reader, "Flag quiet").click();
+  await reader.getByRole("dialog").getByRole("textbox").fill("Copies guidebooks");
+  await inSheet(reader, "Flag");
+  await expect(reader.getByRole("dialog")).toHaveCount(0);
+  await openTab(queue, "Waiting");
+  await expect(shown(queue, "quiet", { exact: true })).toBeVisible();
 });
 
 test.describe(() => {

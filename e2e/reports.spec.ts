@@ -250,6 +250,9 @@ test("a form that is left keeps its words and photos, for its writer alone", asy
   await expect(button(page, "Sign out")).toBeVisible();
   await page.goto(`/report/${canyon.id}`);
   await expect(page.getByLabel("What did you find?")).toHaveValue(TEXT);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(`/report/${canyon.id}`);
+  await choose(otherTab, "Dry");
   await page.evaluate(() => {
     window.setItem = Storage.prototype.setItem;
     Storage.prototype.setItem = () => {
@@ -263,6 +266,12 @@ test("a form that is left keeps its words and photos, for its writer alone", asy
   });
   await sendReport(page);
   await expect.poll(() => reportsOn(server, canyon)).toMatchObject([{ text: TEXT, photos: [{ width: 90 }] }]);
+
+  // The same form, resumed in another tab, is the same report.
+  await sendReport(otherTab);
+  await expect
+    .poll(() => reportsOn(server, canyon))
+    .toMatchObject([{ waterLevel: "dry", photos: [{ width: 90 }] }]);
   await expect.poll(() => storedFiles(page, "outbox-photos")).toBe("");
 });
 

@@ -1,5 +1,6 @@
 import { type Canyon, mayEdit, type Track } from "@canyon-topo/core";
 import {
+  mdiAccountAlertOutline,
   mdiDotsVertical,
   mdiFileExportOutline,
   mdiFlagOutline,
@@ -23,20 +24,25 @@ import { IconButton } from "@/ui/Button";
 import { ListItem } from "@/ui/ListItem";
 import { Sheet } from "@/ui/Sheet";
 
+type Complaint = "canyon" | "author";
+
 export function CanyonMenu({ canyon }: { canyon: Canyon }): ReactElement {
   const { t, measures } = useWords();
   const user = useUser();
   const [isOpen, setOpen] = useState(false);
-  const [isFlagging, setFlagging] = useState(false);
+  const [complaint, setComplaint] = useState<Complaint | null>(null);
+  const { authorId, authorNickname: nickname } = canyon;
+  const mayComplain = canyon.status === "published" && user?.id !== authorId;
 
   const open = (screen: "edit" | "emergency"): void => {
     setOpen(false);
     router.push(`/${screen}/${canyon.id}`);
   };
-  const flag = async (): Promise<void> => {
+  const complain = (kind: Complaint) => async (): Promise<void> => {
     setOpen(false);
-    setFlagging(await requireSignIn());
+    if (await requireSignIn()) setComplaint(kind);
   };
+  const endComplaint = (): void => setComplaint(null);
   // The sheet stays open under the system's own: iOS drops one that is presented while another closes.
   const share = async (): Promise<void> => {
     if ((await shareText(absoluteUrl(`/canyon/${canyon.id}`))) === "copied") toast(t("detail.linkCopied"));
@@ -85,17 +91,35 @@ export function CanyonMenu({ canyon }: { canyon: Canyon }): ReactElement {
                 onPress={() => attempt(() => exportGpx(track))}
               />
             ))}
-            {canyon.status === "published" && user?.id !== canyon.authorId && (
-              <ListItem icon={mdiFlagOutline} title={t("moderation.flag.canyon")} onPress={flag} />
+            {mayComplain && (
+              <ListItem
+                icon={mdiFlagOutline}
+                title={t("moderation.flag.canyon")}
+                onPress={complain("canyon")}
+              />
+            )}
+            {mayComplain && nickname !== null && (
+              <ListItem
+                icon={mdiAccountAlertOutline}
+                title={t("moderation.flag.user", { nickname })}
+                onPress={complain("author")}
+              />
             )}
           </View>
         </Sheet>
       )}
-      {isFlagging && (
+      {complaint === "author" && authorId && nickname ? (
+        <FlagSheet
+          target={{ targetType: "user", targetId: authorId }}
+          title={t("moderation.flag.user", { nickname })}
+          onClose={endComplaint}
+        />
+      ) : null}
+      {complaint === "canyon" && (
         <FlagSheet
           target={{ targetType: "canyon", targetId: canyon.id }}
           title={t("moderation.flag.canyon")}
-          onClose={() => setFlagging(false)}
+          onClose={endComplaint}
         />
       )}
     </>

@@ -63,15 +63,15 @@ type Props = {
 export function ReportForm({ canyonId, canyonName, obstacles, original }: Props): ReactElement {
   const words = useWords();
   const { t } = words;
-  const [id] = useState(() => original?.id ?? newId());
   const { draft, isResumed, isUnkept, change, addPhoto, forget, startAgain } = useReportDraft(
     original?.id ?? canyonId,
     () => ({
       ...(original ? fieldsOf(original.observation) : blankFields(today())),
+      id: original?.id ?? newId(),
       photos: original?.photos ?? [],
     }),
   );
-  const { photos, ...fields } = draft;
+  const { id, photos, ...fields } = draft;
   const [isAdding, setAdding] = useState(false);
   const [isSaving, setSaving] = useState(false);
   const [wasTried, setTried] = useState(false);

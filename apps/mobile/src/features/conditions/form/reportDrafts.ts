@@ -7,8 +7,9 @@ import { createCollection } from "@/storage/collection";
 import type { Format } from "@/storage/format";
 import { type Fields, fieldsSchema } from "./fields";
 
-const draftSchema = fieldsSchema.extend({ photos: z.array(outgoingPhotoSchema) });
-type ReportDraft = Fields & { photos: ReportPhoto[] };
+const draftSchema = fieldsSchema.extend({ id: z.string(), photos: z.array(outgoingPhotoSchema) });
+/** The report's id is kept with the form, so that two tabs which resume it send one report. */
+type ReportDraft = Fields & { id: string; photos: ReportPhoto[] };
 
 export const reportDraftFormat: Format<z.infer<typeof draftSchema>> = {
   name: "report-drafts",
