@@ -1,4 +1,5 @@
 import { and, eq, ne } from "drizzle-orm";
+import { markChanged } from "../canyons/changed";
 import { deleteCanyon } from "../canyons/delete";
 import type { Queries } from "../db/engine";
 import { canyons, reports, users } from "../db/schema";
@@ -25,11 +26,19 @@ export async function deleteAccount(tx: Queries, departure: Departure): Promise<
       ),
     );
   for (const { id } of leaving) await deleteCanyon(tx, id, at);
+  const reported = await tx
+    .selectDistinct({ id: reports.canyonId })
+    .from(reports)
+    .where(eq(reports.authorId, userId));
   await eraseReports(tx, eq(reports.authorId, userId));
   await dropCases(tx, "user", [userId]);
   await markListsNaming(tx, userId);
   // The database unsigns what stays, and removes their flags and blocks.
   const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
   if (user?.banReason) await updateSignIn(tx, departure, { banReason: user.banReason });
-  await markReportsChanged(tx, signed);
+  await markReportsChanged(
+    tx,
+    reported.map(({ id }) => id),
+  );
+  await markChanged(tx, signed);
 }
