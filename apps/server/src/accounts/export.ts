@@ -1,16 +1,19 @@
 import { API_VERSION } from "@canyon-topo/core";
-import { eq } from "drizzle-orm";
-import { findCanyon, toDocument } from "../canyons/read";
+import { eq, inArray } from "drizzle-orm";
+import { findCanyons, toDocument } from "../canyons/read";
 import type { Queries } from "../db/engine";
-import { flags } from "../db/schema";
+import { canyons, flags } from "../db/schema";
 import { findPhoto } from "../reports/photos";
 import { readBlocked } from "./blocks";
 import { readContributions } from "./contributions";
 import { type Account, toUser } from "./users";
 
-/** All that is held about a user, as the pieces of one JSON object. It holds one canyon or report at a time. */
+/** A canyon with three long tracks is 3 MB. */
+const CANYONS_AT_ONCE = 20;
+
+/** All that is held about a user, as the pieces of one JSON object. It holds a few canyons or one report at a time. */
 export async function exportAccount(db: Queries, account: Account): Promise<AsyncIterable<string>> {
-  const { canyons, reports } = await readContributions(db, account.id);
+  const own = await readContributions(db, account.id);
   const { targetType, targetId, reason, createdAt } = flags;
   const head = JSON.stringify({
     version: API_VERSION,
@@ -22,31 +25,39 @@ export async function exportAccount(db: Queries, account: Account): Promise<Asyn
       .where(eq(flags.reporterId, account.id)),
   });
 
-  async function* pieces(): AsyncIterable<string> {
-    yield head.slice(0, -1);
-    yield* listField("canyons", canyons, async ({ id }) => {
-      const canyon = await findCanyon(db, id);
-      return canyon && toDocument(canyon);
-    });
-    yield* listField("reports", reports, async (report) => {
+  async function* documents(): AsyncIterable<unknown> {
+    for (let from = 0; from < own.canyons.length; from += CANYONS_AT_ONCE) {
+      const ids = own.canyons.slice(from, from + CANYONS_AT_ONCE).map(({ id }) => id);
+      const found = await findCanyons(db, inArray(canyons.id, ids));
+      yield* found.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(toDocument);
+    }
+  }
+
+  async function* reportsWithPhotos(): AsyncIterable<unknown> {
+    for (const report of own.reports) {
       const photos = report.photos.map(async (photo) => {
         const file = await findPhoto(db, { reportId: report.id, photoId: photo.id }, "full");
         return { ...photo, data: file?.toString("base64") };
       });
-      return { ...report, photos: await Promise.all(photos) };
-    });
+      yield { ...report, photos: await Promise.all(photos) };
+    }
+  }
+
+  async function* pieces(): AsyncIterable<string> {
+    yield head.slice(0, -1);
+    yield* listField("canyons", documents());
+    yield* listField("reports", reportsWithPhotos());
     yield "}";
   }
   return pieces();
 }
 
-async function* listField<Item>(
-  name: string,
-  items: readonly Item[],
-  expand: (item: Item) => Promise<unknown>,
-): AsyncIterable<string> {
+async function* listField(name: string, items: AsyncIterable<unknown>): AsyncIterable<string> {
   yield `,"${name}":[`;
-  for (const [index, item] of items.entries())
-    yield `${index ? "," : ""}\n${JSON.stringify(await expand(item))}`;
+  let comma = "";
+  for await (const item of items) {
+    yield `${comma}\n${JSON.stringify(item)}`;
+    comma = ",";
+  }
   yield "]";
 }
