@@ -53,6 +53,8 @@ export function LibraryScreen(): ReactElement {
           data={all}
           keyExtractor={({ canyonId }) => canyonId}
           contentContainerStyle={pageContent}
+          initialNumToRender={6}
+          windowSize={5}
           renderItem={({ item }) => (
             <DownloadCard
               download={item}
