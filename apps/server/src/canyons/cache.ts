@@ -8,6 +8,7 @@ import { MEGABYTE } from "../http/errors";
 import { type Prepared, prepare, sizeOfPrepared } from "../http/prepared";
 import { prepareCanyonQuery, toDocument } from "./read";
 
+const CAPACITY = 64 * MEGABYTE;
 /** Past this many changes, all is forgotten. */
 const MOST_CHANGES = 5000;
 /** Bounds the memory that one statement takes, since a canyon can weigh megabytes. */
@@ -19,7 +20,8 @@ type Batch = { ids: Set<string>; found: Promise<Map<string, Prepared>> };
 export function createCanyonCache(
   db: Queries,
 ): (id: string, head: CatalogueHead) => Promise<Prepared | null> {
-  const entries = new LRUCache<string, Prepared>({ maxSize: 64 * MEGABYTE, sizeCalculation: sizeOfPrepared });
+  const entries = new LRUCache<string, Prepared>({ maxSize: CAPACITY, sizeCalculation: sizeOfPrepared });
+  const readOnce = new LRUCache<string, true>({ max: 4000 });
   const findPublished = prepareCanyonQuery(
     db,
     and(sql`${canyons.id} = any(${sql.placeholder("ids")}::text::uuid[])`, eq(canyons.status, "published")),
@@ -46,6 +48,13 @@ export function createCanyonCache(
     reached = head;
   }
 
+  /** Once memory is nearly full, a canyon must be read twice, so that a crawler does not push out the popular ones. */
+  function isWorthKeeping(id: string): boolean {
+    if (entries.calculatedSize < CAPACITY * 0.9 || readOnce.delete(id)) return true;
+    readOnce.set(id, true);
+    return false;
+  }
+
   async function load(ids: Set<string>): Promise<Map<string, Prepared>> {
     await endOfTurn();
     if (filling?.ids === ids) filling = null;
@@ -55,7 +64,7 @@ export function createCanyonCache(
       const prepared = prepare(toDocument(canyon), canyon.revision);
       found.set(canyon.id, prepared);
       // Otherwise it may have changed since it was read, and that change will not be told again.
-      if (reached === askedAt) entries.set(canyon.id, prepared);
+      if (reached === askedAt && isWorthKeeping(canyon.id)) entries.set(canyon.id, prepared);
     }
     return found;
   }

@@ -3,10 +3,11 @@ import { type CatalogueIndex, createCatalogueIndex } from "@canyon-topo/core";
 import type { Queries } from "../db/engine";
 import { changesAfter, partChanges } from "./changes";
 import type { CatalogueHead } from "./head";
+import { toListed } from "./listed";
 
 const BATCH = 2000;
 
-/** Keeps the catalogue in memory, as a phone does. Gives its index, as of `head` or later. */
+/** Keeps the catalogue in memory, as a phone does. Gives its index of `Listed` canyons, as of `head` or later. */
 export function createMirror(db: Queries): (head: CatalogueHead) => Promise<CatalogueIndex> {
   let index = createCatalogueIndex();
   let reached: CatalogueHead = { epoch: "", version: 0 };
@@ -23,7 +24,7 @@ export function createMirror(db: Queries): (head: CatalogueHead) => Promise<Cata
     for (let more = true; more; ) {
       const changes = await changesAfter(db, readTo, BATCH);
       const { canyons, removed } = partChanges(changes);
-      index.upsert(canyons);
+      index.upsert(toListed(canyons));
       index.remove(removed);
       index.indexSome(BATCH);
       readTo = changes.at(-1)?.revision ?? readTo;

@@ -1,5 +1,4 @@
 import {
-  type CanyonSummary,
   canyonFilterSchema,
   canyonListSchema,
   cataloguePageSchema,
@@ -9,26 +8,15 @@ import { LRUCache } from "lru-cache";
 import * as z from "zod";
 import { MEGABYTE } from "../http/errors";
 import { pageOf, readCursor } from "../http/paging";
-import { type Prepared, prepare, prepareJson, sendPrepared, sizeOfPrepared } from "../http/prepared";
+import { type Prepared, prepare, sendPrepared, sizeOfPrepared } from "../http/prepared";
 import type { Api, Services } from "../services";
 import { changesAfter, partChanges } from "./changes";
 import type { CatalogueHead } from "./head";
+import { type Listed, prepareList } from "./listed";
 import { createMirror } from "./mirror";
 
 const MAX_CATALOGUE_PAGE = 2000;
 const countSchema = z.int().min(0);
-
-// Serialising a page costs more than finding it. A summary that changes is a new object.
-const serialised = new WeakMap<CanyonSummary, string>();
-
-function jsonOf(summary: CanyonSummary): string {
-  let json = serialised.get(summary);
-  if (json === undefined) {
-    json = JSON.stringify(summary);
-    serialised.set(summary, json);
-  }
-  return json;
-}
 
 export function catalogueRoutes(app: Api, { db, catalogueHead }: Services): void {
   const indexAt = createMirror(db.read);
@@ -37,15 +25,15 @@ export function catalogueRoutes(app: Api, { db, catalogueHead }: Services): void
     sizeCalculation: ({ prepared }, url) => sizeOfPrepared(prepared) + url.length,
   });
 
-  /** Both replies depend on the address and the catalogue alone. */
+  /** Every new device asks for the same pages. */
   async function remembered(
     url: string,
-    answer: (head: CatalogueHead) => Promise<Prepared>,
+    answer: (head: CatalogueHead) => Promise<unknown>,
   ): Promise<Prepared> {
     const head = await catalogueHead();
     const known = replies.get(url);
     if (known?.head === head) return known.prepared;
-    const prepared = await answer(head);
+    const prepared = prepare(await answer(head));
     replies.set(url, { head, prepared });
     return prepared;
   }
@@ -67,15 +55,10 @@ export function catalogueRoutes(app: Api, { db, catalogueHead }: Services): void
     async (request, reply) => {
       const { limit, cursor, ...filter } = request.query;
       const skip = readCursor(cursor, countSchema) ?? 0;
-      const prepared = await remembered(request.url, async (head) => {
-        const found = (await indexAt(head)).search(filter, { limit: skip + limit + 1 });
-        const { page, next } = pageOf(found.slice(skip), limit, () => skip + limit);
-        const canyons = page.map(jsonOf).join();
-        return prepareJson(
-          `{"version":${head.version},"canyons":[${canyons}],"next":${JSON.stringify(next)}}`,
-        );
-      });
-      return sendPrepared(request, reply, prepared);
+      const head = await catalogueHead();
+      const found = (await indexAt(head)).search(filter, { limit: skip + limit + 1 }) as Listed[];
+      const { page, next } = pageOf(found.slice(skip), limit, () => skip + limit);
+      return sendPrepared(request, reply, prepareList(head.version, page, next));
     },
   );
 
@@ -101,12 +84,7 @@ export function catalogueRoutes(app: Api, { db, catalogueHead }: Services): void
           limit,
           ({ revision }) => revision,
         );
-        return prepare({
-          version: Math.max(version, page.at(-1)?.revision ?? 0),
-          epoch,
-          ...partChanges(page),
-          next,
-        });
+        return { version: Math.max(version, page.at(-1)?.revision ?? 0), epoch, ...partChanges(page), next };
       });
       return sendPrepared(request, reply, prepared);
     },

@@ -11,11 +11,10 @@ const WORTH_COMPRESSING_BYTES = 1024;
 
 /** A different `stamp` gives the same content another ETag. */
 export function prepare(value: unknown, stamp = 0): Prepared {
-  return prepareJson(JSON.stringify(value), stamp);
+  return prepareBytes(Buffer.from(JSON.stringify(value)), stamp);
 }
 
-export function prepareJson(json: string, stamp = 0): Prepared {
-  const body = Buffer.from(json);
+export function prepareBytes(body: Buffer, stamp = 0): Prepared {
   return { body, etag: etagOf(`${stamp}${etagOf(body)}`) };
 }
 

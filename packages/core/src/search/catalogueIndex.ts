@@ -34,19 +34,20 @@ export type CatalogueIndex = {
 type Matches = { slots: number[]; keys: number[] };
 
 /** Typos are a last resort: on a map or sorted by time, they would pass for matches. */
-function findWords({ names, ranks }: Table, words: WordIndex, query: string): Matches {
+function findWords({ names, nameLengths, ranks }: Table, words: WordIndex, query: string): Matches {
   const typed = queryWords(query);
   const phrase = typed.join(" ");
   const attempt = (typos: boolean): Matches & { anyWhole: boolean; named: number } => {
     const matches = { slots: [] as number[], keys: [] as number[], anyWhole: false, named: 0 };
     words.match(typed, typos, (slot, score, whole, named) => {
       if (ranks[slot] === REMOVED) return;
-      const name = names[slot] as string;
+      const length = nameLengths[slot] as number;
+      const isExact = length === phrase.length && names[slot] === phrase;
       matches.anyWhole ||= whole;
       if (named) matches.named++;
       matches.slots.push(slot);
       // Among equal matches, the name with the least else in it.
-      matches.keys.push(name === phrase ? 0 : LAST - score * 256 + Math.min(name.length, 255));
+      matches.keys.push(isExact ? 0 : LAST - score * 256 + Math.min(length, 255));
     });
     return matches;
   };

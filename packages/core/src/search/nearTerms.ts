@@ -27,16 +27,19 @@ export function createNearTerms(): NearTerms {
       const typed = lettersOf(word);
       for (let length = word.length - most; length <= word.length + most; length++) {
         const { terms = [], letters = [] } = byLength[length] ?? {};
+        // The edits that make up the length cannot also take a letter away, or bring one.
+        const mayLose = most - Math.max(0, length - word.length);
+        const mayGain = most - Math.max(0, word.length - length);
+        const [loseOne, loseTwo] = [Math.min(mayLose, 1), mayLose >> 1];
+        const [gainOne, gainTwo] = [Math.min(mayGain, 1), mayGain >> 1];
         for (let at = 0; at < letters.length; at++) {
           let lost = typed & ~(letters[at] as number);
-          // Each of these clears the lowest bit.
-          lost &= lost - 1;
-          if (most === 2) lost &= lost - 1;
-          if (lost !== 0) continue;
+          // `x & (x - 1)` clears the lowest bit, and `x & (x - 0)` none.
+          lost &= lost - loseOne;
+          if ((lost & (lost - loseTwo)) !== 0) continue;
           let gained = (letters[at] as number) & ~typed;
-          gained &= gained - 1;
-          if (most === 2) gained &= gained - 1;
-          if (gained !== 0) continue;
+          gained &= gained - gainOne;
+          if ((gained & (gained - gainTwo)) !== 0) continue;
           const edits = distance(word, terms[at] as string);
           if (edits <= most) found(terms[at] as string, edits);
         }

@@ -28,6 +28,8 @@ export type Table = {
   figures: Record<Figure, number[]>;
   /** Folded. */
   names: string[];
+  /** Apart from the names, which are scattered in memory. */
+  nameLengths: number[];
   /** Each region as spelt, with the number by which `regions` names it. */
   regionNumbers: Map<string | null, number>;
   regions: number[];
@@ -47,6 +49,7 @@ export function createTable(): Table {
     canyons: [],
     figures,
     names: [],
+    nameLengths: [],
     regionNumbers: new Map(),
     regions: [],
     slotsByRegion: [],
@@ -76,7 +79,9 @@ export function addRow(table: Table, canyon: CanyonSummary): number {
   const { regionNumbers, slotsByRegion, slotsByCell } = table;
   const slot = table.canyons.length;
   updateRow(table, slot, canyon);
-  table.names.push(foldedWords(canyon.name).join(" "));
+  const name = foldedWords(canyon.name).join(" ");
+  table.names.push(name);
+  table.nameLengths.push(name.length);
   if (!regionNumbers.has(canyon.region)) regionNumbers.set(canyon.region, slotsByRegion.push([]) - 1);
   const region = regionNumbers.get(canyon.region) as number;
   table.regions.push(region);
