@@ -1,7 +1,7 @@
 import type { CanyonSummary } from "@canyon-topo/core";
 import { mdiImageFilterHdr, mdiMagnify, mdiPlus, mdiWaves } from "@mdi/js";
 import { router } from "expo-router";
-import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
+import { type ReactElement, useEffect, useMemo, useRef } from "react";
 import { FlatList, View } from "react-native";
 import { useUser } from "@/api/session";
 import { addCanyon } from "@/features/account/addCanyon";
@@ -27,7 +27,6 @@ export function SearchScreen(): ReactElement {
   const { near } = useWhereabouts();
   useEffect(recallWhereabouts, []);
   const list = useRef<FlatList<CanyonSummary>>(null);
-  const [isScrolled, setScrolled] = useState(false);
   // A new search starts from its best match.
   useEffect(
     () => useFilters.subscribe(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
@@ -48,9 +47,7 @@ export function SearchScreen(): ReactElement {
           renderItem={({ item }) => <CanyonRow canyon={item} from={near} />}
           ListHeaderComponent={RecentLink}
           ListFooterComponent={<DownloadAll canyons={results} />}
-          // Each key replaces the rows, so few are drawn ahead until the person scrolls.
-          windowSize={isScrolled ? 7 : 2}
-          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+          windowSize={7}
           keyboardShouldPersistTaps="handled"
         />
       )}
