@@ -1,7 +1,10 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
+    // Vitest would leave one core idle, which on two doubles the time.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       { test: { name: "core", include: ["packages/core/src/**/*.test.ts"], testTimeout: 60_000 } },
       { test: { name: "prebuild", include: ["apps/mobile/build/*.test.ts"], testTimeout: 120_000 } },

@@ -145,7 +145,7 @@ test("signing in returns to what asked for it, and the token goes to the keychai
   REPLIES["/auth/verify"].user = { ...user, id: "5d0c8a1e-1b2f-4c3d-8e4f-5a6b7c8d9e0f" };
   open(`/canyon/${id}`);
   await press("More");
-  await press(/^Flag/);
+  await press("Flag this canyon");
   fireEvent.changeText(await screen.findByLabelText("E-mail address"), "reader@example.test");
   expect(sheets()).toEqual([]);
   await press("Send me a code");
