@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
 import { downloadWithoutMap } from "./support/library";
 import { addReport, daysAgo } from "./support/reports";
@@ -44,9 +45,13 @@ test("with no network the app reloads at any address, and a withdrawn canyon sta
   const page = await openApp(`/canyon/${canyon.id}`);
   await downloadWithoutMap(page);
   const devtools = await page.context().newCDPSession(page);
-  const { installabilityErrors } = await devtools.send("Page.getInstallabilityErrors");
-  // A test's browser context is private, which is the only reason that it cannot install.
-  expect(installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito")).toEqual([]);
+  // What a browser needs to install the app: a manifest that it can read, with real icons.
+  const { errors, data } = await devtools.send("Page.getAppManifest");
+  const { icons, ...manifest } = JSON.parse(data);
+  expect(errors).toEqual([]);
+  expect(manifest).toMatchObject({ name: "Canyon Topo", start_url: "/", display: "standalone" });
+  const pictures = icons.map(async ({ src }) => sharp(await (await page.request.get(src)).body()).metadata());
+  expect((await Promise.all(pictures)).map(({ width }) => width)).toEqual([192, 512, 512]);
 
   await server.call("DELETE", `/canyons/${canyon.id}`, author);
   await page.reload();

@@ -2,7 +2,8 @@ import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { chromium } from "@playwright/test";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The shell comes first: it builds no browser window around each page, and runs the tests in two thirds of the time.
+const NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 /** The Chromium named by CHROMIUM_PATH, else one on PATH, else the one that Playwright installed. */
 export function findBrowser(): string | undefined {

@@ -10,7 +10,7 @@ function installDebianPackage(): boolean {
   if (!existsSync("/etc/debian_version")) return false;
   // sudo -n fails rather than ask for a password.
   const apt = `${process.getuid?.() === 0 ? "" : "sudo -n "}env DEBIAN_FRONTEND=noninteractive apt-get -qq`;
-  return run(`${apt} update && ${apt} install -y chromium`);
+  return run(`${apt} update && ${apt} install -y chromium-headless-shell fonts-liberation`);
 }
 
 if (!findBrowser()) {

@@ -8,17 +8,22 @@ export const MODERATOR = "moderator@example.test";
 
 /** The built command, serving `dataDir` on a free port. */
 export async function startServer(dataDir, settings = {}) {
-  const child = spawn(process.execPath, ["dist/cli.js", "serve", "--dev", "--port", "0", "--data", dataDir], {
-    env: {
-      PATH: process.env.PATH,
-      BASEMAP: "off",
-      TERRAIN: "off",
-      WEATHER_URL: "off",
-      MODERATORS: MODERATOR,
-      ...settings,
+  // Optimising the embedded database's WebAssembly would take a second of CPU, which one test never wins back.
+  const child = spawn(
+    process.execPath,
+    ["--liftoff-only", "dist/cli.js", "serve", "--dev", "--port", "0", "--data", dataDir],
+    {
+      env: {
+        PATH: process.env.PATH,
+        BASEMAP: "off",
+        TERRAIN: "off",
+        WEATHER_URL: "off",
+        MODERATORS: MODERATOR,
+        ...settings,
+      },
+      stdio: ["ignore", "pipe", "inherit"],
     },
-    stdio: ["ignore", "pipe", "inherit"],
-  });
+  );
   const exited = once(child, "exit");
   const url = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on("line", (line) => {
