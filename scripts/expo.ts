@@ -8,6 +8,7 @@ export function expo(args: string[], env: NodeJS.ProcessEnv = {}): ChildProcess 
   return spawn(process.execPath, [cli, ...args], {
     cwd: "apps/mobile",
     stdio: "inherit",
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
+    // Unless it is headless, `expo start` downloads a debugger and announces itself on the local network.
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1", ...env },
   });
 }
