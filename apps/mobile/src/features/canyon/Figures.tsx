@@ -46,32 +46,31 @@ export function figuresOf(canyon: Canyon, words: Words): Figure[] {
   return [rappelFigure, ropeFigure, dropFigure].map((figureOf) => figureOf(canyon, words));
 }
 
+/** Together they fill a 360 px screen with no name wrapped. */
+const WIDTHS = [104, 114, 94];
+
 export function Figures({ canyon }: { canyon: Canyon }): ReactElement {
   const words = useWords();
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.figures}>
-      {figuresOf(canyon, words).map(({ name, value, atLeast, detail }, index) => {
-        // The rope, in the middle, has the most to say.
-        const width = index === 1 ? 116 : 98;
-        return (
-          <View
-            key={name}
-            role="group"
-            aria-label={name}
-            style={[styles.place, { flexBasis: width * fontScale }]}
-          >
-            <Card style={styles.card}>
-              <Muted small>{name}</Muted>
-              {atLeast && value ? <Text variant="titleSmall">{words.t("overview.atLeast")}</Text> : null}
-              <Text variant={value ? "headlineSmall" : "titleMedium"}>
-                {value ?? words.t("common.unknown")}
-              </Text>
-              {detail ? <Muted small>{detail}</Muted> : null}
-            </Card>
-          </View>
-        );
-      })}
+      {figuresOf(canyon, words).map(({ name, value, atLeast, detail }, index) => (
+        <View
+          key={name}
+          role="group"
+          aria-label={name}
+          style={[styles.place, { flexBasis: (WIDTHS[index] ?? 0) * fontScale }]}
+        >
+          <Card style={styles.card}>
+            <Muted small>{name}</Muted>
+            {atLeast && value ? <Text variant="titleSmall">{words.t("overview.atLeast")}</Text> : null}
+            <Text variant={value ? "headlineSmall" : "titleMedium"}>
+              {value ?? words.t("common.unknown")}
+            </Text>
+            {detail ? <Muted small>{detail}</Muted> : null}
+          </Card>
+        </View>
+      ))}
     </View>
   );
 }
@@ -79,5 +78,5 @@ export function Figures({ canyon }: { canyon: Canyon }): ReactElement {
 const styles = StyleSheet.create({
   figures: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   place: { flexGrow: 1 },
-  card: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: 12, gap: 0 },
+  card: { flexGrow: 1, paddingHorizontal: 8, paddingVertical: 12, gap: 0 },
 });
