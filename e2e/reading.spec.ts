@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import { storedFiles } from "./support/device";
 import { button, expect, openTab, shown, test } from "./support/fixtures";
 
 const row = (page, name) => page.getByRole("link", { name });
@@ -107,6 +108,9 @@ test("when the server errs, what was read stays with Last updated and a retry", 
   await row(page, "Clue des Hirondelles").click();
   await expect(shown(page, "Total time")).toBeVisible();
 
+  // Both copies are stored behind the screen, and a reload would cut that short.
+  for (const folder of ["catalogue-mark/", "viewed/"])
+    await expect.poll(() => storedFiles(page, folder)).not.toBe("");
   const api = /\/(catalogue|canyons\/)/;
   await page.route(api, (route) => route.fulfill({ status: 502, body: "<h1>Bad gateway</h1>" }));
   await page.reload();

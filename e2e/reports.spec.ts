@@ -1,4 +1,5 @@
 import sharp from "sharp";
+import { storedFiles } from "./support/device";
 import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
 import { downloadWithoutMap } from "./support/library";
 import {
@@ -274,13 +275,3 @@ test("a form that is left keeps its words and photos, for its writer alone", asy
     .toMatchObject([{ waterLevel: "dry", photos: [{ width: 90 }] }]);
   await expect.poll(() => storedFiles(page, "outbox-photos")).toBe("");
 });
-
-/** The text of the device's files whose paths start so. */
-function storedFiles(page, start) {
-  return page.evaluate(async (from) => {
-    const result = (request) =>
-      new Promise((resolve) => request.addEventListener("success", () => resolve(request.result)));
-    const files = (await result(indexedDB.open("canyon-topo"))).transaction("files").objectStore("files");
-    return (await result(files.getAll(IDBKeyRange.bound(from, `${from}\uffff`)))).join();
-  }, start);
-}
