@@ -86,7 +86,7 @@ describe.skipIf(noEngine)("the engine", () => {
     process.kill(stalled, "SIGSTOP");
     expect(await Promise.all([drive(), drive(), drive()])).toEqual(["down", "down", "down"]);
     await expectGone(stalled);
-    expect(warnings).toContain("The routing engine stalled");
+    expect(warnings, warnings.join("; ")).toContain("The routing engine stalled");
     await drives();
   });
 
