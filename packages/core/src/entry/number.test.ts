@@ -35,7 +35,7 @@ test.each([
   ["80 ft.", "m", 24.384],
   ["80’", "m", 24.384],
   ["1,200 m", "m", "entry.ambiguousNumber"],
-  ...["", "m", "10-12 m", "2x30", "7m50", "3 yd"].map((text) => [text, "m", "entry.length"]),
+  ...["", "m", "10-12 m", "2x30", "7m50", "3 pouces"].map((text) => [text, "m", "entry.length"]),
 ])("the length %j in a field of %s gives %s", (text, unit, expected) => {
   expect(outcome(readLengthM(text, unit))).toBe(expected);
 });

@@ -1,13 +1,21 @@
 import { METRES_PER_FOOT } from "../messages/format";
 import { plainTyping, refuse, type Typed } from "./typed";
 
-export const METRES_PER = { m: 1, km: 1000, ft: METRES_PER_FOOT };
+export const METRES_PER = {
+  m: 1,
+  km: 1000,
+  ft: METRES_PER_FOOT,
+  yd: 3 * METRES_PER_FOOT,
+  mi: 5280 * METRES_PER_FOOT,
+};
 export type LengthUnit = keyof typeof METRES_PER;
 
 const UNIT_NAMES: [LengthUnit, RegExp][] = [
   ["m", /^(m|m[eè]tres?|meters?)$/],
   ["km", /^(km|kilom[eè]tres?|kilometers?)$/],
   ["ft", /^(ft|feet|foot|pieds?|')$/],
+  ["yd", /^(yds?|yards?)$/],
+  ["mi", /^(mi|miles?)$/],
 ];
 
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;

@@ -9,6 +9,7 @@ const PIECES = [
   ..."#m|# m|#ft|#|# min|marche #m|nage|swim|slide|rappel|x2|2x|corde #m|E#|C#-#|~#m|§|§ §|de|la|:".split(
     "|",
   ),
+  ..."beau|grande|two|rappels|#m + #m|bief|exit|left|environ|drop|plus loin|Hauteur\tCorde|\t#".split("|"),
   ..."RG|TR|chaîne|2 bolts|MC|MC #m|siphon|échappatoire|deep pool|ne pas sauter|pas|possible|avant".split(
     "|",
   ),
@@ -39,6 +40,8 @@ const KEYWORDS = {
   échappatoire: ({ escapeRoute }) => escapeRoute,
   avant: ({ escapeAt }) => escapeAt === "above",
   nage: ({ type, alternatives }) => [{ type }, ...alternatives].some((way) => way.type === "swim"),
+  beau: () => false,
+  grande: () => false,
   siphon: () => false,
   possible: () => false,
   pas: () => false,

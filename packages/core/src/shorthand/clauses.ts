@@ -1,4 +1,6 @@
-import type { Name, Term } from "./terms";
+import { skipping } from "./context";
+import type { Name } from "./names";
+import type { Length, Term } from "./terms";
 import type { Link } from "./vocabulary";
 
 /** A stretch of a line that names at most one obstacle. */
@@ -13,7 +15,17 @@ export type Clause = {
   terms: Term[];
 };
 
-const PLAIN_KINDS = ["name", "length", "bank", "anchor", "handline", "filler", "about", "times"];
+const PLAIN_KINDS = [
+  "name",
+  "length",
+  "bank",
+  "anchor",
+  "handline",
+  "filler",
+  "about",
+  "times",
+  "describing",
+];
 
 /** From here on, a clause is a sentence: its words are quoted, and no longer taken one by one. */
 export function startsProse(term: Term): boolean {
@@ -24,19 +36,38 @@ export function isMeasuredRappel(term: Term): term is Name {
   return term.kind === "name" && term.type === "rappel" && term.figure !== undefined;
 }
 
-/** The terms at the end of a clause that belong to the obstacle after it: "MC 5m", "2x". */
+/** The terms at the end of a clause that belong to the obstacle after it: "MC 5m", "2x", "grande". */
 function prefixLength(terms: readonly Term[]): number {
-  const kinds = terms.slice(-3).map(({ kind }) => kind);
-  const prefix = /(length times|handline( length)?( bank)?)$/.exec(kinds.join(" "));
+  const kinds = terms.slice(-4).map(({ kind }) => kind);
+  const prefix = /((describing )*length times|handline( length)?( bank)?|(describing )*describing)$/.exec(
+    kinds.join(" "),
+  );
   return prefix ? prefix[0].split(" ").length : 0;
 }
 
+export const isOnward = (term: Term | undefined): boolean => term?.kind === "subject" && term.onward === true;
+
+/** A length with nothing else to say, but perhaps that it leads on: "50 m plus loin". */
+export function loneLength({ terms }: Clause): Length | undefined {
+  if (terms.length > 5) return undefined;
+  const [term, ...others] = terms.filter(({ kind }) => kind !== "about" && kind !== "filler");
+  return term?.kind === "length" && others.every(isOnward) ? term : undefined;
+}
+
+/** In "R1 - 25m R2" the length may be the height of the first, and so is not the second one's. */
+function awaitsHeight(before: Clause | undefined, clause: Clause): boolean {
+  const last = before?.terms.at(-1);
+  const isLength = clause.lead === "comma" && loneLength(clause) === clause.terms.at(-1);
+  return last?.kind === "name" && !last.figure?.unit && isLength;
+}
+
 function startsObstacle(term: Term, clause: Clause, lineHasObstacle: boolean): boolean {
-  const previous = clause.terms.at(-1);
+  const previous = skipping(["describing"], clause.terms, clause.terms.length - 1, -1);
   if (!previous || clause.aside) return false;
   // "vue sur la C30", "pas de S5" and "après C12" speak of an obstacle without adding one.
   const inSentence = clause.prose && previous.kind === "filler" && !previous.mark;
-  if (inSentence || previous.kind === "negation" || previous.kind === "level") return false;
+  const refers = previous.kind === "word" && previous.refers;
+  if (inSentence || refers || previous.kind === "negation" || previous.kind === "level") return false;
   if (term.kind === "foreign") return true;
   if (term.kind !== "name") return false;
   if (!term.figure)
@@ -73,9 +104,12 @@ export function splitClauses(terms: readonly Term[]): Clause[] {
       before.prose = true;
       return;
     }
-    if (startsObstacle(term, clause, lineHasObstacle)) {
+    if (isOnward(clause.terms.at(-1)) && !clause.aside && loneLength(clause)) {
+      clause = { lead: "then", aside: false, prose: false, terms: [] };
+      clauses.push(clause);
+    } else if (startsObstacle(term, clause, lineHasObstacle)) {
       const onlyPrefix = !clause.prose && !clause.terms.some(({ kind }) => kind === "name");
-      if (!onlyPrefix) {
+      if (!onlyPrefix || awaitsHeight(before, clause)) {
         const prefix = clause.terms.splice(clause.terms.length - prefixLength(clause.terms));
         clause = { lead: "space", aside: false, prose: false, terms: prefix };
         clauses.push(clause);

@@ -1,8 +1,10 @@
 import { type Clause, isMeasuredRappel, startsProse } from "./clauses";
-import { type Draft, lastWay, type Way } from "./draft";
-import type { Length, Name, Term } from "./terms";
+import { lengthBefore, skipping, wordAfter } from "./context";
+import { type Draft, lastWay } from "./draft";
+import { addLength, copiesAt } from "./lengths";
+import type { Name } from "./names";
+import type { Term } from "./terms";
 
-const MAX_COPIES = 9;
 const OBSTACLE_DETAILS = ["anchor", "handline", "hazard", "pool", "escape"];
 
 /** "pas de siphon", "chain is missing", "MC ?". */
@@ -16,10 +18,6 @@ function isRuledOut(terms: readonly Term[], at: number): boolean {
   return previous?.kind === "negation" && previous.absent === true;
 }
 
-function wordAfter(terms: readonly Term[], at: number): Term | undefined {
-  return terms.slice(at + 1, at + 4).find(({ kind }) => kind !== "filler");
-}
-
 /** Reads what follows the word "escape". */
 function readEscape(draft: Draft, terms: readonly Term[]): void {
   const { fields } = draft;
@@ -31,7 +29,7 @@ function readEscape(draft: Draft, terms: readonly Term[]): void {
     const term = wordAfter(terms, read);
     const at = term ? terms.indexOf(term) : read;
     const next = terms[at + 1];
-    if (term?.kind === "bank" && !fields.escapeBank) fields.escapeBank = term.bank;
+    if ((term?.kind === "bank" || term?.kind === "side") && !fields.escapeBank) fields.escapeBank = term.bank;
     else if (term?.kind === "level" && !fields.escapeAt && (!next || next.kind === "bank"))
       fields.escapeAt = term.level;
     else break;
@@ -40,35 +38,10 @@ function readEscape(draft: Draft, terms: readonly Term[]): void {
   for (const term of terms.slice(read + 1)) draft.escapeNote.push(term);
 }
 
-function copiesAt(terms: readonly Term[], at: number, head: Name | undefined): number | undefined {
-  const { values, unit } = terms[at] as Length;
-  const [count = 0] = values;
-  const before = terms[at + 1]?.kind === "times" && terms[at + 2] === head;
-  const after = terms[at - 1]?.kind === "times" && terms[at - 2] === head && !head?.ranked;
-  const plausible = !unit && Number.isInteger(count) && count > 1 && count <= MAX_COPIES;
-  return head?.figure && plausible && (before || after) ? count : undefined;
-}
-
-/** The words after a length may show that it measures something else: "60 m de corde", "2x30", "5m back". */
-function measuresOther(terms: readonly Term[], at: number, head: Name | undefined): boolean {
-  const next = wordAfter(terms, at);
-  const isCount = next?.kind === "times" && !(terms[at] as Length).unit;
-  if (isCount || (terms[at - 1]?.kind === "times" && terms[at - 2] !== head)) return true;
-  if (head && terms[at - 1] === head) return next?.kind === "subject" && next.trailing === true;
-  return next?.kind === "subject" || next?.kind === "level" || (next?.kind === "name" && next !== head);
-}
-
-function weigh(terms: readonly Term[], at: number, clause: Clause): Way["lengths"][number]["weight"] {
-  const previous = terms[at - 1];
-  // "chaîne à 3 m" places the chain.
-  if (previous?.kind === "filler" && !previous.mark) return "mention";
-  if (wordAfter(terms, at)?.kind !== "word") return "sure";
-  return clause.aside || !(terms[at] as Length).unit ? "mention" : "soft";
-}
-
 /** "S5 (C6)", "S5, rappel possible": the rope rule must count a drop that can be rappelled. */
 function offersRappel({ ways }: Draft, { terms, aside }: Clause, at: number): boolean {
-  const isOffer = (aside && at === 0) || terms[at + 1]?.kind === "option";
+  const comesFirst = skipping(["length", "describing", "filler"], terms, 0) === terms[at];
+  const isOffer = (aside && comesFirst) || terms[at + 1]?.kind === "option";
   const isDrop = ways.every(({ name }) => ["jump", "slide", "downclimb"].includes(name.type));
   return (terms[at] as Name).type === "rappel" && isOffer && isDrop && !isDenied(terms, at);
 }
@@ -99,8 +72,10 @@ export function readDetails(draft: Draft, clause: Clause, head?: Name): void {
     const remarkFollows = ["word", "negation", "option"].includes(wordAfter(terms, at)?.kind ?? "");
     let quoted = true;
 
-    if (term === head) quoted = false;
-    else if (term.kind === "escape" && !isDenied(terms, at)) {
+    if (term === head) {
+      if (head.wording) note.push(head.wording);
+      quoted = false;
+    } else if (term.kind === "escape" && !isDenied(terms, at)) {
       // "dernière échappatoire" reads whole in the note, and a second escape in the first one's.
       if (prose) note.push(term);
       if (fields.escapeRoute) draft.escapeNote.push(term);
@@ -111,22 +86,18 @@ export function readDetails(draft: Draft, clause: Clause, head?: Name): void {
     } else if (term.kind === "pool") {
       if (!isDenied(terms, at)) fields.pool = term.pool;
     } else if (term.kind === "length") {
-      const copies = copiesAt(terms, at, head);
+      const copies = copiesAt(terms, at, way.name);
       if (copies) draft.copies = copies;
-      else if (!subject && !measuresOther(terms, at, head) && (term.unit || !prose || !way.name.figure)) {
-        const weight = prose ? "mention" : weigh(terms, at, clause);
-        way.lengths.push({ figure: term, weight });
-        quoted = weight === "mention" || terms[at - 1]?.kind === "about";
-      }
-      quoted &&= !copies;
+      quoted = !copies && addLength(way, clause, at, { head, prose, subject });
     } else if (term.kind === "name" && offersRappel(draft, clause, at)) {
-      way = { name: term, lengths: [] };
+      const figure = term.figure ? undefined : lengthBefore(terms, at);
+      way = { name: term, lengths: figure ? [{ figure, weight: "sure" }] : [], unlikely: [] };
       draft.ways.push(way);
     } else if (isMeasuredRappel(term)) {
       if (term.figure && !term.ranked) way.lengths.push({ figure: term.figure, weight: "mention" });
     } else if (term.kind === "times") {
       quoted = ![at - 1, at + 1].some(
-        (side) => terms[side]?.kind === "length" && copiesAt(terms, side, head),
+        (side) => terms[side]?.kind === "length" && copiesAt(terms, side, way.name),
       );
     } else if (!prose && term.kind === "bank") {
       draft.banks.push({ ...term, way });

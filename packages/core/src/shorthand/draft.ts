@@ -1,5 +1,6 @@
 import type { Anchor, Bank, Hazard, ObstacleInput } from "../canyon/obstacle";
-import type { Figure, Name } from "./terms";
+import type { Figure } from "./figures";
+import type { Name } from "./names";
 import type { Span } from "./tokenizer";
 
 /** One way past an obstacle, with every number that may be its height. */
@@ -11,8 +12,16 @@ export type Way = {
     weight: "sure" | "soft" | "mention";
     /** It stands between two obstacles, so it may be a distance. */
     between?: true;
+    /** It follows "puis" or "then", so it may add to the length before. */
+    adds?: boolean;
   }[];
+  /** Lengths that seem to measure something else. They are offered only when there is no other. */
+  unlikely: Figure[];
 };
+
+export function hasHeight({ name, lengths }: Way): boolean {
+  return lengths.some(({ weight }) => weight !== "mention") || (name.figure !== undefined && !name.ranked);
+}
 
 /** All that the text says of one obstacle, before contradictions are settled. */
 export type Draft = {
@@ -36,9 +45,11 @@ export type Draft = {
   >;
 };
 
+export const createWay = (name: Name): Way => ({ name, lengths: [], unlikely: [] });
+
 export function createDraft(name: Name): Draft {
   return {
-    ways: [{ name, lengths: [] }],
+    ways: [createWay(name)],
     spans: [],
     copies: 1,
     banks: [],

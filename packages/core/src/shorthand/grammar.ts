@@ -1,9 +1,10 @@
-import type { Clause } from "./clauses";
+import { type Clause, isOnward, loneLength } from "./clauses";
 import { readDetails } from "./details";
-import { createDraft, type Draft, lastWay } from "./draft";
-import { findHead, type Head, loneLength, spanOf } from "./heads";
-import type { Figure } from "./terms";
+import { createDraft, createWay, type Draft, hasHeight, lastWay } from "./draft";
+import type { Figure } from "./figures";
+import { findHead, type Head, mayBeSameDrop, namesDrop, spanOf } from "./heads";
 import type { Span } from "./tokenizer";
+import type { Notation } from "./vocabulary";
 
 export type Reading = { drafts: Draft[]; unread: Span[] };
 
@@ -13,8 +14,9 @@ type State = Reading & {
   /** Clauses that come before their obstacle, such as a handline. */
   ahead: Clause[];
   distance?: Figure | undefined;
-  /** How many obstacles have been written as "R1 C25". */
-  labelled: number;
+  notation: Notation;
+  /** The rank of the last rappel that had one. */
+  lastRank: number;
 };
 
 const DETAIL_KINDS = ["bank", "anchor", "hazard", "pool", "escape"];
@@ -38,6 +40,7 @@ function addObstacle(state: State, clause: Clause, head: Head): Draft {
   for (const early of state.ahead) addDetails(draft, early);
   addDetails(draft, { ...clause, terms: clause.terms.filter((term) => term !== head.distance) }, head);
   state.drafts.push(draft);
+  if (head.name.ranked && head.name.figure?.values[0] === state.lastRank + 1) state.lastRank += 1;
   Object.assign(state, { current: draft, ahead: [], distance: undefined });
   return draft;
 }
@@ -47,7 +50,7 @@ function addWay(draft: Draft, clause: Clause, head: Head): boolean {
   const { name } = head;
   if (head.distance) return false;
   const same = draft.ways.find((way) => way.name.type === name.type);
-  if (!same) draft.ways.push({ name, lengths: [] });
+  if (!same) draft.ways.push(createWay(name));
   else if (clause.lead === "or" && name.figure && same === lastWay(draft)) {
     same.lengths.push({ figure: name.figure, weight: "sure" });
     // Both numbers are heights, or the first would be taken for a rank.
@@ -62,21 +65,22 @@ function replaceByPitch(draft: Draft, clause: Clause, head: Head): void {
   const { name, lengths } = draft.ways[0];
   draft.note.push(name, ...lengths.map(({ figure }) => figure));
   draft.fall = draft.ways[0];
-  draft.ways = [{ name: head.name, lengths: [] }];
+  draft.ways = [createWay(head.name)];
   addDetails(draft, clause, head);
 }
 
 /** The "R1" of "R1 C25", which is no obstacle of its own. */
-function isLabel({ ways: [{ name, lengths }, other] }: Draft, rank: number): boolean {
-  return name.ranked === true && name.figure?.values[0] === rank && lengths.length === 0 && !other;
+function isLabel({ notation, lastRank }: State, { ways: [{ name, lengths }, other] }: Draft): boolean {
+  const rank = name.ranked && name.figure?.values[0];
+  return Boolean(rank) && (notation === "en" || rank === lastRank) && lengths.length === 0 && !other;
 }
 
 /** A length alone is the way to the next obstacle, unless the last one may still be waiting for its height. */
 function readLoneLength(state: State, clause: Clause, length: Figure, obstacleFollows: boolean): void {
   const way = state.current && lastWay(state.current);
   const isDrop = way !== undefined && way.name.type !== "walk" && way.name.type !== "swim";
-  const stated = way?.lengths.some(({ weight }) => weight !== "mention");
-  const lacksHeight = isDrop && !stated && (!way.name.figure || way.name.ranked) && length.unit !== "km";
+  const leadsOn = clause.terms.some(isOnward) || ["km", "mi", "yd"].includes(length.unit ?? "");
+  const lacksHeight = isDrop && !hasHeight(way) && !leadsOn;
   const between = obstacleFollows && ["comma", "then"].includes(clause.lead) && !clause.aside;
   if (
     clause.lead !== "line" &&
@@ -93,10 +97,20 @@ function readLoneLength(state: State, clause: Clause, length: Figure, obstacleFo
   }
 }
 
-function readLine(state: State, clauses: readonly Clause[]): void {
+function findHeads(clauses: readonly Clause[]): ReturnType<typeof findHead>[] {
   const heads = clauses.map((clause, at) =>
     findHead(clause, { previous: clauses[at - 1], next: clauses[at + 1] }),
   );
+  const named = heads.flatMap((head, at) => (typeof head === "object" ? [at] : []));
+  const [first = 0, second = 0] = named;
+  if (named.length === 2 && mayBeSameDrop(clauses[first] as Clause, clauses[second] as Clause))
+    // A second rappel competes for the height, while a jump is neither added nor hidden in a note.
+    heads[second] = (heads[second] as Head).name.type === "rappel" ? undefined : "unreadable";
+  return heads;
+}
+
+function readLine(state: State, clauses: readonly Clause[]): void {
+  const heads = findHeads(clauses);
   const isObstacle = heads.map((head) => typeof head === "object");
   const [firstObstacle, lastObstacle] = [isObstacle.indexOf(true), isObstacle.lastIndexOf(true)];
   let inPitches = false;
@@ -107,8 +121,13 @@ function readLine(state: State, clauses: readonly Clause[]): void {
     const { current } = state;
     const length = loneLength(clause);
     const isHandline = terms[0]?.kind === "handline" && !clause.prose && !clause.aside;
+    // "échappatoire RD, 20 min de marche" is the walk out.
+    const walksOut =
+      current?.inEscape && lead === "comma" && typeof head === "object" && head.name.type === "walk";
 
-    if (head === "unreadable") giveUp(state, spanOf(clause));
+    if (walksOut) addDetails(current, clause);
+    else if (head === "unreadable" || (at < firstObstacle && namesDrop(clause)))
+      giveUp(state, spanOf(clause));
     else if (head) {
       const joins = current && at > firstObstacle && state.ahead.length === 0 && !state.distance;
       const isRappel = head.name.type === "rappel";
@@ -126,13 +145,12 @@ function readLine(state: State, clauses: readonly Clause[]): void {
         inPitches = true;
       } else if (
         joins &&
-        lead === "space" &&
+        (lead === "space" || lead === "comma") &&
         isRappel &&
-        !head.name.ranked &&
+        !(head.name.ranked && head.name.figure) &&
         !head.distance &&
-        isLabel(current, state.labelled + 1)
+        isLabel(state, current)
       ) {
-        state.labelled += 1;
         current.ways[0].name = head.name;
         addDetails(current, clause, head);
       } else if (!(joins && (lead === "slash" || lead === "or") && addWay(current, clause, head))) {
@@ -162,8 +180,8 @@ function isDetailLine({ terms, aside }: Clause): boolean {
   return aside || isOption || DETAIL_KINDS.includes(first?.kind ?? "");
 }
 
-export function readLines(lines: readonly Clause[][]): Reading {
-  const state: State = { drafts: [], unread: [], ahead: [], labelled: 0 };
+export function readLines(lines: readonly Clause[][], notation: Notation): Reading {
+  const state: State = { drafts: [], unread: [], ahead: [], notation, lastRank: 0 };
   for (const clauses of lines) readLine(state, clauses);
   giveUp(state);
   return state;

@@ -1,7 +1,9 @@
 import { MAX_HEIGHT_M, type ObstacleType } from "../canyon/obstacle";
 import { METRES_PER } from "../entry/number";
-import { type Clause, isMeasuredRappel, startsProse } from "./clauses";
-import type { Length, Name, Term } from "./terms";
+import { type Clause, startsProse } from "./clauses";
+import { figureOf } from "./context";
+import type { Name } from "./names";
+import type { Length, Term } from "./terms";
 import type { Span } from "./tokenizer";
 
 /** The obstacle that a clause names, and the distance written before it. */
@@ -22,9 +24,11 @@ export function spanOf({ terms, link }: Clause): Span {
   return { start: (isWord ? link : (terms[0] as Term)).start, end: (terms.at(-1) as Term).end };
 }
 
-export function loneLength({ terms }: Clause): Length | undefined {
-  const [term, ...others] = terms.filter(({ kind }) => kind !== "about" && kind !== "filler");
-  return term?.kind === "length" && others.length === 0 ? term : undefined;
+/** It gives some obstacle a height, so it cannot pass for a mere remark. */
+export function namesDrop({ terms }: Clause): boolean {
+  return terms.some(
+    (term, at) => term.kind === "name" && GREATEST_HEIGHT_M[term.type] && figureOf(terms, at),
+  );
 }
 
 function isPlausible({ type, figure, ranked }: Name): boolean {
@@ -53,9 +57,14 @@ function judgeJump(
   const measured = name.figure !== undefined || terms.some((term) => term.kind === "length" && term.unit);
   if (terms.some(({ kind }) => kind === "option")) return measured && lead === "line" ? "head" : "remark";
   if (lead === "space" && previous?.prose) return "unreadable";
+  // "then jump the last 3m" is the end of the drop before.
+  const height = terms.findIndex(({ kind }) => kind === "length");
+  if (lead === "then" && !name.figure && height > 0 && terms.slice(0, height).some(startsProse))
+    return "unreadable";
   if (lead === "line" || lead === "then") return measured || !clause.prose ? "head" : "unreadable";
   if (name.code && measured) return "head";
   if (clause.prose) return name.figure ? "unreadable" : "remark";
+  if (!measured && terms[0]?.kind === "describing") return "remark";
   return measured ? "head" : "unreadable";
 }
 
@@ -66,14 +75,16 @@ export function findHead(clause: Clause, neighbours: Neighbours): Head | "unread
   const name = terms[at];
   if (aside || !name) return undefined;
   if (name.kind === "foreign") return "unreadable";
-  if (name.kind !== "name") return lead === "then" && terms.some(isMeasuredRappel) ? "unreadable" : undefined;
+  const goesOn = lead === "then" || (terms[0]?.kind === "level" && terms[0].level === "below");
+  if (name.kind !== "name") return goesOn && namesDrop(clause) ? "unreadable" : undefined;
   if (!isPlausible(name)) return "unreadable";
 
   const lengths = terms.filter((term) => term.kind === "length");
   if (name.type === "rappel") {
     // "C12, rappel guidé" is still about the C12.
+    const isWorded = clause.prose || terms.some(({ kind }) => kind === "describing");
     const isRemark =
-      !name.figure && lengths.length === 0 && clause.prose && lead !== "line" && lead !== "then";
+      !name.figure && lengths.length === 0 && isWorded && !["line", "then", "or"].includes(lead);
     if (isRemark) return undefined;
   } else if (name.type !== "swim" && name.type !== "walk") {
     const verdict = judgeJump(name, clause, neighbours);
@@ -86,4 +97,23 @@ export function findHead(clause: Clause, neighbours: Neighbours): Head | "unread
   if (!first.unit || first.doubtful) return "unreadable";
   // "200m C25" is a distance and a height, while "25m R1" is a height and a rank.
   return { name, distance: !name.ranked || lengths.length > 1 ? first : undefined };
+}
+
+/** The first name in a clause, with its height or 0. */
+function dropIn({ terms }: Clause): { name: Name; metres: number } {
+  const name = terms.find((term) => term.kind === "name") as Name;
+  const length = terms.find((term): term is Length => term.kind === "length" && term.unit !== undefined);
+  const figure = name.ranked ? length : (name.figure ?? length);
+  return { name, metres: (figure?.values[0] ?? 0) * METRES_PER[figure?.unit ?? "m"] };
+}
+
+/** "C8, beau saut de 8 m" and "cascade de 25 m, rappel de 30 m" may each be one drop or two. */
+export function mayBeSameDrop(first: Clause, second: Clause): boolean {
+  const [fall, way] = [dropIn(first), dropIn(second)];
+  const isWayDown =
+    way.name.type === "rappel"
+      ? fall.name.needsNumber && !way.name.needsNumber
+      : way.name.type === "jump" || way.name.type === "slide";
+  const areAlike = fall.metres > 0 && way.metres * 2 >= fall.metres;
+  return fall.name.type === "rappel" && second.lead === "comma" && !way.name.code && !!isWayDown && areAlike;
 }

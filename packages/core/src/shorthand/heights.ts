@@ -1,7 +1,8 @@
 import { METRES_PER } from "../entry/number";
 import type { Way } from "./draft";
+import type { Figure } from "./figures";
 import { GREATEST_HEIGHT_M } from "./heads";
-import type { Figure, Term } from "./terms";
+import type { Name } from "./names";
 import type { Span } from "./tokenizer";
 import type { Notation } from "./vocabulary";
 
@@ -11,15 +12,16 @@ export type Height = {
   candidatesM: number[];
   /** Numbers that did not become the height, for the note. */
   leftOver: Span[];
+  /** A height was written, but in no form that could be read or offered. */
+  illegible?: boolean;
 };
 
 /** A rank this small needs no explaining in an English list, even one that starts part-way. */
 const SMALL_RANK = 9;
 
 function toMetres(value: number, unit: Figure["unit"]): number {
-  return unit === "ft"
-    ? Math.round(value * METRES_PER.ft * 10) / 10
-    : Number((value * METRES_PER[unit ?? "m"]).toFixed(2));
+  const isMetric = !unit || unit === "m" || unit === "km";
+  return Number((value * METRES_PER[unit ?? "m"]).toFixed(isMetric ? 2 : 1));
 }
 
 /** A distance needs its unit. */
@@ -27,11 +29,10 @@ export function lengthM(figure: Figure | undefined): number | null {
   return figure?.unit && !figure.doubtful ? toMetres(figure.values[0] ?? 0, figure.unit) : null;
 }
 
-/** The height of a rappel that a remark speaks of, or 0. A small number after an R is taken for its rank. */
-export function mentionedRappelM(term: Term): number {
-  if (term.kind !== "name" || term.type !== "rappel" || !term.figure) return 0;
-  const [value = 0] = term.figure.values;
-  return term.ranked && value <= SMALL_RANK ? 0 : toMetres(value, term.figure.unit);
+/** The height that a remark gives a rappel, or 0. A small number after an R is taken for its rank. */
+export function rappelHeightM({ type, ranked }: Name, { values, unit }: Figure): number {
+  const value = values.at(-1) ?? 0;
+  return type !== "rappel" || (ranked && !unit && value <= SMALL_RANK) ? 0 : toMetres(value, unit);
 }
 
 const numberOf = ({ name }: Way): number => name.figure?.values[0] ?? 0;
@@ -102,13 +103,22 @@ export function createHeightReader(ways: readonly Way[], notation: Notation): (w
     const sharedUnit = every.find(({ unit }) => unit)?.unit;
     const readings = ({ values, unit = sharedUnit }: Figure): number[] =>
       values.flatMap((value) => (!unit && usesFeet ? [toMetres(value, "ft"), value] : toMetres(value, unit)));
-    const firm = [...own, ...weighing("sure")];
+    // In "C45 (15+30)" the stages only say how the height divides, unless they add up to more.
+    const stated = [...own, ...weighing("sure")];
+    const firm = stated.some(({ staged }) => !staged) ? stated.filter(({ staged }) => !staged) : stated;
     const claims = firm.length > 0 && verdict !== "either" ? firm : [...firm, ...weighing("soft")];
     const claimed = claims.flatMap(readings);
     const tallest = claimed.reduce((a, b) => Math.max(a, b), 0);
     // A remark may give a part of the drop, but a greater length in it may be the drop's true height.
-    const rivals = every.flatMap(readings).filter((metres) => metres > tallest && metres <= greatest);
-    const all = [...new Set([...claimed, ...rivals])].sort((a, b) => a - b);
+    // So may the sum, in "60ft to a ledge, then 90ft".
+    const added = lengths.flatMap(({ figure, adds }) => (adds && figure !== every[0] ? [figure] : []));
+    const stages = added.length > 0 ? [every[0] as Figure, ...added] : [];
+    const total = stages.reduce((sum, stage) => sum + (readings(stage)[0] ?? 0), 0);
+    const rivals = [...every.flatMap(readings), toMetres(total, "m")].filter(
+      (metres) => metres > tallest && metres <= greatest,
+    );
+    const lastResort = every.length === 0 ? way.unlikely.flatMap(readings) : [];
+    const all = [...new Set([...claimed, ...rivals, ...lastResort])].sort((a, b) => a - b);
     const candidatesM = all.filter((metres) => metres > 0 && metres <= greatest);
 
     // "25 m (80 ft)" is one height, rounded twice.
@@ -123,6 +133,6 @@ export function createHeightReader(ways: readonly Way[], notation: Notation): (w
         leftOver: every.filter((figure) => !claims.includes(figure)),
       };
     }
-    return { heightM: null, candidatesM, leftOver };
+    return { heightM: null, candidatesM, leftOver, illegible: every.length > 0 && all.length === 0 };
   };
 }

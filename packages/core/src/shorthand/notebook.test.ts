@@ -56,13 +56,14 @@ const NOTEBOOK = {
     en two jumps of 3m => jump 3 | jump 3
     fr C60 en 2 rappels de 30m => rappel 60 «en» | unread «2 rappels de 30m»
     fr C20, 3 rappels de 10m, S4 => rappel 20 | jump 4 | unread «3 rappels de 10m»
-    fr 3 rappels de 10m, 20m et 35m => unread «3 rappels de 10m, 20m et 35m»
+    fr 3 rappels de 10m, 20m et 35m => rappel 10 | rappel 20 | rappel 35
+    fr 3 rappels de 10m et 35m => unread «3 rappels de 10m et 35m»
     fr 2 rappels de 30m max => unread «2 rappels de 30m max»
-    fr S4, deux grands rappels de 40m => jump 4 «deux grands» | unread «rappels de 40m»
+    fr S4, deux grands rappels de 40m => jump 4 | unread «deux grands rappels de 40m»
     fr petit saut 3m, grande cascade de 45m RD => jump 3 «petit» | rappel 45 right «grande»
     fr C12, petit saut possible => rappel 12 «petit saut possible»
     fr S4, enchaîner sur la C40 => jump 4 «enchaîner sur la C40» | unread «C40»
-    fr C10, nage, belle cascade de 45m => rappel 10 | swim ? «belle cascade de 45m» | unread «cascade de 45m»
+    fr C10, nage, belle cascade de 45m => rappel 10 | swim ? | rappel 45 «belle»
     fr S4, vue sur la C30¶C30 => jump 4 «vue sur la C30» | rappel 30
     en 25m rappel, 4m jump, SL 6m, DC 15ft => rappel 25 | jump 4 | slide 6 | downclimb 4.6
     en Final abseil 60 feet => rappel 18.3 «Final»
@@ -95,15 +96,15 @@ const NOTEBOOK = {
     fr C10/12 RG => rappel ? {10 12} left «C10/12»
     fr C10 ou C12 => rappel ? {10 12} «C10 ou C12»
     fr rappel de 25 à 30 m => rappel ? {25 30} «rappel de 25 à 30 m»
-    fr C20 (25 m depuis l'arbre) => rappel ? {20 25} «C20, 25 m depuis l'arbre»
+    fr C20 (25 m depuis l'arbre) => rappel ? {20 25} natural «C20, 25 m depuis l'arbre»
     fr C20, en fait 25m => rappel ? {20 25} «C20, en fait 25m»
     fr C>30 => rappel ? {30} «>30»
-    fr C1O RG => rappel ? left «C1O»
+    fr C1O RG => unread «C1O RG»
     fr R1 chaîne à 3m => rappel ? {3} chain «à 3m»
     en R1 80-100ft => rappel ? {24.4 30.5} «80-100ft»
     en R1 80ft, J10 => rappel 24.4 | jump ? {3 10} «J10»
     en R1 ledge at 10m => rappel ? {10} «ledge at 10m»
-    en R3 1,200ft => rappel ? «1,200ft»
+    en R3 1,200ft => unread «R3 1,200ft»
     en R1 25m (80ft) => rappel 25`,
   "lengths of other things": `
     fr C20 corde 50m => rappel 20 «corde 50m»
@@ -114,7 +115,7 @@ const NOTEBOOK = {
     en R1 tree 5m back, 25m => rappel 25 natural «tree 5m back»
     en R1 200ft, needs 400ft of rope => rappel 61 «needs 400ft of rope»
     en R1: 2-stage rappel, 120ft => rappel 36.6 «2-stage rappel»
-    en R1 rope 60m => rappel ? «rope 60m»`,
+    en R1 rope 60m => rappel ? {60} «rope 60m»`,
   distances: `
     fr C12 - 200m - C25¶1,2 km¶C8¶50m C4 => rappel 12 | +200 rappel 25 | +1200 rappel 8 | +50 rappel 4
     fr R17¶200 m¶R12 => rappel 17 | +200 rappel 12
@@ -128,7 +129,7 @@ const NOTEBOOK = {
     fr C10 RG/S8 RD => rappel 10 /jump 8 left «S8 RD»
     fr C5/C5/C20 => rappel 5 | rappel 5 | rappel 20
     fr S5 (C6) => rappel 6 /jump 5 «C6»
-    fr S5, rappel possible => rappel ? /jump 5 «rappel possible»
+    fr S5, rappel possible => rappel ? {5} /jump 5 «rappel possible»
     fr C60 en deux = R25 RD + R35 RG, S3 => rappel 25 right «C60 en deux» | rappel 35 left belay | jump 3
     fr C70 = C10 + C20 => rappel 10 «C70» | rappel 20 belay | unread «C70»
     en R1 10m or 8m jump => rappel 10 /jump 8`,
@@ -174,6 +175,63 @@ const NOTEBOOK = {
     fr C12 pas d'échappatoire => rappel 12 «pas d'échappatoire»
     en R1 20m into deep pool, escape TR below => rappel 20 deep-pool escape-right-below «into deep pool»
     en R1 20m keeper pothole escape => rappel 20 «keeper pothole escape»`,
+  "describing words and sentences": `
+    fr beau toboggan de 8 m¶désescalade facile de 3 m¶2e rappel 18m RD => slide 8 «beau» | downclimb 3 «facile» | rappel 18 right «2e»
+    fr rappel d’environ 25 m¶cascade d’une hauteur de 30 m¶La cascade finale fait 55 m => rappel 25 «environ 25 m» | rappel 30 | rappel 55 «finale»
+    fr C20 suivie d’une C15, suivi d'un toboggan de 5 m => rappel 20 | rappel 15 | slide 5
+    fr Grande cascade (60m)¶Cascade de la Sorcière 32m => rappel 60 «Grande» | rappel ? {32} «de la Sorcière 32m»
+    fr C10, bief 30 m, C5¶10 min de marche¶50 m plus loin, C8 => rappel 10 | swim ? «30 m» | +30 rappel 5 | walk ? «10 min» | +50 rappel 8
+    fr « C12 » puis "S4"¶1️⃣ T3 => rappel 12 | jump 4 | slide 3
+    fr saut 1m50¶rappel de vingt-cinq mètres => jump 1.5 | unread «rappel de vingt-cinq mètres»
+    fr plus haute cascade : 40 m¶Marche d'approche 30 min => unread «plus haute cascade : 40 m» | unread «Marche d'approche 30 min»
+    fr S4, vue sur la grande C30¶C30 => jump 4 «vue sur la grande C30» | rappel 30
+    fr C20, juste après il y a une C15 => rappel 20 «juste après il y a une C15» | unread «C15»
+    fr On descend un rappel de 12 m. Après 200 m de marche, C40 => rappel 40 «Après 200 m de marche» | unread «On descend un rappel de 12 m»
+    en a 100-foot rappel¶big 40m waterfall¶long swim¶The last abseil is about 25 metres => rappel 30.5 | rappel 40 «big» | swim ? «long» | rappel 25 «The last, about 25 metres»
+    en R1: 80ft rappel¶R2 - 20ft rappel¶R3: rappel 25m¶R4 is 90 ft => rappel 24.4 «rappel» | rappel 6.1 | rappel 25 | rappel 27.4
+    en R1 - 25m R2 - 30m => rappel 25 | rappel 30
+    en R1 5'6"¶200 yards downstream¶R2 60+ ft => rappel 1.7 | +182.9 rappel ? {18.3} «60+ ft»
+    en R1: 25m anchor on the left => rappel 25 «anchor on the left»
+    en R1 20ft. Round the corner is a 120ft rappel => rappel 6.1 «Round the corner is a 120ft rappel» | unread «120ft rappel»
+    en R1 20m then jump the last 3m => rappel 20 | unread «then jump the last 3m»
+    en R3-R5 short drops => unread «R3-R5 short drops»
+    en R1 & R2: 20ft each => rappel ? | rappel 6.1 | unread «each»`,
+  "series and stages": `
+    en two 30ft rappels¶2 x 15m abseils => rappel 9.1 | rappel 9.1 | rappel 15 | rappel 15
+    en two raps, 20ft and 60ft => rappel 6.1 | rappel 18.3
+    fr trois petits sauts de 2m¶C5 (x2) => jump 2 «petits» | jump 2 «petits» | jump 2 «petits» | rappel 5 | rappel 5
+    fr 2 rappels de 10 et 25 m => rappel 10 | rappel 25
+    fr C45 (15+30)¶C80 fractionnable 30+50 => rappel 45 «15+30» | rappel 80 «fractionnable 30+50»
+    fr C45 (15+32) => rappel ? {45 47} «C45, 15+32»
+    fr C15+30 => rappel ? {30 45} «C15+30»
+    fr C12 + 200m + C25 + 2 spits => rappel 12 | +200 rappel 25 double_bolt
+    fr R1 en 2 longueurs de 30 m => rappel ? {30 60} «en 2 longueurs de 30 m»
+    en R2 two-stage 60ft + 40ft => rappel ? {18.3 30.5} «two-stage 60ft + 40ft»
+    en R1 60ft + 40ft, R2 20ft => rappel ? {18.3 30.5} «60ft + 40ft» | rappel 6.1
+    en R1 100ft then 20ft to the ground => rappel ? {30.5 36.6} «100ft then 20ft to the ground»
+    en R1 two 30ft stages¶R2 2x30m => rappel ? {9.1 18.3} «two 30ft stages» | rappel ? {30 60} «2x30m»
+    en R1 50m, two 60m ropes => rappel 50 «two 60m ropes»`,
+  "one drop or two": `
+    fr C8, beau saut de 8 m => rappel 8 | unread «beau saut de 8 m»
+    fr C12, petit saut de 3 m => rappel 12 | jump 3 «petit»
+    fr Cascade de 25 m, rappel de 30 m => rappel ? {25 30} «Cascade de 25 m, rappel de 30 m»
+    fr T10 évitable par C12 RG => rappel 12 /slide 10 left
+    fr C1=12m C2=30m => rappel 12 | rappel 30
+    en Jump 5m (6m rappel from tree) => rappel 6 /jump 5 «6m rappel from tree»
+    en 5m downclimb or short rappel => rappel ? {5} /downclimb 5 «short»
+    en Abseil or jump 8m => rappel ? {8} /jump 8`,
+  exits: `
+    en R1 20m, exit right¶R2 8m¶Exit on the left by a gully => rappel 20 escape-right | rappel 8 escape-left <by a gully>
+    en R1 20m into a deep pool, exit left => rappel 20 deep-pool «into a deep pool, exit left»
+    fr C12 sortie rive droite¶C8 sortie de vasque RD¶C5 pas de sortie RG => rappel 12 escape-right | rappel 8 «sortie de vasque RD» | rappel 5 «pas de sortie RG»
+    fr C12, échappatoire RD, 200m de marche => rappel 12 escape-right <200m de marche>`,
+  tables: `
+    en #\tType\tHeight (ft)¶1\tRappel\t80¶2\tDownclimb\t10 => rappel 24.4 | downclimb 3
+    en Rap\tLength\tAnchor¶1\t60'\tchain¶2\t25'\ttree => rappel 18.3 chain | rappel 7.6 natural «tree»
+    fr Obstacle;Hauteur;Remarque¶Cascade;14;rive droite¶Saut;3; => rappel 14 right | jump 3
+    fr Hauteur;Type¶12;rappel¶4;saut => rappel 12 | jump 4
+    fr | Type | Hauteur |¶|---|---|¶| Cascade | 12 | => rappel 12
+    fr Type\tHauteur\tCorde¶C\t12\t30¶C\t\t60 => rappel 12 «30» | rappel ? «60» | unread «Type\tHauteur\tCorde»`,
 };
 
 describe.each(Object.entries(NOTEBOOK))("%s", (_, rows) => {

@@ -1,11 +1,15 @@
 import { MAX_OBSTACLES, type ObstacleInput, obstacleInputSchema } from "../canyon/obstacle";
 import { splitClauses } from "./clauses";
+import { inContext } from "./context";
 import type { Draft } from "./draft";
 import { readLines } from "./grammar";
-import { createHeightReader, lengthM, mentionedRappelM } from "./heights";
+import { createHeightReader, lengthM } from "./heights";
 import { withoutListMarkers } from "./listMarkers";
+import { missedRappels } from "./mentions";
+import { withSeries } from "./series";
 import { settle } from "./settle";
-import { type Name, readTerms } from "./terms";
+import { withoutTables } from "./tables";
+import { readTerms } from "./terms";
 import { type Span, tokenize, visibleText } from "./tokenizer";
 import type { Notation } from "./vocabulary";
 
@@ -47,8 +51,10 @@ function quoteUnread(text: string, spans: Span[]): string[] {
 export function parseShorthand(typed: string, notation: Notation): Shorthand {
   if (typed.length > MAX_TEXT_LENGTH) return { obstacles: [], unread: [typed], competing: [] };
   const text = visibleText(typed);
-  const lines = withoutListMarkers(tokenize(text)).map((tokens) => readTerms(tokens, notation));
-  const { drafts, unread } = readLines(lines.map(splitClauses));
+  const lines = withoutListMarkers(withoutTables(text, tokenize(text), notation)).map((tokens) =>
+    inContext(withSeries(readTerms({ tokens, notation }))),
+  );
+  const { drafts, unread } = readLines(lines.map(splitClauses), notation);
   const heightOf = createHeightReader(
     drafts.flatMap(({ ways, fall }) => (fall ? [fall, ...ways] : ways)),
     notation,
@@ -63,14 +69,14 @@ export function parseShorthand(typed: string, notation: Notation): Shorthand {
   }
 
   drafts.forEach((draft, at) => {
-    const { fields, candidatesM = [] } = settled[at] ?? {};
+    const { fields, candidatesM = [], illegible } = settled[at] ?? {};
     const distance =
       settled[at - 1]?.claimsNextLine && drafts[at - 1]?.followedBy === draft.distance
         ? undefined
         : draft.distance;
     const distanceFromPrevM = lengthM(distance) ?? travelledM(drafts[at - 1]);
     const obstacle = fields && obstacleInputSchema.safeParse({ ...fields, distanceFromPrevM }).data;
-    if (!obstacle || obstacles.length + draft.copies > MAX_OBSTACLES) {
+    if (!obstacle || illegible || obstacles.length + draft.copies > MAX_OBSTACLES) {
       for (const span of [...draft.spans, ...(distance ? [distance] : [])]) unread.push(span);
       return;
     }
@@ -87,9 +93,6 @@ export function parseShorthand(typed: string, notation: Notation): Shorthand {
   const heads = new Set(
     drafts.flatMap(({ ways, fall }) => [...ways, ...(fall ? [fall] : [])].map(({ name }) => name)),
   );
-  // "S4, enchaîner sur la C40": left in a note, the longest rappel would not count for the rope.
-  const tallestM = Math.max(0, ...rappelsM);
-  for (const term of lines.flat())
-    if (!heads.has(term as Name) && mentionedRappelM(term) > tallestM) unread.push(term);
+  for (const span of missedRappels(lines, heads, rappelsM)) unread.push(span);
   return { obstacles, competing, unread: quoteUnread(text, unread) };
 }

@@ -7,6 +7,7 @@ export type Settled = {
   /** For `obstacleInputSchema`, which fills in the rest. */
   fields: { heightM: number | null } & Record<string, unknown>;
   candidatesM: number[];
+  illegible: boolean;
   /** The length on the next line may be its height, so it is not taken for a distance. */
   claimsNextLine: boolean;
 };
@@ -44,7 +45,7 @@ export function settle(text: string, draft: Draft, heightOf: (way: Way) => Heigh
   // What can be rappelled has the type rappel, so that the rope rule counts it.
   const main = ways.find(({ name }) => name.type === "rappel") ?? ways[0];
   const note = [draft.note, ...ways.map((way) => heightOf(way).leftOver)];
-  const { heightM, candidatesM } = heightOf(main);
+  const { heightM, candidatesM, illegible = false } = heightOf(main);
   const nextLineM = lengthM(followedBy) ?? 0;
   const claimsNextLine = heightM === null && nextLineM > 0 && nextLineM <= MAX_HEIGHT_M;
   if (claimsNextLine && followedBy) note.push([followedBy]);
@@ -53,6 +54,12 @@ export function settle(text: string, draft: Draft, heightOf: (way: Way) => Heigh
   const others = ways.filter((way) => way !== main);
   const barred = others.filter(({ name }) => name.type === "jump" && hazards.includes("no_jump"));
   note.push(barred.flatMap(({ name, lengths }) => [name, ...lengths.map(({ figure }) => figure)]));
+  const alternatives = others
+    .filter((way) => !barred.includes(way))
+    .map((way) => ({ type: way.name.type, heightM: heightOf(way).heightM }));
+  // In "abseil or jump 8m" the one height may be that of both ways.
+  const sharedM =
+    heightM === null && candidatesM.length === 0 ? alternatives.flatMap((way) => way.heightM ?? []) : [];
   const bank = bankOf(draft, main, note);
   const anchor = anchorOf(draft, note);
   return {
@@ -63,15 +70,14 @@ export function settle(text: string, draft: Draft, heightOf: (way: Way) => Heigh
       hazards,
       bank,
       anchor,
-      alternatives: others
-        .filter((way) => !barred.includes(way))
-        .map((way) => ({ type: way.name.type, heightM: heightOf(way).heightM })),
+      alternatives,
       note: quote(text, note.flat()),
       escapeNote: quote(text, draft.escapeNote),
     },
-    candidatesM: claimsNextLine
-      ? [...new Set([...candidatesM, nextLineM])].sort((a, b) => a - b)
-      : candidatesM,
+    candidatesM: [...new Set([...candidatesM, ...sharedM, ...(claimsNextLine ? [nextLineM] : [])])].sort(
+      (a, b) => a - b,
+    ),
+    illegible,
     claimsNextLine,
   };
 }

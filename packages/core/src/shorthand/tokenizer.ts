@@ -14,11 +14,25 @@ export type Token = Span & {
 // A word keeps the apostrophe of an elision, so that the "d" of "d'eau" is not a downclimb.
 // The "x" of "2xC10" is a word of its own.
 const TOKEN =
-  /(\d+(?:[.,]\d+)*)|((?<=\d ?)[xX](?=\p{L}{1,2}\d)|\p{L}[\p{L}\p{M}]*(?:['’](?=\p{L}))?)|[-=]+>|\S/gu;
+  /(\d+(?:[.,]\d+)*)|((?<=\d ?)[xX](?=\p{L}{1,2}\d)|\p{L}[\p{L}\p{M}]*(?:['’](?=\p{L}|$))?)|[-=]+>|\S/gu;
 const LINE = /[^\n\r\v\f\u0085\u2028\u2029]+/g;
 // A joiner between emoji, or between letters of other scripts, changes what is seen.
 const INVISIBLE = /(?!(?<=[^\0-\u02ff])(?:\u200c|\u200d))\p{Cf}|\ufe0f/gu;
-const SAME_MARK: Record<string, string> = { "’": "'", "′": "'", "‘": "'", "´": "'", "×": "x", "≈": "~" };
+const SAME_MARK: Record<string, string> = {
+  // The frame of a keycap emoji, which makes its digit a list number.
+  "\u20e3": ")",
+  "«": '"',
+  "»": '"',
+  "“": '"',
+  "”": '"',
+  "″": '"',
+  "’": "'",
+  "′": "'",
+  "‘": "'",
+  "´": "'",
+  "×": "x",
+  "≈": "~",
+};
 
 /** Without what cannot be seen or stored, and with full-width digits and letters as ordinary ones. */
 export function visibleText(text: string): string {

@@ -15,20 +15,30 @@ export type Meaning =
       /** The number after it may be its rank. */
       ranked?: true | undefined;
       /** Without a number it is only a word, as in a waterfall's name. */
-      needsNumber?: true;
+      needsNumber?: true | undefined;
+      plural?: true | undefined;
     }
-  | { kind: "bank"; bank: Bank }
+  /** A `side` is a bare "left", which gives a bank to an escape but not to an anchor. */
+  | { kind: "bank" | "side"; bank: Bank }
   /** `quoted` when the field does not say all that the words do. */
   | { kind: "anchor"; anchor: Anchor; quoted?: true; countable?: true }
   | { kind: "pool"; pool: NonNullable<ObstacleInput["pool"]> }
   | { kind: "hazard"; hazard: Hazard }
   | { kind: "level"; level: NonNullable<ObstacleInput["escapeAt"]> }
   | { kind: "link"; link: Link }
-  | { kind: "handline" | "escape" | "option" | "about" | "times" | "word" }
-  /** A little word, or a `mark` that only joins. */
-  | { kind: "filler"; mark?: true }
-  /** Something other than the drop, which a length beside it measures. */
-  | { kind: "subject"; trailing?: true; isAnchor?: true }
+  | { kind: "escape"; needsSide?: true }
+  | { kind: "count"; count: number }
+  | { kind: "handline" | "option" | "about" | "times" }
+  /** With `refers`, an obstacle named after it is being spoken of, and not added. */
+  | { kind: "word"; refers?: true }
+  /** Beside a name, it goes to the note without making a sentence of the rest. */
+  | { kind: "describing"; ordinal?: true }
+  /** What may be an obstacle but has no sure reading, such as "S5" in English. */
+  | { kind: "foreign" }
+  /** A little word, or a `mark` that only joins. One that `measures` may lead from a name to its height. */
+  | { kind: "filler"; mark?: true; measures?: true }
+  /** Something other than the drop, which a length beside it measures. `onward` makes that a distance. */
+  | { kind: "subject"; trailing?: true; onward?: true; isAnchor?: true; water?: true }
   /** `absent` denies that a thing is there, while the others warn against it. */
   | { kind: "negation"; absent?: true };
 
@@ -36,6 +46,8 @@ type Entries = [phrases: string, meaning: Meaning][];
 
 const named = (type: ObstacleType) => ({ kind: "name", type }) as const;
 const code = (type: ObstacleType) => ({ ...named(type), code: true }) as const;
+const plural = (type: ObstacleType) => ({ ...named(type), plural: true }) as const;
+const count = (count: number): Meaning => ({ kind: "count", count });
 const hazard = (hazard: Hazard): Meaning => ({ kind: "hazard", hazard });
 const link = (link: Link): Meaning => ({ kind: "link", link });
 
@@ -44,8 +56,8 @@ const CODES: Record<Notation, Entries> = {
   fr: [
     ["c", code("rappel")],
     ["s", code("jump")],
-    ["t|tob", code("slide")],
-    ["d|désesc", code("downclimb")],
+    ["t|tob|tobo|tobog", code("slide")],
+    ["d|désesc|désescal", code("downclimb")],
     ["dés", { ...code("downclimb"), needsNumber: true }],
     ["an", { kind: "anchor", anchor: "natural" }],
   ],
@@ -61,26 +73,48 @@ const CODES: Record<Notation, Entries> = {
 const SHARED: Entries = [
   ["r", { ...code("rappel"), ranked: true }],
   ["rappel|rap|abseil|ab|pitch", { ...named("rappel"), ranked: true }],
-  ["cascade|waterfall|drop", { ...named("rappel"), ranked: true, needsNumber: true }],
+  ["cascade|casc|waterfall|falls|drop", { ...named("rappel"), ranked: true, needsNumber: true }],
   ["saut|jump", named("jump")],
   ["toboggan|tobogan|slide", named("slide")],
-  ["désescalade|downclimb|down climb|down-climb|climb down", named("downclimb")],
-  ["nage|swim|swimmer", named("swim")],
-  ["marche|walk|hike|walking", named("walk")],
+  ["désescalade|downclimb|down climb|down-climb|climb down|scramble down", named("downclimb")],
+  ["nage|bief|swim|swimmer", named("swim")],
+  ["marche|marche en rivière|walk|hike|walking|wade|wading|boulder hopping|rock hopping", named("walk")],
+  ["rappels|cascades|raps|abseils|waterfalls", plural("rappel")],
+  ["sauts|jumps", plural("jump")],
+  ["toboggans|tobogans|slides", plural("slide")],
+  ["désescalades|downclimbs", plural("downclimb")],
+  ["deux|two", count(2)],
+  ["trois|three", count(3)],
+  ["quatre|four", count(4)],
+  ["cinq|five", count(5)],
+  [
+    "petit|petite|petits|petites|grand|grande|grands|grandes|gros|grosse|long|longue|court|courte|étroit|" +
+      "beau|bel|belle|beaux|belles|joli|jolie|jolis|jolies|superbe|magnifique|sympa|facile|délicat|délicate|" +
+      "finale|principale|guidé|arrosé|arrosée|sec|sèche|incliné|inclinée|" +
+      "small|little|big|large|short|narrow|nice|fun|great|lovely|beautiful|easy|awkward|tricky|cold|" +
+      "main|compulsory|guided|wet|dry|sloping|overhanging|free hanging|free-hanging",
+    { kind: "describing" },
+  ],
+  [
+    "premier|première|deuxième|second|seconde|troisième|dernier|dernière|first|third|next|last|final|another",
+    { kind: "describing", ordinal: true },
+  ],
 
   [
-    "rg|r.g.|rive gauche|tl|rl|ldc|dcl|true left|river left|canyon left|left bank",
+    "rg|r.g.|rive gauche|rive g|tl|rl|ldc|dcl|true left|river left|canyon left|left bank",
     { kind: "bank", bank: "left" },
   ],
   [
-    "rd|r.d.|rive droite|tr|rr|rdc|dcr|true right|river right|canyon right|right bank",
+    "rd|r.d.|rive droite|rive d|tr|rr|rdc|dcr|true right|river right|canyon right|right bank",
     { kind: "bank", bank: "right" },
   ],
+  ["gauche|left", { kind: "side", bank: "left" }],
+  ["droite|right", { kind: "side", bank: "right" }],
 
   ["chaîne|chaînes|chaîné|relais chaîné|chain|chains|chain anchor", { kind: "anchor", anchor: "chain" }],
   ["amarrage naturel|naturel|natural|natural anchor|nat", { kind: "anchor", anchor: "natural" }],
   [
-    "arbre|lunule|becquet|tree|thread|deadman|cairn anchor|chockstone",
+    "arbre|lunule|becquet|tree|log anchor|thread|deadman|cairn anchor|chockstone",
     { kind: "anchor", anchor: "natural", quoted: true },
   ],
   ["monopoint|mono-point|mono point|single bolt|one bolt|un point", { kind: "anchor", anchor: "bolt" }],
@@ -113,21 +147,21 @@ const SHARED: Entries = [
   ["ne pas descendre|ne descendez pas|do not descend|don't descend", hazard("do_not_descend")],
 
   [
-    "échappatoire|échapatoire|échap|échap.|échapp|éch|sortie possible|sortie de secours|escape|escape route|esc|emergency exit",
+    "échappatoire|échapatoire|échap|échap.|échapp|éch|réchappe|sortie possible|sortie de secours|escape|escape route|esc|emergency exit",
     { kind: "escape" },
   ],
+  ["sortie|exit", { kind: "escape", needsSide: true }],
   ["avant|en haut|au-dessus|en amont|above|before|at the top", { kind: "level", level: "above" }],
   ["après|en bas|au pied|en dessous|en aval|below|after|at the bottom", { kind: "level", level: "below" }],
 
   [
-    "corde|cordes|rope|ropes|sangle|webbing|belay|rebelay|déviation|vasque|bief|pool|" +
+    "corde|cordes|rope|ropes|sangle|webbing|belay|rebelay|déviation|dévia|" +
       "alt|altitude|elevation|walk around|walk off",
     { kind: "subject" },
   ],
-  [
-    "de corde|of rope|de profondeur|deep|plus loin|further|later|back|away|upstream|downstream",
-    { kind: "subject", trailing: true },
-  ],
+  ["vasque|marmite|pool|pothole", { kind: "subject", water: true }],
+  ["de corde|of rope|de profondeur|deep|back|away|upstream", { kind: "subject", trailing: true }],
+  ["plus loin|further|further on|later|downstream", { kind: "subject", trailing: true, onward: true }],
   ["relais|amarrage|amarrages|anchor|anchors", { kind: "subject", isAnchor: true }],
   ["pas|non|sans|aucun|aucune|no|not|without", { kind: "negation", absent: true }],
   [
@@ -136,41 +170,39 @@ const SHARED: Entries = [
     { kind: "negation" },
   ],
   ["possible|sautable|optional|option|?", { kind: "option" }],
-  ["~|env|env.|environ|about|approx|approx.|ca", { kind: "about" }],
+  ["~|env|env.|environ|about|roughly|approximately|approx|approx.|ca", { kind: "about" }],
   ["x|*", { kind: "times" }],
-  ["de|d'|du|la|le|l'|un|une|en|sur|avec|depuis|a|the|of|on|off|from|with|n°", { kind: "filler" }],
+  [
+    "de|d'|d'une hauteur de|haut de|haute de|hauteur|fait|of|is|drops|height",
+    { kind: "filler", measures: true },
+  ],
+  ["du|la|le|l'|un|une|en|sur|avec|depuis|a|the|on|off|from|with|n°", { kind: "filler" }],
+  ["chacun|chacune|each", { kind: "foreign" }],
+  [
+    "plus grand|plus grande|plus haut|plus haute|plus long|max|longest|highest|tallest|biggest",
+    { kind: "word", refers: true },
+  ],
   [":|#", { kind: "filler", mark: true }],
   // Phrases that hold a word from above without its meaning.
   [
     "pothole escape|keeper escape|rappel de corde|pas de vasque profonde|" +
-      "plus grande cascade|plus grand rappel|rappel max|cascade max|longest rappel|longest rap|max rappel",
+      "rappel max|cascade max|marche d'approche|marche de retour|marche retour|walk in|walk out|hike in|hike out",
     { kind: "word" },
   ],
 
   [',|;|.|-|•|·|…|"', link("comma")],
-  ["+|&|->|puis|et|ensuite|suivi de|suivie de|suivi d'|suivie d'|then|and|followed by", link("then")],
+  [
+    "+|&|->|puis|et|ensuite|enfin|suivi de|suivie de|suivi d'|suivie d'|" +
+      "on attaque par|on commence par|on termine par|on finit par|" +
+      "then|and|finally|followed by|then there is|the canyon starts with|start with|finish with",
+    link("then"),
+  ],
   ["/|\\", link("slash")],
-  ["ou|or", link("or")],
+  ["ou|sinon|évitable par|contournable par|or|otherwise", link("or")],
   ["=", link("equals")],
   ["(|[", link("open")],
   [")|]", link("close")],
 ];
-
-export const COUNT_WORDS = new Map(
-  Object.entries({ deux: 2, trois: 3, quatre: 4, cinq: 5, two: 2, three: 3, four: 4, five: 5 }),
-);
-export const PLURALS = new Map(
-  Object.entries<ObstacleType>({
-    rappels: "rappel",
-    cascades: "rappel",
-    raps: "rappel",
-    abseils: "rappel",
-    sauts: "jump",
-    jumps: "jump",
-    toboggans: "slide",
-    slides: "slide",
-  }),
-);
 
 export type Phrase = { keys: string[]; meaning: Meaning };
 

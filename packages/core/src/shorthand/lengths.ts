@@ -1,0 +1,68 @@
+import type { Clause } from "./clauses";
+import { skipping, wordAfter } from "./context";
+import { hasHeight, type Way } from "./draft";
+import type { Name } from "./names";
+import { MAX_COPIES } from "./series";
+import type { Length, Term } from "./terms";
+
+/** "2xC10", "C10 x2", or "(x2)" in a clause of its own. */
+export function copiesAt(terms: readonly Term[], at: number, name: Name): number | undefined {
+  const { values, unit } = terms[at] as Length;
+  const [count = 0] = values;
+  const before = terms[at + 1]?.kind === "times" && terms[at + 2] === name;
+  const after =
+    terms[at - 1]?.kind === "times" && (terms[at - 2] === name || terms.length === 2) && !name.ranked;
+  const plausible = !unit && Number.isInteger(count) && count > 1 && count <= MAX_COPIES;
+  return name.figure && plausible && (before || after) ? count : undefined;
+}
+
+/** The words after a length may show that it measures something else: "60 m de corde", "2x30", "5m back". */
+function measuresOther(terms: readonly Term[], at: number, head: Name | undefined, way: Way): boolean {
+  const next = skipping(["filler", "describing"], terms, at + 1);
+  const isCount = next?.kind === "times" && !(terms[at] as Length).unit;
+  if (isCount || (terms[at - 1]?.kind === "times" && terms[at - 2] !== head)) return true;
+  if (head && skipping(["filler"], terms, at - 1, -1) === head)
+    return next?.kind === "subject" && next.trailing === true;
+  // "R1: 80ft rappel" names one obstacle twice.
+  const repeatsHead = next?.kind === "name" && next.type === way.name.type && !next.figure && !hasHeight(way);
+  const namesOther = next?.kind === "name" && next !== head && !repeatsHead;
+  const isHandline = !head && next?.kind === "handline";
+  return isHandline || next?.kind === "subject" || next?.kind === "level" || namesOther;
+}
+
+function weigh(terms: readonly Term[], at: number, clause: Clause): Way["lengths"][number]["weight"] {
+  const previous = terms[at - 1];
+  // "chaîne à 3 m" places the chain, unlike "a 30ft rappel" and "R5 is 90 ft".
+  const leadsName = skipping(["describing"], terms, at + 1)?.kind === "name";
+  const [name, verb] = terms;
+  const isStated =
+    name?.kind === "name" &&
+    verb?.kind === "filler" &&
+    verb.measures &&
+    skipping(["filler"], terms, 1) === terms[at];
+  if (previous?.kind === "filler" && !previous.mark && !leadsName && !isStated) return "mention";
+  if (wordAfter(terms, at)?.kind !== "word") return "sure";
+  return clause.aside || !(terms[at] as Length).unit ? "mention" : "soft";
+}
+
+/** What the clause has said before a length: its obstacle, a remark, or something else that has a length. */
+type SoFar = { head: Name | undefined; prose: boolean; subject: boolean };
+
+/** Gives a way a length that may be its height. Tells whether the note needs it whatever the height turns out to be. */
+export function addLength(way: Way, clause: Clause, at: number, { head, prose, subject }: SoFar): boolean {
+  const { terms } = clause;
+  const figure = terms[at] as Length;
+  const isStray = !figure.unit && !figure.staged && prose && way.name.figure !== undefined;
+  if (subject || isStray || measuresOther(terms, at, head, way)) {
+    if (figure.unit) way.unlikely.push(figure);
+    return true;
+  }
+  // The 2 of "2 longueurs" most likely counts them.
+  if (!figure.unit && terms[at + 1]?.kind === "word" && (figure.values[0] ?? 0) <= MAX_COPIES) {
+    way.unlikely.push(figure);
+    return true;
+  }
+  const weight = prose ? "mention" : weigh(terms, at, clause);
+  way.lengths.push({ figure, weight, adds: !head && clause.lead === "then" });
+  return weight === "mention" || terms[at - 1]?.kind === "about";
+}
