@@ -5,6 +5,8 @@ import { decode } from "./format";
 const SOURCE = join(__dirname, "..");
 const FROZEN = join(__dirname, "frozen");
 
+const ADDED_LATER = { "drafts.1.json": { cutting: null } };
+
 // Found in the source, so that a new format cannot be forgotten here.
 const formats = readdirSync(SOURCE, { recursive: true })
   .filter((file) => /\.tsx?$/.test(file) && !/\.test\./.test(file))
@@ -31,5 +33,7 @@ test.each(readdirSync(FROZEN))("%s opens whole", (sample) => {
   const stored = readFileSync(join(FROZEN, sample), "utf8");
   // Each version's sample holds the same things, so each must open as the newest is written.
   const newest = JSON.parse(readFileSync(join(FROZEN, `${format.name}.${format.version}.json`), "utf8"));
-  expect(decode(format, stored)).toEqual(newest.data);
+  // A field that came later opens empty, so that the newest sample can show it filled.
+  const later = ADDED_LATER[sample];
+  expect(decode(format, stored)).toEqual(later ? { ...newest.data, ...later } : newest.data);
 });

@@ -1,3 +1,5 @@
+import type { LatLng } from "../geo/position";
+import { stepM } from "../track/length";
 import type { Recording } from "./clean";
 
 /** The indexes, in a recording's points, of the canyon's start and end. */
@@ -13,6 +15,10 @@ const CAR_PARK_M = 50;
 const CLIMB_EFFORT = 6;
 const SLOPE_SPAN_M = 40;
 const LEAST_DROP_M = 10;
+/** A place further than this from the recording is not on it. */
+const PASSING_M = 150;
+/** A receiver's error, by which two passes along one path differ. */
+const SAME_PATH_M = 25;
 
 /** The run of steps with the greatest sum. Step `at` leads to point `at`. */
 function bestRun(count: number, score: (at: number) => number): Cuts | null {
@@ -71,10 +77,38 @@ function steepStretch({ points, alongM }: Recording): Cuts | null {
   );
 }
 
-/** A first guess for the author to move: by pace, else by height, else the middle third. */
-export function proposeCuts(recording: Recording): Cuts {
+/** The canyon's start and end, where they are known apart from the recording. */
+export type Ends = Partial<Record<"start" | "end", LatLng | null>>;
+
+/** `rough` when a cut rests on neither a known place nor the party's pace. */
+export type Proposal = { cuts: Cuts; rough: boolean };
+
+/** Where the recording passes a place, from `first` on. Of several passes, the one nearest to the guess. */
+function passing({ points }: Recording, place: LatLng, first: number, guess: number): number | undefined {
+  const awayM = points.map((point, at) => (at < first ? Number.POSITIVE_INFINITY : stepM(place, point)));
+  const nearestM = awayM.reduce((a, b) => Math.min(a, b));
+  if (nearestM > PASSING_M) return undefined;
+  const passes: number[] = [];
+  let isPassing = false;
+  awayM.forEach((metres, at) => {
+    const isNear = metres <= nearestM + SAME_PATH_M;
+    if (isNear && !isPassing) passes.push(at);
+    else if (isNear && metres < (awayM[passes.at(-1) as number] as number)) passes[passes.length - 1] = at;
+    isPassing = isNear;
+  });
+  return passes.reduce((a, b) => (Math.abs(a - guess) <= Math.abs(b - guess) ? a : b));
+}
+
+/** A first guess for the author to move: at the known ends, else by pace, else by height, else the middle third. */
+export function proposeCuts(recording: Recording, { start, end }: Ends = {}): Proposal {
   const last = recording.points.length - 1;
-  return (
-    slowStretch(recording) ?? steepStretch(recording) ?? [Math.floor(last / 3), Math.ceil((last * 2) / 3)]
-  );
+  const byPace = slowStretch(recording);
+  const guess = byPace ?? steepStretch(recording) ?? [Math.floor(last / 3), Math.ceil((last * 2) / 3)];
+  const from = start ? passing(recording, start, 0, guess[0]) : undefined;
+  const to = end ? passing(recording, end, (from ?? 0) + 1, guess[1]) : undefined;
+  const cuts: Cuts = [from ?? guess[0], to ?? guess[1]];
+  // A guess on the wrong side of a known end is worth nothing.
+  if (cuts[0] >= cuts[1])
+    return { cuts: to === undefined ? [Math.min(cuts[0], last - 1), last] : [0, to], rough: true };
+  return { cuts, rough: !byPace && (from === undefined || to === undefined) };
 }

@@ -7,7 +7,7 @@ import { distanceM } from "../geo/position";
 import { readGpxTrack } from "../gpx";
 import { DAYS, simulateDay } from "../testing/days";
 import { MAX_TRACK_POINTS, SEGMENTS, trackInputSchema, trackLengthM } from "../track";
-import { cleanRecording, proposeCuts, splitRecording } from ".";
+import { cleanRecording, proposeCuts, splitRecording, waypointEnds } from ".";
 
 const data = process.env.TEST_DATA_DIR;
 const ruler = new CheapRuler(44.1, "meters");
@@ -42,7 +42,7 @@ test.each(Object.keys(DAYS).flatMap((day) => Object.keys(RECEIVERS).map((receive
     expectNear(outing.descentMin, (day.times[end] - day.times[start]) / 60_000, 0.05);
     expectNear(outing.dropM, -legs[1].slope * legs[1].lengthM, 0.1);
 
-    const proposed = splitRecording(recording, proposeCuts(recording)).places;
+    const proposed = splitRecording(recording, proposeCuts(recording).cuts).places;
     const truth = { departureParking: 0, start, end, arrivalParking: day.truth.length - 1 };
     for (const [place, index] of Object.entries(truth)) {
       expect(distanceM(proposed[place], day.truth[index]), place).toBeLessThan(100);
@@ -53,14 +53,42 @@ test.each(Object.keys(DAYS).flatMap((day) => Object.keys(RECEIVERS).map((receive
 test("without times the cuts follow the heights, and without those they are thirds", () => {
   const day = simulateDay(DAYS.loop, { seed: 15 });
   const recording = cleanRecording(untimed(day.points));
-  const outing = splitRecording(recording, proposeCuts(recording));
+  const outing = splitRecording(recording, proposeCuts(recording).cuts);
   for (const [leg, segment] of SEGMENTS.entries())
     expectNear(outing.lengthsM[segment], DAYS.loop[leg].lengthM, 0.2);
   expect([outing.approachMin, outing.descentMin, outing.returnMin]).toEqual([null, null, null]);
 
   const bare = cleanRecording(untimed(Array.from({ length: 31 }, (_, index) => at(index * 20, 0))));
-  expect(proposeCuts(bare)).toEqual([10, 20]);
+  expect(proposeCuts(bare)).toEqual({ cuts: [10, 20], rough: true });
   expect(splitRecording(bare, [10, 20]).dropM).toBeNull();
+});
+
+test("without times, known ends keep a downhill approach out of the descent", () => {
+  const day = simulateDay(DAYS.shuttle, { seed: 16 });
+  const [start, end] = day.cuts.map((index) => day.truth[index]);
+  const recording = cleanRecording(untimed(day.points));
+  expect(proposeCuts(recording).rough).toBe(true);
+  expect(proposeCuts(recording, { start, end: at(-9000, 0) }).rough).toBe(true);
+  expect(proposeCuts(cleanRecording(day)).rough).toBe(false);
+
+  const waypoints = [
+    { ...day.truth[0], name: "Start" },
+    { ...day.truth[900], name: "Départ du sentier" },
+    { ...start, name: "Départ du canyon" },
+    { ...day.truth[day.cuts[0] + 3000], name: "Sortie" },
+    { ...end, name: "Canyon end" },
+  ];
+  const { cuts, rough } = proposeCuts(recording, waypointEnds({ points: day.points, waypoints }));
+  const { places } = splitRecording(recording, cuts);
+  expect(rough).toBe(false);
+  expect(Math.max(distanceM(places.start, start), distanceM(places.end, end))).toBeLessThan(30);
+});
+
+test("an end that the approach also passes is cut on the way down", () => {
+  const upAndBack = Array.from({ length: 61 }, (_, index) => at((30 - Math.abs(index - 30)) * 20, index / 4));
+  const recording = cleanRecording(untimed(upAndBack));
+  expect(proposeCuts(recording, { start: at(600, 0), end: at(100, 0) }).cuts).toEqual([30, 55]);
+  expect(proposeCuts(recording, { start: upAndBack[60], end: null }).cuts).toEqual([0, 40]);
 });
 
 test("a clean line keeps its points, hairpins included", () => {
@@ -130,7 +158,7 @@ test("any points, times and cuts give tracks that can be saved", () => {
           times: fixes.map(([, time]) => time),
           breaks: fixes.flatMap(([, , starts], index) => (starts && index > 0 ? [index] : [])),
         });
-        for (const cuts of [proposeCuts(recording), [cut, 3]]) {
+        for (const cuts of [proposeCuts(recording).cuts, [cut, 3]]) {
           const { tracks } = splitRecording(recording, cuts);
           expect(tracks.length).toBeGreaterThan(0);
           trackInputSchema.array().parse(tracks);
@@ -153,7 +181,9 @@ test.skipIf(!data)("the Andorra day gives each leg within 25% of its true length
   for (const segment of SEGMENTS) expectNear(outing.lengthsM[segment], truth.lengths[segment], 0.25);
   expect(outing.tracks.map(({ breaks }) => breaks.length)).toEqual([0, 1, 0]);
   expectNear(outing.dropM, truth.dropM, 0.1);
-  for (const [place, position] of Object.entries(splitRecording(recording, proposeCuts(recording)).places)) {
+  for (const [place, position] of Object.entries(
+    splitRecording(recording, proposeCuts(recording).cuts).places,
+  )) {
     expect(distanceM(position, truth[place]), place).toBeLessThan(100);
   }
 });

@@ -1,6 +1,8 @@
 import { MAX_POIS, type PoiInput, type PoiKind } from "../canyon/poi";
-import type { GpxWaypoint } from "../gpx/collector";
+import { distanceM } from "../geo/position";
+import type { GpxTrack, GpxWaypoint } from "../gpx/collector";
 import { foldedWords } from "../search/fold";
+import type { Ends } from "./cuts";
 
 const MAX_NAME_LENGTH = 200;
 
@@ -25,4 +27,26 @@ export function waypointPois(waypoints: readonly GpxWaypoint[]): PoiInput[] {
     name: name.slice(0, MAX_NAME_LENGTH).replace(/\p{Cs}$/u, ""),
     position: { lat, lng },
   }));
+}
+
+/** Whole names only: "Départ du sentier" is no canyon's start, and a bare "Sortie" may be an escape. */
+const END_NAMES = {
+  start: /^(start|depart|debut|entree|entry|drop in|mise a l eau)$/,
+  end: /^(end|fin|arrivee|finish|take out)$/,
+};
+const OF_CANYON = /\b(canyon|canyoning|descente|descent|du|de|la|of|the)\b/g;
+/** Apps mark where the recording itself starts and ends with the same words. */
+const BY_THE_CAR_M = 100;
+
+/** The waypoints that are named as the canyon's start and end. */
+export function waypointEnds({ points, waypoints }: Pick<GpxTrack, "points" | "waypoints">): Ends {
+  const cars = [...points.slice(0, 1), ...points.slice(-1)];
+  const named = (end: keyof Ends): GpxWaypoint | undefined =>
+    waypoints.slice(0, MAX_POIS).find((waypoint) => {
+      const name = foldedWords(waypoint.name).join(" ");
+      const isExit = end === "end" && /^(sortie (du )?canyon|canyon exit)$/.test(name);
+      const isNamed = isExit || END_NAMES[end].test(name.replace(OF_CANYON, "").trim());
+      return isNamed && cars.every((car) => distanceM(car, waypoint) > BY_THE_CAR_M);
+    });
+  return { start: named("start"), end: named("end") };
 }

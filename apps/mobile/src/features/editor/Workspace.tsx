@@ -20,7 +20,6 @@ import { ObstaclesSection } from "./obstacles/ObstaclesSection";
 import { formStyles, useIsWide } from "./Panes";
 import { PlacesSection } from "./places/PlacesSection";
 import { type Sending, useSending } from "./sending/useSending";
-import type { Cutting } from "./tracks/CutControls";
 import { TracksSection } from "./tracks/TracksSection";
 
 type WorkspaceProps = Pick<Canyon, "moderationReason"> & { lostTrack?: boolean };
@@ -29,9 +28,8 @@ type WorkspaceProps = Pick<Canyon, "moderationReason"> & { lostTrack?: boolean }
 export function Workspace({ moderationReason, lostTrack }: WorkspaceProps): ReactElement {
   const { t } = useWords();
   const editor = useEditor();
-  const [section, setSection] = useState<Section>("facts");
+  const [section, setSection] = useState<Section>(editor.draft().cutting ? "tracks" : "facts");
   const [obstacleId, setObstacleId] = useState<string | null>(null);
-  const [cutting, setCutting] = useState<Cutting | null>(null);
   const [showsChecklist, setShowsChecklist] = useState(false);
   const keepFailure = useStore(editor.store, (state) => state.keepFailure);
 
@@ -41,7 +39,7 @@ export function Workspace({ moderationReason, lostTrack }: WorkspaceProps): Reac
     setObstacleId(target.obstacleId ?? null);
   }
 
-  const { send, sending, dialog } = useSending(goTo, cutting !== null);
+  const { send, sending, dialog } = useSending(goTo);
   return (
     <Frame send={send} sending={sending} onChecklist={() => setShowsChecklist(true)}>
       <TopTabs
@@ -62,7 +60,7 @@ export function Workspace({ moderationReason, lostTrack }: WorkspaceProps): Reac
       {moderationReason !== null && <Notice band title={t("editor.held")} text={moderationReason} />}
       {lostTrack && <Notice band text={t("editor.lostTrack")} />}
       {section === "facts" && <FactsSection onTask={goTo} />}
-      {section === "tracks" && <TracksSection cutting={cutting} setCutting={setCutting} />}
+      {section === "tracks" && <TracksSection />}
       {section === "places" && <PlacesSection />}
       {section === "obstacles" && <ObstaclesSection selectedId={obstacleId} onSelect={setObstacleId} />}
       {section === "details" && <DetailsSection />}

@@ -169,6 +169,7 @@ export const editorMessages = defineMessages(
       title: "One recording of the whole day",
       help: "From car park to car park. It is cut into the three legs, and gives the places, the times and the drop.",
       choose: "Choose the recording",
+      rough: "These cuts are a rough guess, since the file does not show your pace. Check both on the map.",
       startCut: "The descent starts",
       endCut: "The descent ends",
       earlier: "Earlier",
@@ -457,6 +458,8 @@ export const editorMessages = defineMessages(
       title: "Un enregistrement de toute la sortie",
       help: "De parking à parking. Il est découpé en trois traces, et donne les lieux, les horaires et le dénivelé.",
       choose: "Choisir l’enregistrement",
+      rough:
+        "Découpe approximative : le fichier n’indique pas votre allure. Vérifiez le début et la fin sur la carte.",
       startCut: "Début de la descente",
       endCut: "Fin de la descente",
       earlier: "Plus tôt",

@@ -99,6 +99,7 @@ export function tasksBefore(goal: "save" | "publish", draft: Draft, words: Words
   }
   if (goal === "save") return tasks;
   if (draft.notebook.trim()) tasks.push({ section: "obstacles", text: t("editor.todo.notebook") });
+  if (draft.cutting) tasks.push({ section: "tracks", text: t("editor.todo.cutting") });
   if (draft.drawing) tasks.push({ section: "tracks", text: t("editor.todo.drawing") });
   draft.content.obstacles.forEach(({ id, competingM }, index) => {
     const text = competingM && t("editor.todo.competing", { number: index + 1 });

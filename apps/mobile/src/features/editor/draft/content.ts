@@ -98,6 +98,7 @@ export function blankDraft(canyonId: string, ownerId: string | null): Draft {
     notebook: "",
     notation: currentWords().language,
     drawing: null,
+    cutting: null,
     base: null,
     unanswered: [],
   };

@@ -3,7 +3,8 @@ import { session } from "@/api/session";
 import { currentWords } from "@/i18n/words";
 import { newId } from "@/platform/crypto";
 import { files } from "@/platform/files";
-import frozen from "@/storage/frozen/drafts.1.json";
+import frozenRecording from "@/storage/frozen/draft-recordings.1.json";
+import frozen from "@/storage/frozen/drafts.2.json";
 import { tasksBefore } from "./checklist";
 import { blankDraft, draftTrack } from "./content";
 import { drafts, findDraft, openDraft } from "./drafts";
@@ -26,6 +27,28 @@ test("a draft opens again as it was typed, and its track files go when nothing u
   expect(await files.list("draft-tracks")).toHaveLength(1);
   await editor.discard();
   expect([drafts.read(), await files.list("draft-tracks")]).toEqual([{}, []]);
+});
+
+test("a recording that is being cut opens again with its cuts, and its file goes when it is dropped", async () => {
+  const editor = createEditor(blankDraft(newId(), null));
+  const cutting = { ...frozen.data.cutting, ...frozenRecording.data };
+  const change = (changed) => {
+    editor.edit({ cutting: changed });
+    return editor.keep();
+  };
+  await change(cutting);
+  const write = jest.spyOn(files, "write");
+  await change({ ...cutting, cuts: [0, 3] });
+  expect(write).not.toHaveBeenCalled();
+  const reopened = await openDraft(stored(editor.draft().canyonId));
+  expect(reopened.cutting).toEqual({ ...cutting, cuts: [0, 3] });
+
+  await change(null);
+  expect(await files.list("draft-recordings")).toEqual([]);
+  await change(cutting);
+  expect(await files.list("draft-recordings")).toHaveLength(1);
+  await editor.discard();
+  expect(await files.list("draft-recordings")).toEqual([]);
 });
 
 test("a failed write is told, leaves the stored draft whole, and can be tried again", async () => {
@@ -83,6 +106,7 @@ test("the checklist names whatever would be refused or left behind", () => {
     "End point missing",
     "Descent track missing",
     "The notebook holds text that is not in the list: add it or clear it",
+    "A recording is being cut: use its legs or cancel it",
     "A track is half drawn: finish it or cancel it",
     "Obstacle 1: choose its height",
   ]);

@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from "zustand";
 import { session } from "@/api/session";
-import { discardDraft, drafts, findDraft, keepDraft, openDraft } from "./drafts";
+import { discardDraft, drafts, filesOf, findDraft, keepDraft, openDraft } from "./drafts";
 import type { Content, Draft, StoredDraft } from "./format";
 
 export type EditorState = {
   draft: Draft;
   /** Why the device does not hold the latest change. The screen still does. */
   keepFailure: { error: unknown } | null;
-  /** Text is stored within the keystroke, but a track takes a moment. */
+  /** Text is stored within the keystroke, but a track or a recording takes a moment. */
   isKeepingTracks: boolean;
 };
 
@@ -46,7 +46,7 @@ export function createEditor(opened: Draft): Editor {
     try {
       while (kept !== draft()) {
         const latest = draft();
-        if (latest.tracks !== kept.tracks) store.setState({ isKeepingTracks: true });
+        if (filesOf(latest).join() !== filesOf(kept).join()) store.setState({ isKeepingTracks: true });
         stored = await keepDraft(latest);
         kept = latest;
       }
@@ -97,7 +97,7 @@ export function createEditor(opened: Draft): Editor {
         const theirs = findDraft(items, before);
         if (!theirs || theirs === stored || kept !== before) return;
         stored = theirs;
-        const latest = await openDraft(theirs, before.tracks);
+        const latest = await openDraft(theirs, before);
         if (stored !== theirs || draft() !== kept) return;
         kept = latest;
         store.setState({ draft: latest });

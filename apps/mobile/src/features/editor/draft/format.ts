@@ -69,6 +69,18 @@ export const CONTENT_FIELDS = contentSchema.keyof().options;
 
 export const ROPE_MEANINGS = ["total", "strand"] as const;
 
+export const SUGGESTIONS = ["places", "times", "drop"] as const;
+
+/** What the author has so far chosen to take from a recording of the whole day. */
+const cuttingSchema = z.object({
+  file: z.string(),
+  cuts: z.tuple([z.int(), z.int()]),
+  /** The proposal had little to go on. */
+  rough: z.boolean(),
+  taken: z.array(z.enum(SUGGESTIONS)),
+  takenWaypoints: z.array(z.string()),
+});
+
 const storedDraftSchema = z.object({
   canyonId: z.string(),
   /** Null while its writer has not signed in. */
@@ -86,6 +98,7 @@ const storedDraftSchema = z.object({
   notebook: z.string(),
   notation: z.enum(NOTATIONS),
   drawing: z.object({ segment: segmentSchema, points: z.array(latLngSchema) }).nullable(),
+  cutting: cuttingSchema.nullable(),
   /** The server's version that it builds on, with a fingerprint of each part. Null until the server has one. */
   base: z
     .object({ version: z.int(), status: z.enum(CANYON_STATUSES), prints: z.record(z.string(), z.string()) })
@@ -97,9 +110,18 @@ export type StoredDraft = z.infer<typeof storedDraftSchema>;
 
 /** A track never changes: a new one gets a new file. */
 export type DraftTrack = TrackInput & { file: string };
-export type Draft = Omit<StoredDraft, "tracks"> & { tracks: DraftTrack[] };
+export type Cutting = z.infer<typeof cuttingSchema> & DraftRecording;
+export type Draft = Omit<StoredDraft, "tracks" | "cutting"> & {
+  tracks: DraftTrack[];
+  cutting: Cutting | null;
+};
 
-export const draftFormat: Format<StoredDraft> = { name: "drafts", version: 1, schema: storedDraftSchema };
+export const draftFormat: Format<StoredDraft> = {
+  name: "drafts",
+  version: 2,
+  schema: storedDraftSchema,
+  migrations: { 1: (draft) => ({ ...(draft as object), cutting: null }) },
+};
 
 const draftTrackSchema = z.object({
   points: z.array(z.object({ lat: z.number(), lng: z.number(), ele: z.number().optional() })),
@@ -110,4 +132,23 @@ export const draftTrackFormat: Format<z.infer<typeof draftTrackSchema>> = {
   name: "draft-tracks",
   version: 1,
   schema: draftTrackSchema,
+};
+
+const times = z.array(z.number().nullable());
+const draftRecordingSchema = z.object({
+  recording: draftTrackSchema.extend({
+    times,
+    leavingTimes: times,
+    sourceIndexes: z.array(z.int()),
+    alongM: z.array(z.number()),
+  }),
+  waypoints: z.array(draftPoiSchema),
+});
+/** Kept as cleaned, so that its cuts stay in place whatever a later version does to clean one. */
+type DraftRecording = z.infer<typeof draftRecordingSchema>;
+
+export const draftRecordingFormat: Format<DraftRecording> = {
+  name: "draft-recordings",
+  version: 1,
+  schema: draftRecordingSchema,
 };

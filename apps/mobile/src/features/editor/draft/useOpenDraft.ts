@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { fetchCanyon } from "@/api/canyons";
 import { readStoredCanyon } from "@/features/canyon/useCanyon";
 import { blankDraft, draftOf } from "./content";
-import { drafts, findDraft, openDraft } from "./drafts";
+import { drafts, filesOf, findDraft, openDraft } from "./drafts";
 import { createEditor, type Editor } from "./editor";
 
 type Opened = {
@@ -12,7 +12,7 @@ type Opened = {
   editor: Editor | null | undefined;
   /** The server's copy, or the last one that this device saw. */
   canyon?: Canyon;
-  /** A track's file could not be read, so the draft opened without it. */
+  /** The file of a track or a recording could not be read, so the draft opened without it. */
   lostTrack?: boolean;
 };
 
@@ -20,7 +20,7 @@ async function openFromDevice(canyonId: string, ownerId: string | null, isNew: b
   const stored = findDraft(drafts.read(), { canyonId, ownerId });
   if (stored) {
     const draft = await openDraft(stored);
-    return { editor: createEditor(draft), lostTrack: draft.tracks.length < stored.tracks.length };
+    return { editor: createEditor(draft), lostTrack: filesOf(draft).length < filesOf(stored).length };
   }
   if (isNew) return { editor: createEditor(blankDraft(canyonId, ownerId)) };
   const canyon = (await readStoredCanyon(canyonId))?.canyon;

@@ -49,9 +49,9 @@ export async function sendDraft(editor: Editor, goal: Goal, retries = 2): Promis
   try {
     const canyon = await request(url, canyonSchema, { method: base ? "PUT" : "POST", body, token });
     const accepted = await baseOf(canyon);
-    const { content, tracks, notebook, drawing } = editor.draft();
+    const { content, tracks, notebook, drawing, cutting } = editor.draft();
     const unsent =
-      content !== draft.content || tracks !== draft.tracks || Boolean(notebook.trim() || drawing);
+      content !== draft.content || tracks !== draft.tracks || Boolean(notebook.trim() || drawing || cutting);
     editor.note({ base: accepted, unanswered: [], unsent });
     return { kind: "sent", canyon };
   } catch (error) {

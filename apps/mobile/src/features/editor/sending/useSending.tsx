@@ -33,7 +33,7 @@ type Stop = { goal: Goal } & (
 
 export type Sending = { send(goal: Goal): void; sending: Goal | null; dialog: ReactElement | null };
 
-export function useSending(goTo: (target: Target) => void, isCutting: boolean): Sending {
+export function useSending(goTo: (target: Target) => void): Sending {
   const words = useWords();
   const { t } = words;
   const editor = useEditor();
@@ -67,7 +67,6 @@ export function useSending(goTo: (target: Target) => void, isCutting: boolean): 
   async function send(goal: Goal): Promise<void> {
     if (sending) return;
     const tasks = tasksBefore(goal === "publish" ? "publish" : "save", editor.draft(), words);
-    if (goal === "publish" && isCutting) tasks.unshift({ section: "tracks", text: t("editor.todo.cutting") });
     if (tasks.length > 0) return setStop({ goal, kind: "tasks", tasks });
     if (!["[]", vouchedFor.current].includes(farPlaces())) return setStop({ goal, kind: "farPlaces" });
     setStop(null);

@@ -1,32 +1,23 @@
 import { formatDuration, PLACES, SEGMENTS } from "@canyon-topo/core";
-import type { Cuts, Outing, Recording } from "@canyon-topo/core/recording";
+import type { Outing } from "@canyon-topo/core/recording";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { Choices } from "@/ui/Chip";
 import { Muted, Row } from "@/ui/layout";
-import type { DraftPoi } from "../draft/format";
+import { Notice } from "@/ui/Notice";
+import { type Cutting, SUGGESTIONS } from "../draft/format";
 import { toggled } from "../fields/choosing";
 import { formStyles } from "../Panes";
 import { CutSlider } from "./CutSlider";
 
-export const SUGGESTIONS = ["places", "times", "drop"] as const;
 /** The fields that each suggestion fills. */
 export const SUGGESTED = {
   places: PLACES,
   times: ["approachMin", "descentMin", "returnMin"],
   drop: ["dropM"],
 } as const;
-
-/** A recording of the whole day, and what the author has so far chosen to take from it. */
-export type Cutting = {
-  recording: Recording;
-  cuts: Cuts;
-  taken: (typeof SUGGESTIONS)[number][];
-  waypoints: DraftPoi[];
-  takenWaypoints: string[];
-};
 
 type Props = { cutting: Cutting; outing: Outing; onChange(changes: Partial<Cutting>): void };
 
@@ -43,6 +34,7 @@ export function CutControls({ cutting, outing, onChange }: Props): ReactElement 
   };
   return (
     <>
+      {cutting.rough && <Notice text={t("editor.day.rough")} />}
       <Row>
         {SEGMENTS.map((segment) => {
           const minutes = outing[`${segment}Min`];

@@ -15,9 +15,9 @@ import { type MapJob, MapPanes } from "../places/MapPanes";
 import { LegCard, LegSummary, type SetLeg } from "./LegCard";
 import { useDrawingJob } from "./useDrawingJob";
 import { type GpxFile, type Purpose, useGpxFile } from "./useGpxFile";
-import { beginCutting, type CuttingState, useRecordingJob } from "./useRecordingJob";
+import { beginCutting, useRecordingJob } from "./useRecordingJob";
 
-export function TracksSection(state: CuttingState): ReactElement {
+export function TracksSection(): ReactElement {
   const { t } = useWords();
   const editor = useEditor();
   const gpx = useGpxFile();
@@ -34,7 +34,7 @@ export function TracksSection(state: CuttingState): ReactElement {
   const setLeg: SetLeg = (segment, line) =>
     setTracks(withLeg(editor.draft().tracks, segment, line ? draftTrack({ ...line, segment }) : undefined));
   const drawing = useDrawingJob(setLeg);
-  const recording = useRecordingJob(state, setTracks);
+  const recording = useRecordingJob(setTracks);
 
   function takeFile(segment: Segment, line: TrackLine): void {
     setLeg(segment, line);
@@ -75,7 +75,7 @@ export function TracksSection(state: CuttingState): ReactElement {
             icon={mdiFileUploadOutline}
             label={t("editor.day.choose")}
             onPress={() =>
-              gpx.choose("day", (day) => state.setCutting(beginCutting(day, editor.draft().content)))
+              gpx.choose("day", (day) => editor.edit({ cutting: beginCutting(day, editor.draft().content) }))
             }
           />
           <Reading gpx={gpx} purpose="day" />

@@ -1,24 +1,30 @@
 import { bboxAround, MAX_POIS } from "@canyon-topo/core";
 import type { GpxTrack } from "@canyon-topo/core/gpx";
-import { cleanRecording, proposeCuts, splitRecording, waypointPois } from "@canyon-topo/core/recording";
+import {
+  cleanRecording,
+  proposeCuts,
+  splitRecording,
+  waypointEnds,
+  waypointPois,
+} from "@canyon-topo/core/recording";
 import { useMemo } from "react";
 import { useWords } from "@/i18n/words";
+import { newId } from "@/platform/crypto";
 import { Button } from "@/ui/Button";
 import { draftTrack, identified, withLeg } from "../draft/content";
-import type { Content, Draft } from "../draft/format";
-import { useEditor } from "../draft/useDraft";
+import { type Content, type Cutting, type Draft, SUGGESTIONS } from "../draft/format";
+import { useDraft, useEditor } from "../draft/useDraft";
 import { formStyles } from "../Panes";
 import type { MapJob } from "../places/MapPanes";
-import { CutControls, type Cutting, SUGGESTED, SUGGESTIONS } from "./CutControls";
-
-/** Held above the section, so that the cuts are still there after a look at another one. */
-export type CuttingState = { cutting: Cutting | null; setCutting(cutting: Cutting | null): void };
+import { CutControls, SUGGESTED } from "./CutControls";
 
 export function beginCutting(track: GpxTrack, content: Content): Cutting {
   const recording = cleanRecording(track);
+  const marked = waypointEnds(track);
   return {
+    file: newId(),
     recording,
-    cuts: proposeCuts(recording),
+    ...proposeCuts(recording, { start: content.start ?? marked.start, end: content.end ?? marked.end }),
     // What the author typed is replaced only when they ask.
     taken: SUGGESTIONS.filter((group) => SUGGESTED[group].every((field) => content[field] === null)),
     waypoints: waypointPois(track.waypoints).slice(0, MAX_POIS).map(identified),
@@ -26,13 +32,12 @@ export function beginCutting(track: GpxTrack, content: Content): Cutting {
   };
 }
 
-/** Cutting a recording of the whole day into its legs. The draft changes only when the author accepts. */
-export function useRecordingJob(
-  { cutting, setCutting }: CuttingState,
-  setTracks: (tracks: Draft["tracks"]) => void,
-): MapJob | null {
+/** Cutting a recording of the whole day into its legs. The canyon changes only when the author accepts. */
+export function useRecordingJob(setTracks: (tracks: Draft["tracks"]) => void): MapJob | null {
   const { t } = useWords();
   const editor = useEditor();
+  const cutting = useDraft((draft) => draft.cutting);
+  const setCutting = (changed: Cutting | null): void => editor.edit({ cutting: changed });
   const { recording, cuts } = cutting ?? {};
   const frame = useMemo(() => recording && bboxAround(recording.points, 100), [recording]);
   const outing = useMemo(() => recording && cuts && splitRecording(recording, cuts), [recording, cuts]);
