@@ -1,6 +1,6 @@
 import { API_VERSION } from "@canyon-topo/core";
 import { eq, inArray } from "drizzle-orm";
-import { findCanyons, toDocument } from "../canyons/read";
+import { prepareDocumentQuery } from "../canyons/documentJson";
 import type { Queries } from "../db/engine";
 import { canyons, flags } from "../db/schema";
 import { findPhoto } from "../reports/photos";
@@ -25,21 +25,21 @@ export async function exportAccount(db: Queries, account: Account): Promise<Asyn
       .where(eq(flags.reporterId, account.id)),
   });
 
-  async function* documents(): AsyncIterable<unknown> {
+  async function* documents(): AsyncIterable<string> {
     for (let from = 0; from < own.canyons.length; from += CANYONS_AT_ONCE) {
       const ids = own.canyons.slice(from, from + CANYONS_AT_ONCE).map(({ id }) => id);
-      const found = await findCanyons(db, inArray(canyons.id, ids));
-      yield* found.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(toDocument);
+      const found = await prepareDocumentQuery(db, inArray(canyons.id, ids))();
+      yield* found.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(({ json }) => json);
     }
   }
 
-  async function* reportsWithPhotos(): AsyncIterable<unknown> {
+  async function* reportsWithPhotos(): AsyncIterable<string> {
     for (const report of own.reports) {
       const photos = report.photos.map(async (photo) => {
         const file = await findPhoto(db, { reportId: report.id, photoId: photo.id }, "full");
         return { ...photo, data: file?.toString("base64") };
       });
-      yield { ...report, photos: await Promise.all(photos) };
+      yield JSON.stringify({ ...report, photos: await Promise.all(photos) });
     }
   }
 
@@ -52,11 +52,11 @@ export async function exportAccount(db: Queries, account: Account): Promise<Asyn
   return pieces();
 }
 
-async function* listField(name: string, items: AsyncIterable<unknown>): AsyncIterable<string> {
+async function* listField(name: string, items: AsyncIterable<string>): AsyncIterable<string> {
   yield `,"${name}":[`;
   let comma = "";
   for await (const item of items) {
-    yield `${comma}\n${JSON.stringify(item)}`;
+    yield `${comma}\n${item}`;
     comma = ",";
   }
   yield "]";

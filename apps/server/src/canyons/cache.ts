@@ -5,8 +5,8 @@ import type { CatalogueHead } from "../catalogue/head";
 import type { Queries } from "../db/engine";
 import { canyons } from "../db/schema";
 import { MEGABYTE } from "../http/errors";
-import { type Prepared, prepare, sizeOfPrepared } from "../http/prepared";
-import { prepareCanyonQuery, toDocument } from "./read";
+import { type Prepared, prepareBytes, sizeOfPrepared } from "../http/prepared";
+import { prepareDocumentQuery } from "./documentJson";
 
 const CAPACITY = 64 * MEGABYTE;
 /** Past this many changes, all is forgotten. */
@@ -22,7 +22,7 @@ export function createCanyonCache(
 ): (id: string, head: CatalogueHead) => Promise<Prepared | null> {
   const entries = new LRUCache<string, Prepared>({ maxSize: CAPACITY, sizeCalculation: sizeOfPrepared });
   const readOnce = new LRUCache<string, true>({ max: 4000 });
-  const findPublished = prepareCanyonQuery(
+  const findPublished = prepareDocumentQuery(
     db,
     and(sql`${canyons.id} = any(${sql.placeholder("ids")}::text::uuid[])`, eq(canyons.status, "published")),
   );
@@ -61,7 +61,7 @@ export function createCanyonCache(
     const askedAt = reached;
     const found = new Map<string, Prepared>();
     for (const canyon of await findPublished({ ids: `{${[...ids].join()}}` })) {
-      const prepared = prepare(toDocument(canyon), canyon.revision);
+      const prepared = prepareBytes(Buffer.from(canyon.json), canyon.revision);
       found.set(canyon.id, prepared);
       // Otherwise it may have changed since it was read, and that change will not be told again.
       if (reached === askedAt && isWorthKeeping(canyon.id)) entries.set(canyon.id, prepared);

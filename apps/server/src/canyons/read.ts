@@ -4,6 +4,7 @@ import {
   canyonFigures,
   mayEdit,
   SEGMENTS,
+  type Segment,
   type Track,
   type TrackInput,
 } from "@canyon-topo/core";
@@ -14,7 +15,7 @@ import { canyons, tracks, users } from "../db/schema";
 import { refuse } from "../http/refusal";
 
 export type StoredTrack = TrackInput & { lengthM: number };
-export type StoredCanyon = typeof canyons.$inferSelect & {
+export type StoredCanyon = Omit<typeof canyons.$inferSelect, "facts" | "catalogueRevision"> & {
   authorNickname: string | null;
   tracks: StoredTrack[];
 };
@@ -28,21 +29,15 @@ export async function findCanyon(db: Queries, id: string): Promise<StoredCanyon 
   return (await findCanyons(db, eq(canyons.id, id)))[0];
 }
 
-/** In the order of their ids. One statement, so that a guide and its tracks are of the same version. */
-export function findCanyons(db: Queries, where: SQL | undefined, limit = -1): Promise<StoredCanyon[]> {
-  return prepareCanyonQuery(db, where, limit)();
-}
+const { facts: _, catalogueRevision: __, ...ownColumns } = getTableColumns(canyons);
+/** All that a document is made from, the tracks apart. Join the author's row to read them. */
+export const documentColumns = { ...ownColumns, authorNickname: users.nickname };
 
-/** Builds the statement once, which takes longer than running it. Call the result with its placeholders' values. */
-export function prepareCanyonQuery(
-  db: Queries,
-  where: SQL | undefined,
-  limit = -1,
-): (values?: Record<string, unknown>) => Promise<StoredCanyon[]> {
-  const query = db
+/** One statement, so that a guide and its tracks are of the same version. */
+export async function findCanyons(db: Queries, where: SQL): Promise<StoredCanyon[]> {
+  const found = await db
     .select({
-      ...getTableColumns(canyons),
-      authorNickname: users.nickname,
+      ...documentColumns,
       tracks: sql<StoredTrack[]>`(
         select coalesce(json_agg(json_build_object(
           'segment', segment, 'points', points, 'breaks', breaks, 'lengthM', length_m
@@ -50,12 +45,8 @@ export function prepareCanyonQuery(
     })
     .from(canyons)
     .leftJoin(users, eq(users.id, canyons.authorId))
-    .where(where)
-    .orderBy(canyons.id)
-    .limit(limit)
-    .prepare("");
-  return async (values) =>
-    (await query.execute(values)).map((canyon) => ({ ...canyon, tracks: inOutingOrder(canyon.tracks) }));
+    .where(where);
+  return found.map((canyon) => ({ ...canyon, tracks: inOutingOrder(canyon.tracks) }));
 }
 
 export async function findCanyonState(db: Queries, canyonId: string): Promise<CanyonState | undefined> {
@@ -92,8 +83,14 @@ export async function readCanyon(db: Queries, id: string, viewer: Viewer): Promi
 }
 
 export function toDocument(canyon: StoredCanyon): Canyon {
+  const legs = canyon.tracks.map((track) => ({ ...trackNames(canyon.id, track.segment), ...track }));
+  return { ...documentWithoutTracks(canyon), tracks: legs };
+}
+
+/** With `Object.assign`, which V8 runs several times faster than a spread that adds members. */
+export function documentWithoutTracks(canyon: Omit<StoredCanyon, "tracks">): Omit<Canyon, "tracks"> {
   const { id: canyonId, guide } = canyon;
-  return {
+  const identity = {
     id: canyonId,
     version: canyon.version,
     status: canyon.status as CanyonStatus,
@@ -101,16 +98,16 @@ export function toDocument(canyon: StoredCanyon): Canyon {
     authorNickname: canyon.authorNickname,
     updatedAt: canyon.updatedAt.toISOString(),
     moderationReason: canyon.hold?.reason ?? null,
-    ...canyonFigures(guide),
-    ...canyon.conditions,
-    ...guide,
-    obstacles: guide.obstacles.map((obstacle, index) => ({ ...obstacle, canyonId, order: index + 1 })),
-    pois: guide.pois.map((poi) => ({ ...poi, canyonId })),
-    tracks: canyon.tracks.map((track) => toTrack(canyonId, track)),
   };
+  return Object.assign(Object.assign(identity, canyonFigures(guide), canyon.conditions), guide, {
+    obstacles: guide.obstacles.map((obstacle, index) => Object.assign({ canyonId, order: index + 1 }, obstacle)),
+    pois: guide.pois.map((poi) => Object.assign({ canyonId }, poi)),
+  });
 }
 
-function toTrack(canyonId: string, track: StoredTrack): Track {
-  const gpxUrl = `/canyons/${canyonId}/tracks/${track.segment}.gpx`;
-  return { id: `${canyonId}:${track.segment}`, canyonId, gpxUrl, ...track };
+export function trackNames(
+  canyonId: string,
+  segment: Segment,
+): Pick<Track, "id" | "canyonId" | "gpxUrl" | "segment"> {
+  return { id: `${canyonId}:${segment}`, canyonId, gpxUrl: `/canyons/${canyonId}/tracks/${segment}.gpx`, segment };
 }

@@ -89,7 +89,7 @@ function changesNothing(input: CanyonInput, stored: StoredCanyon): boolean {
   );
 }
 
-type Content = Pick<StoredCanyon, "status" | "guide" | "facts"> & { legs: StoredTrack[] };
+type Content = Pick<typeof canyons.$inferSelect, "status" | "guide" | "facts"> & { legs: StoredTrack[] };
 
 /** What to store for a document, unless it breaks a rule. `keptLegs` stand when it leaves its tracks out. */
 export function checkedContent(input: CanyonInput, keptLegs: StoredTrack[] = []): Content {

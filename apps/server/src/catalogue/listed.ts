@@ -14,7 +14,7 @@ export function toListed(summaries: readonly CanyonSummary[]): Listed[] {
   return summaries.map((summary, at) => {
     const start = end;
     end += Buffer.byteLength(texts[at] as string);
-    return Object.assign(summary, { bytes: block.subarray(start, end) });
+    return { bytes: block.subarray(start, end), ...summary };
   });
 }
 
@@ -26,5 +26,6 @@ export function prepareList(version: number, canyons: readonly Listed[], next: s
       ...canyons.map(({ bytes }, at) => (at === 0 ? bytes.subarray(1) : bytes)),
       Buffer.from(`],"next":${JSON.stringify(next)}}`),
     ]),
+    version,
   );
 }

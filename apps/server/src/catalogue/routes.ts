@@ -1,4 +1,5 @@
 import {
+  type CataloguePage,
   canyonFilterSchema,
   canyonListSchema,
   cataloguePageSchema,
@@ -28,7 +29,7 @@ export function catalogueRoutes(app: Api, { db, catalogueHead }: Services): void
   /** Every new device asks for the same pages. */
   async function remembered(
     url: string,
-    answer: (head: CatalogueHead) => Promise<unknown>,
+    answer: (head: CatalogueHead) => Promise<CataloguePage>,
   ): Promise<Prepared> {
     const head = await catalogueHead();
     const known = replies.get(url);

@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 import type { FastifyInstance } from "fastify";
 
 /** Weak, because the same content is sent compressed or not. */
-export function etagOf(content: string | Buffer): string {
+function etagOf(content: string | Buffer): string {
   return `W/"${hash("sha1", content, "base64url")}"`;
 }
 

@@ -1,21 +1,23 @@
 import { promisify } from "node:util";
-import { gzip } from "node:zlib";
+import { crc32, gzip } from "node:zlib";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import Negotiator from "negotiator";
-import { etagOf } from "./etag";
 
-/** A JSON reply that is serialised, hashed and compressed once for all its readers. */
+/** A JSON reply that is serialised, tagged and compressed once for all its readers. */
 export type Prepared = { body: Buffer; etag: string; gzipped?: Promise<Buffer> };
 
 const WORTH_COMPRESSING_BYTES = 1024;
 
-/** A different `stamp` gives the same content another ETag. */
-export function prepare(value: unknown, stamp = 0): Prepared {
-  return prepareBytes(Buffer.from(JSON.stringify(value)), stamp);
+export function prepare(value: { version: number }): Prepared {
+  return prepareBytes(Buffer.from(JSON.stringify(value)), value.version);
 }
 
-export function prepareBytes(body: Buffer, stamp = 0): Prepared {
-  return { body, etag: etagOf(`${stamp}${etagOf(body)}`) };
+/**
+ * `revision` rises when the content changes. A checksum, which is much quicker than a hash, is then enough for what
+ * it misses: a restored database, or a new version of the server.
+ */
+export function prepareBytes(body: Buffer, revision: number): Prepared {
+  return { body, etag: `W/"${revision}-${crc32(body)}"` };
 }
 
 /** The memory to count for one in a cache: its bytes, their compressed copy, and its key. */

@@ -1,14 +1,21 @@
-import { IncomingMessage, ServerResponse } from "node:http";
+import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from "node:http";
 import { Socket } from "node:net";
 import cors from "@fastify/cors";
 import type { FastifyInstance } from "fastify";
-import helmet from "helmet";
+import helmet, { type HelmetOptions } from "helmet";
 import type { Config } from "../config";
 
 const SELF = "'self'";
 const NONE = "'none'";
 
-const setHeaders = helmet({
+/** The headers are the same for every request, so Helmet is asked once. */
+function headersOf(options: HelmetOptions): OutgoingHttpHeaders {
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  helmet(options)(sample.req, sample, () => {});
+  return { ...sample.getHeaders() };
+}
+
+const PAGE_HEADERS = headersOf({
   // Without upgrade-insecure-requests, which would break a server tried over plain HTTP.
   contentSecurityPolicy: {
     useDefaults: false,
@@ -34,14 +41,19 @@ const setHeaders = helmet({
   xFrameOptions: { action: "deny" },
 });
 
+/** Data is never run or framed, so the headers that govern pages would only lengthen each reply. */
+const DATA_HEADERS = {
+  "content-security-policy": `default-src ${NONE};frame-ancestors ${NONE}`,
+  "cross-origin-resource-policy": PAGE_HEADERS["cross-origin-resource-policy"],
+  "strict-transport-security": PAGE_HEADERS["strict-transport-security"],
+  "x-content-type-options": "nosniff",
+};
+
 export async function useSecurityHeaders(app: FastifyInstance, { dev }: Config): Promise<void> {
-  // The headers are the same for every request, so Helmet is asked once.
-  const sample = new ServerResponse(new IncomingMessage(new Socket()));
-  setHeaders(sample.req, sample, () => {});
-  const headers = { ...sample.getHeaders() };
-  app.addHook("onRequest", (_, reply, done) => {
-    reply.headers(headers);
-    done();
+  app.addHook("onSend", (_, reply, payload, done) => {
+    const isData = String(reply.getHeader("content-type")).startsWith("application/json");
+    reply.headers(isData ? DATA_HEADERS : PAGE_HEADERS);
+    done(null, payload);
   });
   if (!dev) return;
   // Expo's development server serves the web app from another port.

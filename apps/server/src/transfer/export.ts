@@ -1,6 +1,6 @@
 import { pipeline } from "node:stream/promises";
 import { and, gt, ne } from "drizzle-orm";
-import { findCanyons, toDocument } from "../canyons/read";
+import { prepareDocumentQuery } from "../canyons/documentJson";
 import type { Database } from "../db/database";
 import type { Queries } from "../db/engine";
 import { canyons } from "../db/schema";
@@ -18,8 +18,9 @@ export async function exportCanyons(db: Database, path: string, onProgress: OnPr
     const total = await state.$count(canyons, exists);
     for (let after: string | undefined; count < total; ) {
       onProgress(`${count} of ${total} canyons`);
-      const batch = await findCanyons(state, and(exists, after ? gt(canyons.id, after) : undefined), BATCH);
-      yield batch.map((canyon) => `${JSON.stringify(toDocument(canyon))}\n`).join("");
+      const where = and(exists, after ? gt(canyons.id, after) : undefined);
+      const batch = await prepareDocumentQuery(state, where, BATCH)();
+      yield batch.map(({ json }) => `${json}\n`).join("");
       count += batch.length;
       after = batch.at(-1)?.id;
     }

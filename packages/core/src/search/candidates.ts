@@ -1,7 +1,7 @@
 import type { Bbox } from "../geo/position";
 import type { CanyonFilter } from "./filter";
 import { matchingRegions } from "./regions";
-import { cellAt, cellLine, REMOVED, type Table } from "./table";
+import { cellAt, cellLine, type Table } from "./table";
 
 const MOST_CELLS = 1024;
 /** Above this share of the catalogue, reading it in order of name is quicker than sorting the candidates. */
@@ -29,7 +29,7 @@ export function candidatesOf(table: Table, { bbox, region }: CanyonFilter): numb
   if (count > table.order.length * LARGEST_SHARE) return null;
   const candidates: number[] = [];
   for (const slots of groups) {
-    for (const slot of slots ?? []) if (table.ranks[slot] !== REMOVED) candidates.push(slot);
+    for (const slot of slots ?? []) if (!table.removed.has(slot)) candidates.push(slot);
   }
   return candidates;
 }

@@ -4,7 +4,7 @@ import { criterionOf } from "./criteria";
 import type { CanyonFilter } from "./filter";
 import { createRanking, LAST, sortKeyOf } from "./order";
 import { regionsInUse } from "./regions";
-import { addRow, createTable, orderByName, REMOVED, staysInPlace, type Table, updateRow } from "./table";
+import { addRow, createTable, LONG_NAME, orderByName, staysInPlace, type Table, updateRow } from "./table";
 import { createWordIndex, queryWords, type WordIndex } from "./wordIndex";
 
 /** With this many names that begin as typed, the person is still typing rather than mistaken. */
@@ -34,20 +34,20 @@ export type CatalogueIndex = {
 type Matches = { slots: number[]; keys: number[] };
 
 /** Typos are a last resort: on a map or sorted by time, they would pass for matches. */
-function findWords({ names, nameLengths, ranks }: Table, words: WordIndex, query: string): Matches {
+function findWords({ names, nameLengths, removed }: Table, words: WordIndex, query: string): Matches {
   const typed = queryWords(query);
   const phrase = typed.join(" ");
+  const phraseLength = Math.min(phrase.length, LONG_NAME);
   const attempt = (typos: boolean): Matches & { anyWhole: boolean; named: number } => {
     const matches = { slots: [] as number[], keys: [] as number[], anyWhole: false, named: 0 };
     words.match(typed, typos, (slot, score, whole, named) => {
-      if (ranks[slot] === REMOVED) return;
-      const length = nameLengths[slot] as number;
-      const isExact = length === phrase.length && names[slot] === phrase;
+      if (removed.has(slot)) return;
+      const isExact = whole && nameLengths[slot] === phraseLength && names[slot] === phrase;
       matches.anyWhole ||= whole;
       if (named) matches.named++;
       matches.slots.push(slot);
       // Among equal matches, the name with the least else in it.
-      matches.keys.push(isExact ? 0 : LAST - score * 256 + Math.min(length, 255));
+      matches.keys.push(isExact ? 0 : LAST - score * (LONG_NAME + 1) + (nameLengths[slot] as number));
     });
     return matches;
   };
@@ -71,7 +71,7 @@ export function createCatalogueIndex(): CatalogueIndex {
   function drop(id: string): void {
     const slot = slotOf.get(id);
     if (slot === undefined) return;
-    table.ranks[slot] = REMOVED;
+    table.removed.add(slot);
     slotOf.delete(id);
     ordered = false;
     if (table.canyons.length <= 2 * slotOf.size) return;
@@ -119,7 +119,7 @@ export function createCatalogueIndex(): CatalogueIndex {
     },
     search(filter, { ids, limit = Number.POSITIVE_INFINITY } = {}) {
       putInOrder();
-      const { order, ranks } = table;
+      const { order } = table;
       const criterion = criterionOf(table, filter);
       const passes = ids
         ? (slot: number): boolean => ids.has(canyonAt(slot).id) && criterion(slot)
@@ -138,13 +138,13 @@ export function createCatalogueIndex(): CatalogueIndex {
       const { slots, keys } = query
         ? findWords(table, words, query)
         : { slots: candidates ?? order, keys: [] };
-      const ranking = createRanking(Math.min(limit, slots.length));
+      const ranking = createRanking(table, Math.min(limit, slots.length));
       slots.forEach((slot, at) => {
         if (!passes(slot)) return;
         const key = sortKey ? sortKey(slot) : filter.sort === "name" ? 0 : (keys[at] ?? 0);
-        ranking.add(key, ranks[slot] as number);
+        ranking.add(key, slot);
       });
-      return ranking.ranks().map((rank) => canyonAt(order[rank] as number));
+      return ranking.best();
     },
   };
 }

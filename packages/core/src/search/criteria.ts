@@ -3,17 +3,17 @@ import { COMMITMENTS } from "../canyon/schema";
 import type { CanyonSummary } from "../canyon/summary";
 import type { CanyonFilter } from "./filter";
 import { inRegion } from "./regions";
-import type { Figure, Table } from "./table";
+import { columnOf, type Figure, figureOf, ROW, type Table } from "./table";
 
 type Criterion = (slot: number) => boolean;
 
 /** Whether a slot passes every filter, the words aside. An unknown figure passes no filter on it. */
 export function criterionOf(table: Table, filter: CanyonFilter): Criterion {
   const { bbox, vertical, aquatic, commitment, maxTotalMin, maxRopeM, month, openOn, region } = filter;
-  const ranges: { values: number[]; min: number; max: number }[] = [];
+  const ranges: { column: number; min: number; max: number }[] = [];
   const others: Criterion[] = [];
   const within = (figure: Figure, min: number, max: number): void => {
-    ranges.push({ values: table.figures[figure], min, max });
+    ranges.push({ column: columnOf(figure), min, max });
   };
   const where = (passes: (canyon: CanyonSummary) => boolean): void => {
     others.push((slot) => passes(table.canyons[slot] as CanyonSummary));
@@ -21,10 +21,10 @@ export function criterionOf(table: Table, filter: CanyonFilter): Criterion {
 
   if (bbox) {
     const [west, south, east, north] = bbox;
-    const { lng } = table.figures;
+    const lng = figureOf(table, "lng");
     within("lat", south, north);
     if (west <= east) within("lng", west, east);
-    else others.push((slot) => (lng[slot] as number) >= west || (lng[slot] as number) <= east);
+    else others.push((slot) => lng(slot) >= west || lng(slot) <= east);
   }
   if (vertical) within("vertical", vertical.min, vertical.max);
   if (aquatic) within("aquatic", aquatic.min, aquatic.max);
@@ -42,11 +42,12 @@ export function criterionOf(table: Table, filter: CanyonFilter): Criterion {
     });
   }
 
+  const { figures } = table;
   // Counted loops: without a JIT, an iterator for each canyon would cost more than the tests do.
   return (slot) => {
     for (let at = 0; at < ranges.length; at++) {
-      const { values, min, max } = ranges[at] as (typeof ranges)[number];
-      const value = values[slot] as number;
+      const { column, min, max } = ranges[at] as (typeof ranges)[number];
+      const value = figures[slot * ROW + column] as number;
       if (!(value >= min && value <= max)) return false;
     }
     for (let at = 0; at < others.length; at++) if (!(others[at] as Criterion)(slot)) return false;

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { createNearTerms } from "./nearTerms";
 
 test("it finds the terms that MiniSearch's walk through a tree finds", () => {
-  const word = fc.string({ unit: fc.constantFrom(..."abcd1ρ瀑"), minLength: 1, maxLength: 5 });
+  const word = fc.string({ unit: fc.constantFrom(..."abcd1ρ瀑"), minLength: 1, maxLength: 9 });
   const check = (terms, typed, most) => {
     const near = createNearTerms();
     terms.forEach(near.add);

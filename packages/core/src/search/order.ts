@@ -1,6 +1,7 @@
+import type { CanyonSummary } from "../canyon/summary";
 import type { LatLng } from "../geo/position";
 import type { CanyonFilter } from "./filter";
-import type { Table } from "./table";
+import { figureOf, type Table } from "./table";
 
 /** Sort keys are whole numbers below this one, or NaN for what is unknown, which comes last. */
 export const LAST = 2 ** 28;
@@ -17,33 +18,49 @@ function chordFrom(from: LatLng): (lat: number, lng: number) => number {
 }
 
 /** What to sort slots on, least first. Null when the order is that of the match or the name. */
-export function sortKeyOf(
-  { figures }: Table,
-  { sort, near }: CanyonFilter,
-): ((slot: number) => number) | null {
-  const { totalMin, reportDay, lat, lng } = figures;
-  if (sort === "time") return (slot) => totalMin[slot] as number;
-  if (sort === "report") return (slot) => LAST - (reportDay[slot] as number);
+export function sortKeyOf(table: Table, { sort, near }: CanyonFilter): ((slot: number) => number) | null {
+  if (sort === "time") return figureOf(table, "totalMin");
+  if (sort === "report") {
+    const reportDay = figureOf(table, "reportDay");
+    return (slot) => LAST - reportDay(slot);
+  }
   if (sort !== "distance" || !near) return null;
-  const chord = chordFrom(near);
-  return (slot) => chord(lat[slot] as number, lng[slot] as number);
+  const [lat, lng, chord] = [figureOf(table, "lat"), figureOf(table, "lng"), chordFrom(near)];
+  return (slot) => chord(lat(slot), lng(slot));
 }
 
 const RANKS = 2 ** 24;
 
-/** Collects canyons by their rank in name order, and gives back the first `limit` by key, then by that rank. */
-export function createRanking(limit: number): { add(key: number, rank: number): void; ranks(): number[] } {
+type Ranking = { add(key: number, slot: number): void; best(): CanyonSummary[] };
+
+/** Collects canyons, and gives back the first `limit` by key, then by name. */
+export function createRanking({ canyons, ranks, order }: Table, limit: number): Ranking {
   // Key and rank share one number, so that the engine sorts them with no comparison function to interpret.
-  let packed: number[] = [];
+  const packed = new Float64Array(Math.min(limit * 4, order.length + 1));
+  let count = 0;
   let worst = Number.POSITIVE_INFINITY;
-  const best = (): number[] => Array.from(Float64Array.from(packed).sort().subarray(0, limit));
+  const keepBest = (): void => {
+    packed.subarray(0, count).sort();
+    count = Math.min(count, limit);
+  };
   return {
-    add(key, rank) {
-      const value = (Number.isNaN(key) ? LAST : key) * RANKS + rank;
-      if (value > worst || packed.push(value) < limit * 4) return;
-      packed = best();
-      worst = packed[limit - 1] ?? -1;
+    add(key, slot) {
+      const least = (Number.isNaN(key) ? LAST : key) * RANKS;
+      // Most are turned away here, before their rank is fetched from memory.
+      if (least > worst) return;
+      const value = least + (ranks[slot] as number);
+      if (value > worst) return;
+      packed[count++] = value;
+      if (count < packed.length) return;
+      keepBest();
+      worst = packed[count - 1] as number;
     },
-    ranks: () => best().map((value) => value % RANKS),
+    best() {
+      keepBest();
+      const best: CanyonSummary[] = [];
+      for (let at = 0; at < count; at++)
+        best.push(canyons[order[(packed[at] as number) % RANKS] as number] as CanyonSummary);
+      return best;
+    },
   };
 }

@@ -3,8 +3,8 @@ import type { CanyonSummary } from "../canyon/summary";
 import { foldedWords } from "./fold";
 
 /**
- * The figures that filters and sorts read, each in an array of its own: scanning 100,000 summaries through
- * their objects is tens of times slower. Unknown is NaN, which fails every comparison.
+ * The figures that filters and sorts read, in rows of one array: scanning 100,000 summaries through their
+ * objects is tens of times slower. Unknown is NaN, which fails every comparison.
  */
 const FIGURES = {
   lat: ({ start }) => start?.lat,
@@ -20,23 +20,34 @@ const FIGURES = {
 export type Figure = keyof typeof FIGURES;
 const FIGURE_NAMES = Object.keys(FIGURES) as Figure[];
 
-export const REMOVED = -1;
+/** A slot's figure is at `slot * ROW + columnOf(figure)`. */
+export const ROW = FIGURE_NAMES.length;
+export const columnOf = (figure: Figure): number => FIGURE_NAMES.indexOf(figure);
+
+export function figureOf({ figures }: Table, figure: Figure): (slot: number) => number {
+  const column = columnOf(figure);
+  return (slot) => figures[slot * ROW + column] as number;
+}
+
+/** The longest name that `nameLengths` tells apart. */
+export const LONG_NAME = 255;
 
 /** Canyons by slot: their number in order of arrival. A removed canyon keeps its slot. */
 export type Table = {
   canyons: CanyonSummary[];
-  figures: Record<Figure, number[]>;
+  removed: Set<number>;
+  figures: number[];
   /** Folded. */
   names: string[];
-  /** Apart from the names, which are scattered in memory. */
-  nameLengths: number[];
+  /** Read for every match, so kept small enough to stay in the processor's cache. */
+  nameLengths: Uint8Array;
   /** Each region as spelt, with the number by which `regions` names it. */
   regionNumbers: Map<string | null, number>;
   regions: number[];
   slotsByRegion: number[][];
   /** By the square of a quarter of a degree in which each canyon starts. */
   slotsByCell: Map<number, number[]>;
-  /** Each slot's place in `order`, or REMOVED. Both are right only after `orderByName`. */
+  /** Each slot's place in `order`. Both are right only after `orderByName`. */
   ranks: number[];
   order: number[];
   /** How many slots there were at the last ordering. */
@@ -44,12 +55,12 @@ export type Table = {
 };
 
 export function createTable(): Table {
-  const figures = Object.fromEntries(FIGURE_NAMES.map((name) => [name, [] as number[]])) as Table["figures"];
   return {
     canyons: [],
-    figures,
+    removed: new Set(),
+    figures: [],
     names: [],
-    nameLengths: [],
+    nameLengths: new Uint8Array(64),
     regionNumbers: new Map(),
     regions: [],
     slotsByRegion: [],
@@ -72,7 +83,8 @@ export function staysInPlace(before: CanyonSummary, after: CanyonSummary): boole
 
 export function updateRow(table: Table, slot: number, canyon: CanyonSummary): void {
   table.canyons[slot] = canyon;
-  for (const name of FIGURE_NAMES) table.figures[name][slot] = FIGURES[name](canyon) ?? Number.NaN;
+  let at = slot * ROW;
+  for (const name of FIGURE_NAMES) table.figures[at++] = FIGURES[name](canyon) ?? Number.NaN;
 }
 
 export function addRow(table: Table, canyon: CanyonSummary): number {
@@ -81,7 +93,12 @@ export function addRow(table: Table, canyon: CanyonSummary): number {
   updateRow(table, slot, canyon);
   const name = foldedWords(canyon.name).join(" ");
   table.names.push(name);
-  table.nameLengths.push(name.length);
+  if (slot === table.nameLengths.length) {
+    const grown = new Uint8Array(slot * 2);
+    grown.set(table.nameLengths);
+    table.nameLengths = grown;
+  }
+  table.nameLengths[slot] = Math.min(name.length, LONG_NAME);
   if (!regionNumbers.has(canyon.region)) regionNumbers.set(canyon.region, slotsByRegion.push([]) - 1);
   const region = regionNumbers.get(canyon.region) as number;
   table.regions.push(region);
@@ -94,7 +111,7 @@ export function addRow(table: Table, canyon: CanyonSummary): number {
 
 /** Merges the new slots into those already in order, and leaves out the removed ones. */
 export function orderByName(table: Table): void {
-  const { canyons, names, ranks, order, orderedSlots } = table;
+  const { canyons, removed, names, ranks, order, orderedSlots } = table;
   // By code units, since a collation would differ from one machine to the next.
   const compare = (a: number, b: number): number => {
     if (names[a] !== names[b]) return (names[a] as string) < (names[b] as string) ? -1 : 1;
@@ -102,7 +119,7 @@ export function orderByName(table: Table): void {
   };
   const merged: number[] = [];
   const keep = (slot: number): void => {
-    if (ranks[slot] !== REMOVED) ranks[slot] = merged.push(slot) - 1;
+    if (!removed.has(slot)) ranks[slot] = merged.push(slot) - 1;
   };
   const added = Array.from({ length: canyons.length - orderedSlots }, (_, at) => orderedSlots + at);
   let next = 0;

@@ -1,7 +1,7 @@
-import SearchableMap from "minisearch/SearchableMap";
 import { COMMON_WORDS } from "./commonWords";
 import { fold, foldedWords } from "./fold";
 import { createNearTerms } from "./nearTerms";
+import { createPostings } from "./postings";
 
 /** Words are compared on this many characters, and a query on this many words, which bounds the work. */
 const MAX_WORD_LENGTH = 32;
@@ -76,8 +76,7 @@ function typosAllowed(word: string): 0 | 1 | 2 {
 
 export function createWordIndex(): WordIndex {
   // A posting is twice a canyon's number, plus one when the word is in its region.
-  const postings = new Map<string, number[]>();
-  const tree = new SearchableMap<number[]>();
+  const postings = createPostings();
   const near = createNearTerms();
   const regionTerms = new Map<string, string[]>();
   // For each word of a query, what it earns in each canyon. Kept, as zeros: making them anew costs more than a search.
@@ -85,16 +84,7 @@ export function createWordIndex(): WordIndex {
   let size = 0;
 
   function post(terms: readonly string[], posting: number): void {
-    for (const term of terms) {
-      const list = postings.get(term);
-      if (list) list.push(posting);
-      else {
-        const first = [posting];
-        postings.set(term, first);
-        tree.set(term, first);
-        near.add(term);
-      }
-    }
+    for (const term of terms) if (postings.add(term, posting)) near.add(term);
   }
 
   function forgive(word: string, award: Award): void {
@@ -102,16 +92,16 @@ export function createWordIndex(): WordIndex {
     if (most === 0) return;
     near.within(word, most, (term, edits) => {
       award(
-        postings.get(term),
+        postings.of(term),
         edits > 1 ? POINTS.twoTypos : term.length > word.length ? POINTS.letterMissed : POINTS.oneTypo,
       );
     });
     for (let cut = 1; cut < word.length; cut++) {
       const [head, tail] = [word.slice(0, cut), word.slice(cut)];
       // Two letters swapped are one slip of the thumb, but two edits.
-      award(postings.get(head.slice(0, -1) + tail[0] + head.slice(-1) + tail.slice(1)), POINTS.oneTypo);
+      award(postings.of(head.slice(0, -1) + tail[0] + head.slice(-1) + tail.slice(1)), POINTS.oneTypo);
       // Two words typed as one.
-      const [first, second] = [postings.get(head), postings.get(tail)];
+      const [first, second] = [postings.of(head), postings.of(tail)];
       if (first && second) {
         const seconds = new Set(second);
         award(
@@ -143,8 +133,8 @@ export function createWordIndex(): WordIndex {
       }
     };
     const awardTerm = (term: string, mayGoOn: boolean): void => {
-      award(postings.get(term), POINTS.whole);
-      if (mayGoOn) for (const list of tree.atPrefix(term).values()) award(list, POINTS.start);
+      award(postings.of(term), POINTS.whole);
+      if (mayGoOn) postings.startingWith(term, (list) => award(list, POINTS.start));
     };
     const isLast = at === words.length - 1;
     const common = isCommon(words, at);

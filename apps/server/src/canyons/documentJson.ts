@@ -1,0 +1,51 @@
+import type { Segment } from "@canyon-topo/core";
+import { eq, type SQL, sql } from "drizzle-orm";
+import type { Queries } from "../db/engine";
+import { canyons, tracks, users } from "../db/schema";
+import { documentColumns, documentWithoutTracks, inOutingOrder, trackNames } from "./read";
+
+type DocumentJson = { id: string; revision: number; json: string };
+
+/** An object's JSON, with more members that are JSON already. */
+const withMembers = (object: object, members: string): string =>
+  `${JSON.stringify(object).slice(0, -1)},${members}}`;
+
+/** Neither separator can occur in a track, which holds only numbers under fixed names. */
+const LEGS = sql<string | null>`(
+  select string_agg(concat_ws('|', segment, length_m, breaks, points), ';')
+  from ${tracks} where canyon_id = ${canyons.id})`;
+
+function tracksJson(canyonId: string, stored: string | null): string {
+  const legs = (stored?.split(";") ?? []).map((leg) => {
+    const [segment, lengthM, breaks, points] = leg.split("|") as [Segment, string, string, string];
+    const members = `"lengthM":${lengthM},"breaks":${breaks},"points":${points}`;
+    return { segment, json: withMembers(trackNames(canyonId, segment), members) };
+  });
+  return `[${inOutingOrder(legs).map(({ json }) => json)}]`;
+}
+
+/**
+ * Reads canyons' documents as JSON, in the order of their ids. The tracks' points go out as the database holds them,
+ * since parsing and writing them again would be most of the work. The statement is built once, which takes longer
+ * than running it: call the result with its placeholders' values.
+ */
+export function prepareDocumentQuery(
+  db: Queries,
+  where: SQL | undefined,
+  limit = -1,
+): (values?: Record<string, unknown>) => Promise<DocumentJson[]> {
+  const query = db
+    .select({ ...documentColumns, legs: LEGS })
+    .from(canyons)
+    .leftJoin(users, eq(users.id, canyons.authorId))
+    .where(where)
+    .orderBy(canyons.id)
+    .limit(limit)
+    .prepare("");
+  return async (values) =>
+    (await query.execute(values)).map((row) => ({
+      id: row.id,
+      revision: row.revision,
+      json: withMembers(documentWithoutTracks(row), `"tracks":${tracksJson(row.id, row.legs)}`),
+    }));
+}
