@@ -100,7 +100,9 @@ export function documentWithoutTracks(canyon: Omit<StoredCanyon, "tracks">): Omi
     moderationReason: canyon.hold?.reason ?? null,
   };
   return Object.assign(Object.assign(identity, canyonFigures(guide), canyon.conditions), guide, {
-    obstacles: guide.obstacles.map((obstacle, index) => Object.assign({ canyonId, order: index + 1 }, obstacle)),
+    obstacles: guide.obstacles.map((obstacle, index) =>
+      Object.assign({ canyonId, order: index + 1 }, obstacle),
+    ),
     pois: guide.pois.map((poi) => Object.assign({ canyonId }, poi)),
   });
 }
@@ -109,5 +111,10 @@ export function trackNames(
   canyonId: string,
   segment: Segment,
 ): Pick<Track, "id" | "canyonId" | "gpxUrl" | "segment"> {
-  return { id: `${canyonId}:${segment}`, canyonId, gpxUrl: `/canyons/${canyonId}/tracks/${segment}.gpx`, segment };
+  return {
+    id: `${canyonId}:${segment}`,
+    canyonId,
+    gpxUrl: `/canyons/${canyonId}/tracks/${segment}.gpx`,
+    segment,
+  };
 }

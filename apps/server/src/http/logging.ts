@@ -7,6 +7,7 @@ export type LogStream = { write(line: string): void };
 class RouteLog extends LogController {
   override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const routine = request.method === "GET" && reply.statusCode < 400;
+    if (routine && !["debug", "trace"].includes(request.log.level)) return;
     request.log[routine ? "debug" : "info"](
       {
         method: request.method,

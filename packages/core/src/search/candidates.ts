@@ -27,9 +27,7 @@ export function candidatesOf(table: Table, { bbox, region }: CanyonFilter): numb
   if (!groups) return null;
   const count = groups.reduce((sum, slots) => sum + (slots?.length ?? 0), 0);
   if (count > table.order.length * LARGEST_SHARE) return null;
-  const candidates: number[] = [];
-  for (const slots of groups) {
-    for (const slot of slots ?? []) if (!table.removed.has(slot)) candidates.push(slot);
-  }
-  return candidates;
+  const { removed } = table;
+  const candidates = ([] as number[]).concat(...groups.map((slots) => slots ?? []));
+  return removed.size > 0 ? candidates.filter((slot) => !removed.has(slot)) : candidates;
 }

@@ -1,6 +1,6 @@
 import type { CanyonSummary } from "../canyon/summary";
 import { candidatesOf } from "./candidates";
-import { criterionOf } from "./criteria";
+import { sieveOf } from "./criteria";
 import type { CanyonFilter } from "./filter";
 import { createRanking, LAST, sortKeyOf } from "./order";
 import { regionsInUse } from "./regions";
@@ -9,6 +9,7 @@ import { createWordIndex, queryWords, type WordIndex } from "./wordIndex";
 
 /** With this many names that begin as typed, the person is still typing rather than mistaken. */
 const ENOUGH_MATCHES = 5;
+const STRETCH = 256;
 
 export type SearchOptions = {
   /** Only these canyons, such as the downloaded ones. */
@@ -53,6 +54,17 @@ function findWords({ names, nameLengths, removed }: Table, words: WordIndex, que
   };
   const strict = attempt(false);
   return strict.anyWhole || strict.named >= ENOUGH_MATCHES ? strict : attempt(true);
+}
+
+/** Reads the catalogue in order of name, a stretch at a time, and no further than it must. */
+function firstByName(table: Table, sieve: (slots: number[]) => number[], limit: number): CanyonSummary[] {
+  const { order, canyons } = table;
+  const listed: CanyonSummary[] = [];
+  for (let from = 0; from < order.length && listed.length < limit; from += STRETCH) {
+    const kept = sieve(order.slice(from, from + STRETCH));
+    for (const slot of kept.slice(0, limit - listed.length)) listed.push(canyons[slot] as CanyonSummary);
+  }
+  return listed;
 }
 
 export function createCatalogueIndex(): CatalogueIndex {
@@ -119,31 +131,23 @@ export function createCatalogueIndex(): CatalogueIndex {
     },
     search(filter, { ids, limit = Number.POSITIVE_INFINITY } = {}) {
       putInOrder();
-      const { order } = table;
-      const criterion = criterionOf(table, filter);
-      const passes = ids
-        ? (slot: number): boolean => ids.has(canyonAt(slot).id) && criterion(slot)
-        : criterion;
+      const sieve = sieveOf(table, filter, ids);
       const sortKey = sortKeyOf(table, filter);
       const query = filter.q?.trim();
       const candidates = query ? null : candidatesOf(table, filter);
-      if (!query && !sortKey && !candidates) {
-        const listed: CanyonSummary[] = [];
-        for (let rank = 0; rank < order.length && listed.length < limit; rank++) {
-          if (passes(order[rank] as number)) listed.push(canyonAt(order[rank] as number));
-        }
-        return listed;
-      }
+      if (!query && !sortKey && !candidates) return firstByName(table, sieve, limit);
       if (query) indexSome(Number.POSITIVE_INFINITY);
       const { slots, keys } = query
         ? findWords(table, words, query)
-        : { slots: candidates ?? order, keys: [] };
-      const ranking = createRanking(table, Math.min(limit, slots.length));
-      slots.forEach((slot, at) => {
-        if (!passes(slot)) return;
-        const key = sortKey ? sortKey(slot) : filter.sort === "name" ? 0 : (keys[at] ?? 0);
-        ranking.add(key, slot);
-      });
+        : { slots: candidates ?? table.order, keys: null };
+      const kept = sieve(slots);
+      const ranking = createRanking(table, Math.min(limit, kept.length));
+      if (sortKey) for (const slot of kept) ranking.add(sortKey(slot), slot);
+      else if (!keys || filter.sort === "name") for (const slot of kept) ranking.add(0, slot);
+      else {
+        for (let at = 0, next = 0; next < kept.length; at++)
+          if (slots[at] === kept[next]) ranking.add(keys[at] as number, kept[next++] as number);
+      }
       return ranking.best();
     },
   };

@@ -6,11 +6,30 @@ import { inRegion } from "./regions";
 import { columnOf, type Figure, figureOf, ROW, type Table } from "./table";
 
 type Criterion = (slot: number) => boolean;
+type Range = { column: number; min: number; max: number };
 
-/** Whether a slot passes every filter, the words aside. An unknown figure passes no filter on it. */
-export function criterionOf(table: Table, filter: CanyonFilter): Criterion {
+/** In a loop this short, the processor fetches many rows from memory at once, and an interpreter calls nothing. */
+function inRange({ figures }: Table, slots: readonly number[], { column, min, max }: Range): number[] {
+  const kept = slots.slice();
+  let count = 0;
+  for (let at = 0; at < slots.length; at++) {
+    const slot = slots[at] as number;
+    const value = figures[slot * ROW + column] as number;
+    kept[count] = slot;
+    count += +(value >= min) & +(value <= max);
+  }
+  kept.length = count;
+  return kept;
+}
+
+/** Keeps, in their order, the slots that pass every filter, the words aside. An unknown figure passes no filter on it. */
+export function sieveOf(
+  table: Table,
+  filter: CanyonFilter,
+  ids: ReadonlySet<string> | undefined,
+): (slots: number[]) => number[] {
   const { bbox, vertical, aquatic, commitment, maxTotalMin, maxRopeM, month, openOn, region } = filter;
-  const ranges: { column: number; min: number; max: number }[] = [];
+  const ranges: Range[] = [];
   const others: Criterion[] = [];
   const within = (figure: Figure, min: number, max: number): void => {
     ranges.push({ column: columnOf(figure), min, max });
@@ -33,6 +52,7 @@ export function criterionOf(table: Table, filter: CanyonFilter): Criterion {
   if (maxTotalMin !== undefined) within("totalMin", 0, maxTotalMin);
   if (maxRopeM !== undefined) within("ropeM", 0, maxRopeM);
   if (region) others.push(inRegion(table, region));
+  if (ids) where(({ id }) => ids.has(id));
   if (filter.oneCar) where(({ shuttle }) => shuttle === false);
   if (month !== undefined) where(({ bestMonths }) => bestMonths.includes(month));
   if (openOn) {
@@ -42,15 +62,10 @@ export function criterionOf(table: Table, filter: CanyonFilter): Criterion {
     });
   }
 
-  const { figures } = table;
-  // Counted loops: without a JIT, an iterator for each canyon would cost more than the tests do.
-  return (slot) => {
-    for (let at = 0; at < ranges.length; at++) {
-      const { column, min, max } = ranges[at] as (typeof ranges)[number];
-      const value = figures[slot * ROW + column] as number;
-      if (!(value >= min && value <= max)) return false;
-    }
-    for (let at = 0; at < others.length; at++) if (!(others[at] as Criterion)(slot)) return false;
-    return true;
+  return (slots) => {
+    let kept = slots;
+    for (const range of ranges) kept = inRange(table, kept, range);
+    for (const passes of others) kept = kept.filter(passes);
+    return kept;
   };
 }

@@ -36,7 +36,7 @@ type Ranking = { add(key: number, slot: number): void; best(): CanyonSummary[] }
 /** Collects canyons, and gives back the first `limit` by key, then by name. */
 export function createRanking({ canyons, ranks, order }: Table, limit: number): Ranking {
   // Key and rank share one number, so that the engine sorts them with no comparison function to interpret.
-  const packed = new Float64Array(Math.min(limit * 4, order.length + 1));
+  const packed = new Float64Array(Math.min(limit * 3, order.length + 1));
   let count = 0;
   let worst = Number.POSITIVE_INFINITY;
   const keepBest = (): void => {
@@ -59,7 +59,7 @@ export function createRanking({ canyons, ranks, order }: Table, limit: number): 
       keepBest();
       const best: CanyonSummary[] = [];
       for (let at = 0; at < count; at++)
-        best.push(canyons[order[(packed[at] as number) % RANKS] as number] as CanyonSummary);
+        best.push(canyons[order[(packed[at] as number) & (RANKS - 1)] as number] as CanyonSummary);
       return best;
     },
   };

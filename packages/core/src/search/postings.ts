@@ -1,11 +1,12 @@
 /** A start of up to this many letters is shared by so many terms that it has a list of its own. */
 const SHORT_START = 4;
 
-/** Lists of numbers, filed under terms. */
+/** Lists of numbers, filed under terms. The numbers must be added in rising order. */
 export type Postings = {
   /** Returns whether the term is new. */
   add(term: string, posting: number): boolean;
   of(term: string): readonly number[] | undefined;
+  ofBoth(term: string, other: string): readonly number[] | undefined;
   /** Calls back with lists that together hold the postings of every term that starts so. */
   startingWith(start: string, found: (postings: readonly number[] | undefined) => void): void;
 };
@@ -15,6 +16,16 @@ function file<Item>(lists: Map<string, Item[]>, key: string, item: Item): boolea
   const isNew = !lists.get(key)?.push(item);
   if (isNew) lists.set(key, [item]);
   return isNew;
+}
+
+function holds(rising: readonly number[], wanted: number): boolean {
+  let low = 0;
+  for (let high = rising.length; low < high; ) {
+    const middle = (low + high) >> 1;
+    if ((rising[middle] as number) < wanted) low = middle + 1;
+    else high = middle;
+  }
+  return rising[low] === wanted;
 }
 
 /** Flat lists rather than a tree of letters, whose branches are scattered in memory and slow to walk. */
@@ -31,8 +42,15 @@ export function createPostings(): Postings {
       return isNew;
     },
     of: (term) => byTerm.get(term),
+    ofBoth(term, other) {
+      const first = byTerm.get(term);
+      const second = first && byTerm.get(other);
+      if (!first || !second) return undefined;
+      const [few, many] = first.length < second.length ? [first, second] : [second, first];
+      return few.filter((posting) => holds(many, posting));
+    },
     startingWith(start, found) {
-      if (start.length <= SHORT_START) found(byShortStart.get(start));
+      if (start.length <= SHORT_START) return found(byShortStart.get(start));
       for (const term of termsByLongStart.get(start.slice(0, SHORT_START + 1)) ?? [])
         if (term.startsWith(start)) found(byTerm.get(term));
     },

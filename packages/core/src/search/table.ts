@@ -48,10 +48,8 @@ export type Table = {
   /** By the square of a quarter of a degree in which each canyon starts. */
   slotsByCell: Map<number, number[]>;
   /** Each slot's place in `order`. Both are right only after `orderByName`. */
-  ranks: number[];
+  ranks: Int32Array;
   order: number[];
-  /** How many slots there were at the last ordering. */
-  orderedSlots: number;
 };
 
 export function createTable(): Table {
@@ -65,9 +63,8 @@ export function createTable(): Table {
     regions: [],
     slotsByRegion: [],
     slotsByCell: new Map(),
-    ranks: [],
+    ranks: new Int32Array(),
     order: [],
-    orderedSlots: 0,
   };
 }
 
@@ -105,19 +102,20 @@ export function addRow(table: Table, canyon: CanyonSummary): number {
   slotsByRegion[region]?.push(slot);
   const cell = cellOf(canyon);
   if (cell !== null && !slotsByCell.get(cell)?.push(slot)) slotsByCell.set(cell, [slot]);
-  table.ranks.push(0);
   return slot;
 }
 
 /** Merges the new slots into those already in order, and leaves out the removed ones. */
 export function orderByName(table: Table): void {
-  const { canyons, removed, names, ranks, order, orderedSlots } = table;
+  const { canyons, removed, names, order } = table;
+  const orderedSlots = table.ranks.length;
   // By code units, since a collation would differ from one machine to the next.
   const compare = (a: number, b: number): number => {
     if (names[a] !== names[b]) return (names[a] as string) < (names[b] as string) ? -1 : 1;
     return (canyons[a] as CanyonSummary).id < (canyons[b] as CanyonSummary).id ? -1 : 1;
   };
   const merged: number[] = [];
+  const ranks = new Int32Array(canyons.length);
   const keep = (slot: number): void => {
     if (!removed.has(slot)) ranks[slot] = merged.push(slot) - 1;
   };
@@ -129,5 +127,5 @@ export function orderByName(table: Table): void {
   }
   while (next < order.length) keep(order[next++] as number);
   table.order = merged;
-  table.orderedSlots = canyons.length;
+  table.ranks = ranks;
 }

@@ -101,14 +101,7 @@ export function createWordIndex(): WordIndex {
       // Two letters swapped are one slip of the thumb, but two edits.
       award(postings.of(head.slice(0, -1) + tail[0] + head.slice(-1) + tail.slice(1)), POINTS.oneTypo);
       // Two words typed as one.
-      const [first, second] = [postings.of(head), postings.of(tail)];
-      if (first && second) {
-        const seconds = new Set(second);
-        award(
-          first.filter((posting) => seconds.has(posting)),
-          POINTS.letterMissed,
-        );
-      }
+      award(postings.ofBoth(head, tail), POINTS.letterMissed);
     }
   }
 
@@ -161,10 +154,10 @@ export function createWordIndex(): WordIndex {
     },
     match(words, typos, found) {
       const allCommon = words.every((_, at) => isCommon(words, at));
-      const lookups = words.map((_, at) => ({
-        ...lookUp(words, at, typos),
-        required: allCommon ? at === words.length - 1 : !isCommon(words, at),
-      }));
+      const lookups = words.map((_, at) => {
+        const { earned, slots } = lookUp(words, at, typos);
+        return { earned, slots, required: allCommon ? at === words.length - 1 : !isCommon(words, at) };
+      });
       const [rarest] = lookups
         .filter(({ required }) => required)
         .sort((a, b) => a.slots.length - b.slots.length);
@@ -181,7 +174,7 @@ export function createWordIndex(): WordIndex {
         }
         found(slot, score, whole, named);
       }
-      for (const { earned } of lookups) earned.fill(0);
+      for (const { earned, slots } of lookups) for (const slot of slots) earned[slot] = 0;
     },
   };
 }
