@@ -17,7 +17,7 @@ import { useEtags } from "./http/etag";
 import { type LogStream, logOptions } from "./http/logging";
 import { useOpenApi } from "./http/openapi";
 import { useRateLimits } from "./http/rateLimits";
-import { useSecurityHeaders } from "./http/security";
+import { DATA_HEADERS, useSecurityHeaders } from "./http/security";
 import { useValidation } from "./http/validation";
 import { serveWebApp } from "./http/webApp";
 import { mapRoutes } from "./maps/routes";
@@ -59,7 +59,8 @@ export async function buildApp({
     // Long enough for a large upload on one bar of signal.
     requestTimeout: 10 * 60_000,
     trustProxy: config.trustProxy.length > 0 && config.trustProxy,
-    frameworkErrors: sendError,
+    // These come before any hook.
+    frameworkErrors: (error, request, reply) => sendError(error, request, reply.headers(DATA_HEADERS)),
     return503OnClosing: false,
   });
   const basics = { config, db, catalogueHead: watchCatalogue(db.read), now };

@@ -42,7 +42,7 @@ const PAGE_HEADERS = headersOf({
 });
 
 /** Data is never run or framed, so the headers that govern pages would only lengthen each reply. */
-const DATA_HEADERS = {
+export const DATA_HEADERS = {
   "content-security-policy": `default-src ${NONE};frame-ancestors ${NONE}`,
   "cross-origin-resource-policy": PAGE_HEADERS["cross-origin-resource-policy"],
   "strict-transport-security": PAGE_HEADERS["strict-transport-security"],

@@ -39,7 +39,7 @@ test.each(["/canyons/a/b/c", "/me/nothing", "/_expo/old-0000.js"])(
   },
 );
 
-test.each(["/..%2fsecret.txt", "/_expo/%2e%2e/%2e%2e/secret.txt", "/%00"])(
+test.each(["/..%2fsecret.txt", "/_expo/%2e%2e/%2e%2e/secret.txt", "/%00", "/%zz"])(
   "%s reads nothing outside the app",
   async (url) => {
     const { status, bytes } = await server.call("GET", url);
