@@ -27,7 +27,7 @@ export function ObstacleRow(props: Props): ReactElement {
   const picture = useMemo(() => row.draw(), [row]);
   const { x, y, ...size } = row.card;
   return (
-    <View style={{ width, height: row.height }}>
+    <View style={{ position: "absolute", top: row.top, width, height: row.height }}>
       <Pressable
         role="button"
         aria-expanded={open}

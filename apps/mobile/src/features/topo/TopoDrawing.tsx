@@ -1,10 +1,11 @@
 import type { ObstacleInput } from "@canyon-topo/core";
 import { describeObstacles, layoutTopo } from "@canyon-topo/core/topo";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
-import { FlatList, type LayoutChangeEvent, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useWords } from "@/i18n/words";
-import { readingColumn } from "@/ui/layout";
 import { ObstacleRow } from "./ObstacleRow";
+import { RowScroller } from "./RowScroller";
+import { useFollowedRow } from "./useFollowedRow";
 
 export type DrawnObstacle = ObstacleInput & { id: string };
 
@@ -24,39 +25,47 @@ type Props = {
   /** These scroll with the drawing. */
   header?: ReactElement;
   footer?: ReactElement;
-  /** Inside a page that scrolls already. Every row is then drawn, in view or not. */
+  /** Inside a page that scrolls already, it takes part of the screen at most. */
   embedded?: boolean;
 };
 
-/** The topo, as wide as its parent. It fills its parent's height and scrolls, unless `embedded`. */
+/** Of the screen's height. A preview has to share it with the box that is typed in. */
+const PREVIEW_SHARE = 0.32;
+const PICKER_SHARE = 0.65;
+
+/** The topo, as wide as its parent. It scrolls, and fills its parent's height unless `embedded`. */
 export function TopoDrawing(props: Props): ReactElement {
   const { obstacles, selectedId, onSelect, reports, header, footer, embedded } = props;
   const reader = useWords();
   const { t } = reader;
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
-  const [headerHeight, setHeaderHeight] = useState(0);
   const [tappedId, setTappedId] = useState<string | null>(null);
   const [measuredSlot, setMeasuredSlot] = useState(0);
 
   const counts = reports?.counts;
   const openId = selectedId === undefined ? tappedId : selectedId;
+  const openIndex = obstacles.findIndex(({ id }) => id === openId);
   const hasSlot = openId !== null && Boolean(counts?.get(openId));
   const slotHeight = hasSlot ? measuredSlot : 0;
   const described = useMemo(() => describeObstacles(obstacles, reader), [obstacles, reader]);
   const rows = useMemo(() => {
     if (width === 0) return [];
-    const open = { index: obstacles.findIndex(({ id }) => id === openId), slotHeight };
+    const open = { index: openIndex, slotHeight };
     const reportCounts = obstacles.map(({ id }) => counts?.get(id) ?? 0);
     return layoutTopo(obstacles, described, { t, width, fontScale, open, reportCounts });
-  }, [obstacles, described, t, width, fontScale, openId, slotHeight, counts]);
+  }, [obstacles, described, t, width, fontScale, openIndex, slotHeight, counts]);
 
-  function drawRow(index: number): ReactElement | null {
-    const [row, words, id] = [rows[index], described[index], obstacles[index]?.id];
-    if (!row || !words || id === undefined) return null;
+  // A form moves the view to what it picks or edits. A reader's view is their own.
+  const followed = useFollowedRow(described, openIndex);
+  const isInForm = embedded || selectedId !== undefined;
+
+  const drawn = rows.flatMap((row, index) => {
+    const [words, id] = [described[index], obstacles[index]?.id];
+    if (!words || id === undefined) return [];
     const open = id === openId;
     const count = counts?.get(id);
-    return (
+    const element = (
       <ObstacleRow
         key={id}
         row={row}
@@ -73,44 +82,17 @@ export function TopoDrawing(props: Props): ReactElement {
         onSlotHeight={setMeasuredSlot}
       />
     );
-  }
+    return { top: row.top, height: row.height, element };
+  });
 
-  // Measured inside the list, whose scroll bar may take some of the width. A hidden screen measures 0.
-  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width === 0) return;
-    setWidth(Math.floor(layout.width));
-    setHeaderHeight(layout.height);
-  }
-
-  const top = (
-    <View testID="topo-top" onLayout={measure}>
-      {header}
-    </View>
-  );
-  if (embedded) {
-    return (
-      <View style={readingColumn}>
-        {top}
-        {rows.map((_, index) => drawRow(index))}
-        {footer}
-      </View>
-    );
-  }
   return (
-    <FlatList
-      data={rows}
-      keyExtractor={(_, index) => obstacles[index]?.id ?? ""}
-      renderItem={({ index }) => drawRow(index)}
-      getItemLayout={(_, index) => ({
-        index,
-        length: rows[index]?.height ?? 0,
-        offset: headerHeight + (rows[index]?.top ?? 0),
-      })}
-      ListHeaderComponent={top}
-      ListFooterComponent={width > 0 ? footer : null}
-      initialNumToRender={12}
-      windowSize={9}
-      contentContainerStyle={readingColumn}
+    <RowScroller
+      rows={drawn}
+      header={header}
+      footer={footer}
+      share={embedded ? (onSelect ? PICKER_SHARE : PREVIEW_SHARE) : undefined}
+      followed={isInForm ? followed : undefined}
+      onWidth={setWidth}
     />
   );
 }

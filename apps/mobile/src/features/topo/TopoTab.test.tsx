@@ -1,6 +1,7 @@
 import { sampleObstacles } from "@canyon-topo/core/testing/obstacles";
-import { fireEvent, screen } from "@testing-library/react-native";
-import { Text } from "react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { useState } from "react";
+import { ScrollView, Text } from "react-native";
 import { renderOnPhone } from "@/testing/render";
 import { TopoDrawing } from "./TopoDrawing";
 import { TopoTab } from "./TopoTab";
@@ -32,6 +33,31 @@ test("of 300 obstacles only the first are drawn, under a warning of the forbidde
   show(<TopoTab canyon={{ obstacles: obstaclesOf(300) }} />);
   expect(screen.getByText(/Do not descend no.\s300\./)).toBeTruthy();
   expect(screen.getAllByRole("button", { name: /^\d+\. / }).length).toBeLessThan(30);
+});
+
+test("a live drawing of 300 obstacles draws those in view, and goes to the one that an edit changes", async () => {
+  const scrollTo = jest.spyOn(ScrollView.prototype, "scrollTo");
+  const obstacles = obstaclesOf(300);
+  let edit = null;
+  function Live() {
+    const [shown, setShown] = useState(obstacles);
+    edit = setShown;
+    return <TopoDrawing embedded obstacles={shown} />;
+  }
+  const drawn = () => screen.getAllByRole("button", { name: /^\d+\. / });
+  show(<Live />);
+  expect(drawn().length).toBeLessThan(25);
+
+  act(() => edit(obstacles.with(199, { ...obstacles[199], heightM: 33 })));
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledTimes(1));
+  fireEvent.scroll(screen.getByTestId("topo-scroller"), {
+    nativeEvent: { contentOffset: scrollTo.mock.calls[0][0] },
+  });
+  expect(row(200).props.accessibilityLabel).toMatch(/Rappel 33\sm/);
+  expect(drawn().length).toBeLessThan(25);
+
+  act(() => edit(obstacles.slice(0, 2)));
+  expect(drawn()).toHaveLength(2);
 });
 
 test("a form picks an obstacle, and decides which one is outlined", () => {
