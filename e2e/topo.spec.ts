@@ -1,3 +1,4 @@
+import { fullCanyon } from "@canyon-topo/core/testing/fullCanyon";
 import { sampleObstacles } from "@canyon-topo/core/testing/obstacles";
 import { button, expect, goOffline, shown, test } from "./support/fixtures";
 
@@ -58,50 +59,44 @@ test("300 obstacles read one by one at 360 px in French, with no label cut off o
   expect(await page.locator("[aria-expanded]").count()).toBeLessThan(150);
 });
 
-test("30 obstacles with notes print offline on the two sides of one A4 or Letter sheet", async ({
+test("30 obstacles with notes and a long description print offline on the two sides of one A4 or Letter sheet", async ({
   server,
   openApp,
 }) => {
+  const canyon = fullCanyon(30, "fr");
   const { id } = await server.addCanyon(await server.signIn(), {
-    obstacles: sampleObstacles(30).map((obstacle) => ({
-      ...obstacle,
-      note: obstacle.note || "Stay out of the main flow on the way down.",
-    })),
-    descriptionMd: `<img src=x> ${"Follow the yellow marks up the left side of the valley, then go down at the cairn. ".repeat(24)}`,
-    access: "restricted",
-    accessNote: "Groups of eight at most.",
-    accessCheckedOn: "2021-05-04",
-    closedPeriod: { from: "11-01", to: "03-31" },
-    damUpstream: true,
+    ...canyon,
+    descriptionMd: `<img src=x> ${canyon.descriptionMd.slice(3)}`,
   });
-  const page = await openApp(`/canyon/${id}?tab=topo`, { colorScheme: "dark" });
+  const page = await openApp(`/canyon/${id}?tab=topo`, { colorScheme: "dark", locale: "fr-FR" });
   await button(page, /^1\. /).waitFor();
   await goOffline(page);
   // The browser's own dialog cannot be driven. What it would print is what `page.pdf` prints.
   await page.evaluate(() => {
     window.print = () => document.body.setAttribute("data-printing", "");
   });
-  await button(page, "Print or save as PDF").click();
+  await button(page, "Imprimer ou enregistrer en PDF").click();
   await page.locator("[data-printing]").waitFor();
 
   const sheet = page.locator("#printed");
   for (const text of [
     "v4 a3 III",
-    "Emergency 112",
-    "at least 70 m",
-    "Restricted · Closed every year from 1 Nov to 31 Mar · Groups of eight at most. · Access checked on 4 May 2021",
-    "Dam upstream",
+    "Secours 112",
+    "au moins 70 m",
+    "Réglementé · Interdit chaque année du 1 nov. au 31 mars · Groupes de huit personnes au plus. · Accès vérifié le 4 mai 2021",
+    "Barrage en amont",
     "44.11000, 7.10500",
-    "<img src=x> Follow",
+    "<img src=x> Approche",
     "Version 1",
-    "30 · Downclimb 3 m",
+    "30 · Désescalade 3 m",
   ]) {
     await expect(sheet).toContainText(text);
   }
-  for (const format of ["A4", "Letter"]) {
-    const pdf = await page.pdf({ format });
-    expect(pdf.toString("latin1").match(/\/Type \/Page\b/g), format).toHaveLength(2);
-  }
+  const pagesOf = async (format) => (await page.pdf({ format })).toString("latin1").match(/\/Type \/Page\b/g);
+  expect(await pagesOf("A4")).toHaveLength(2);
+  // The shorter paper, on a device that has none of the fonts that the sheet names.
+  await sheet.locator(".sheet").evaluate((element) => element.style.setProperty("font-family", "sans-serif"));
+  expect(await pagesOf("Letter")).toHaveLength(2);
 
   await button(page, /^1\. /).click();
   await expect(sheet).not.toBeAttached();

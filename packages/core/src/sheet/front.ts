@@ -2,10 +2,10 @@ import { encode } from "html-entities";
 import { type Canyon, PLACES } from "../canyon/schema";
 import { formatPosition } from "../geo/position";
 import type { Translate } from "../messages/translate";
-import { LEGEND_SAMPLE, topoLegend } from "../topo/legend";
-import { wrap } from "../topo/wrap";
+import { LEGEND_SAMPLE, profileLegend } from "../topo/legend";
+import { textWidth, wrap } from "../topo/wrap";
 import { descriptionHtml } from "./markdown";
-import { LINE_HEIGHT, PAGE } from "./paper";
+import { columnWidth, HEADING, LEGEND, LINE_HEIGHT, PAGE } from "./paper";
 import { stackSvg } from "./svg";
 
 /** What the app already says of the canyon on screen, so that paper and screen cannot disagree. */
@@ -27,20 +27,38 @@ export type Part = { html: string; height: number };
 export type LongNote = { number: number; text: string };
 
 export const EMERGENCY_NUMBER = "112";
-const HALF = (PAGE.width - 14) / 2;
-const HEADING = 26;
+/** More places than this would leave a hole beside them, so they take the whole width. */
+const MOST_PLACES_IN_A_COLUMN = 8;
+/** Fonts break lines differently. */
+const SLACK = 1.02;
 
 const sum = (heights: readonly number[]): number => heights.reduce((total, height) => total + height, 0);
-const heightOf = (text: string, width: number, size: number, bold = false): number =>
-  wrap(text, width, { size, bold }).length * size * LINE_HEIGHT;
+export const heightOf = (text: string, width: number, size: number, bold = false): number =>
+  wrap(text, width, { size, bold, printed: true }).length * size * LINE_HEIGHT;
 const join = (parts: readonly Part[]): Part => ({
   html: parts.map(({ html }) => html).join(""),
   height: sum(parts.map(({ height }) => height)),
 });
-const section = (title: string, { html, height }: Part): Part =>
-  html ? { html: `<h2>${encode(title)}</h2>${html}`, height: HEADING + height } : { html, height: 0 };
+/** Small type is easier to follow in short lines. */
+const columnsFor = (size: number): number => (size < 11 ? 3 : 2);
+const measureFor = (size: number): number => columnWidth(columnsFor(size));
+/** Columns end unevenly, by about a line. */
+const inColumns = ({ html, height }: Part, columns: number, size: number): Part => ({
+  html: html && `<div class="flow" style="columns:${columns}">${html}</div>`,
+  height: height / columns + (columns > 1 ? size * LINE_HEIGHT : 0),
+});
+/** Tells the browser what `wrap` knows: a figure keeps its unit, and French punctuation its word. */
+const keepTogether = (text: string): string =>
+  text.replace(/(\d) (?=(?:m|ft|km|mi)(?![^\s,.]))|([^\s|>]) (?=[:;!?»](?!\S))/g, "$1$2\u00a0");
+const section = (title: string, { html, height }: Part, aside = ""): Part =>
+  html
+    ? {
+        html: `<h2>${encode(title)}${aside && `<small>${aside}</small>`}</h2>${html}`,
+        height: HEADING + height,
+      }
+    : { html, height: 0 };
 
-/** Everything but the drawing, with running text at `size`. */
+/** Everything but the drawing and its legend, with running text at `size`. */
 export function front(
   canyon: Canyon,
   facts: SheetFacts,
@@ -48,38 +66,31 @@ export function front(
   size: number,
   t: Translate,
 ): Part {
-  const warnings = facts.warnings.map((text) => ({
-    html: `<p class="warning">${encode(text)}</p>`,
-    height: heightOf(text, PAGE.width - 28, 11, true) + 14,
-  }));
-  const known = section(t("sheet.facts"), factList(facts.facts, size));
-  const places = section(t("sheet.coordinates"), placeList(canyon, size, t));
-  const noteList = notes.map(({ number, text }) => `<b>${number}.</b> ${encode(text)}`).join("<br>");
+  const description = keepTogether(canyon.descriptionMd);
+  const noteList = notes
+    .map(({ number, text }) => `<b>${number}.</b> ${encode(keepTogether(text))}`)
+    .join("<br>");
   const body = join([
-    {
-      html: `<div class="pair"><div>${known.html}</div><div>${places.html}</div></div>`,
-      height: Math.max(known.height, places.height),
-    },
-    section(t("sheet.description"), prose(descriptionHtml(canyon.descriptionMd), canyon.descriptionMd, size)),
+    warningList(facts.warnings, Math.max(size, 10.5)),
+    factsAndPlaces(canyon, facts.facts, size, t),
+    section(t("sheet.description"), prose(descriptionHtml(description), description, size)),
     section(t("sheet.notes"), prose(noteList, notes.map(({ text }) => `000. ${text}`).join("\n"), size)),
   ]);
   return join([
     header(canyon, facts, t),
     figureRow(facts),
-    ...warnings,
     { ...body, html: `<div style="font-size:${size}px">${body.html}</div>` },
-    section(t("topo.legend.title"), legend(t)),
   ]);
 }
 
 function header({ name, region }: Canyon, { grade, edition }: SheetFacts, t: Translate): Part {
-  const lines = [region, edition].filter((text) => text !== null);
-  const width = PAGE.width - 310;
+  const subtitle = [region, edition].filter(Boolean).join(" · ");
+  const width = PAGE.width - 270;
   return {
-    html: `<header><div><h1>${encode(name)}</h1>${lines.map((text) => `<p>${encode(text)}</p>`).join("")}</div>
+    html: `<header><div><h1>${encode(name)}</h1><p>${encode(subtitle)}</p></div>
 <div class="box">${t("sheet.grade")}<b>${encode(grade)}</b></div>
 <div class="box"><b>${t("sheet.emergency")} ${EMERGENCY_NUMBER}</b>${t("sheet.emergencyElsewhere")}</div></header>`,
-    height: heightOf(name, width, 24, true) + sum(lines.map((text) => heightOf(text, width, 12))),
+    height: heightOf(name, width, 24, true) + heightOf(subtitle, width, 10.5),
   };
 }
 
@@ -87,13 +98,45 @@ function figureRow({ figures }: SheetFacts): Part {
   const cells = figures.map(
     ({ name, value, detail }) => `<div>${encode(name)}<b>${encode(value)}</b>${encode(detail)}</div>`,
   );
-  return { html: `<div class="figures">${cells.join("")}</div>`, height: 90 };
+  const widths = figures.map(
+    ({ value, detail = "" }) =>
+      17 + Math.max(textWidth(value, { size: 19, bold: true }), textWidth(detail, { size: 10, bold: false })),
+  );
+  // Cells that cannot all have their width wrap their figure and their detail.
+  return { html: `<div class="figures">${cells.join("")}</div>`, height: sum(widths) > PAGE.width ? 94 : 60 };
+}
+
+function warningList(warnings: readonly string[], size: number): Part {
+  if (warnings.length === 0) return { html: "", height: 0 };
+  const lines = warnings.map((text) => `<p>${encode(text)}</p>`);
+  return {
+    html: `<div class="warnings" style="font-size:${size}px">${lines.join("")}</div>`,
+    height: 10 + sum(warnings.map((text) => 4 + heightOf(text, PAGE.width - 28, size, true))),
+  };
+}
+
+function factsAndPlaces(canyon: Canyon, facts: readonly string[], size: number, t: Translate): Part {
+  const columns = columnsFor(size);
+  const isPair = PLACES.length + canyon.pois.length <= MOST_PLACES_IN_A_COLUMN;
+  const known = section(
+    t("sheet.facts"),
+    inColumns(factList(facts, size), isPair ? columns - 1 : columns, size),
+  );
+  const places = section(
+    t("sheet.coordinates"),
+    inColumns(placeList(canyon, size, t), isPair ? 1 : columns, size),
+  );
+  if (!isPair) return join([known, places]);
+  return {
+    html: `<div class="pair"><div>${known.html}</div><div style="width:${columnWidth(columns)}px">${places.html}</div></div>`,
+    height: Math.max(known.height, places.height),
+  };
 }
 
 function factList(facts: readonly string[], size: number): Part {
   return {
     html: `<ul>${facts.map((fact) => `<li>${encode(fact).replace(/\n/g, "<br>")}</li>`).join("")}</ul>`,
-    height: sum(facts.map((fact) => heightOf(fact, HALF - 14, size))),
+    height: sum(facts.map((fact) => heightOf(fact, measureFor(size) - 1.2 * size, size))),
   };
 }
 
@@ -108,24 +151,44 @@ function placeList(canyon: Canyon, size: number, t: Translate): Part {
   return join(
     places.map(({ name, position }) => ({
       html: `<p class="place">${encode(name)}<b>${position ? formatPosition(position) : t("sheet.unknown")}</b></p>`,
-      height: heightOf(name, HALF - 12 * size, size),
+      height: heightOf(name, measureFor(size) - 11 * size, size),
     })),
   );
 }
 
-/** Two columns. The source's blank lines stand for the margins between paragraphs. */
+/** Measured from its source, where a blank line stands for the margin under a paragraph. */
 function prose(html: string, source: string, size: number): Part {
-  const height = heightOf(source, HALF - 2 * size, size) / 2 + 3 * size;
-  return { html: html && `<div class="prose">${html}</div>`, height };
+  const width = measureFor(size);
+  const lines = source
+    .trim()
+    .replace(/^(#.*\n)\s*\n/gm, "$1")
+    .split(/\r\n?|\n/);
+  const heights = lines.map((line) => {
+    if (line.trim() === "") return 0.4 * size;
+    if (line.startsWith("#")) return heightOf(line, width, 1.05 * size, true);
+    // A table's cells are narrow, and wrap each on its own.
+    if (line.includes("|")) return heightOf(line, width / 2, size);
+    return heightOf(line, /^\s*([-*+>]|\d+[.)]) /.test(line) ? width - size : width, size);
+  });
+  return inColumns(
+    { html: html && `<div class="prose">${html}</div>`, height: sum(heights) * SLACK },
+    columnsFor(size),
+    size,
+  );
 }
 
-function legend(t: Translate): Part {
+/** The icons of the types are left out: each stands beside its name in the topo. */
+export function legend(t: Translate): Part {
   const { width, height } = LEGEND_SAMPLE;
-  const entries = topoLegend(t).map(
+  const entries = profileLegend(t).map(
     (entry) => `<span>${stackSvg([{ draw: () => entry, height }], width, 0.7)}${encode(entry.text)}</span>`,
   );
-  return {
-    html: `<div class="legend">${entries.join("")}</div>`,
-    height: Math.ceil(entries.length / 6) * 18,
-  };
+  return section(
+    t("topo.legend.title"),
+    {
+      html: `<div class="legend">${entries.join("")}</div>`,
+      height: Math.ceil(entries.length / LEGEND.columns) * LEGEND.rowHeight,
+    },
+    t("topo.banks"),
+  );
 }

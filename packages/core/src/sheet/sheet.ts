@@ -2,22 +2,15 @@ import { encode } from "html-entities";
 import type { Canyon } from "../canyon/schema";
 import type { Language } from "../messages/define";
 import type { Translate } from "../messages/translate";
-import { layoutTopo, type TopoRow } from "../topo/layout";
+import { layoutTopo } from "../topo/layout";
 import { describeObstacles, type ObstacleWords, type Reader } from "../topo/words";
-import { type Block, paginate } from "./columns";
-import { EMERGENCY_NUMBER, front, type LongNote, type SheetFacts } from "./front";
-import { COLUMN_WIDTH, STYLE } from "./paper";
+import { fitSheet } from "./fit";
+import { EMERGENCY_NUMBER, front, heightOf, type LongNote, legend, type SheetFacts } from "./front";
+import { HEADING, PAGE, SMALLEST_TYPE, STYLE } from "./paper";
 import { stackSvg } from "./svg";
 
-/** From roomy to tight: the topo's scale, and the size of running text. The last is 6.5 pt, and the floor. */
-const DENSITIES = [
-  { zoom: 0.8, textSize: 11 },
-  { zoom: 0.74, textSize: 10.5 },
-  { zoom: 0.69, textSize: 9.5 },
-  { zoom: 0.645, textSize: 8.7 },
-];
 /** A longer note would fill a narrow column, so it moves to the running text. */
-const LONGEST_NOTE_IN_COLUMN = 240;
+const LONGEST_NOTE_IN_COLUMN = 320;
 
 /** A page of HTML that needs nothing else: no script, font or image. Nothing is left out to make it fit. */
 export function sheetHtml(
@@ -30,32 +23,32 @@ export function sheetHtml(
   const forbidden = described.flatMap((words) => words.forbidden?.summary ?? []).join(" ");
   const facts = { ...given, warnings: [...given.warnings, forbidden].filter(Boolean) };
 
-  const { text, blocks, zoom, width } = DENSITIES.map(({ zoom, textSize }) => {
-    const text = front(canyon, facts, notes, textSize, t);
-    const width = Math.floor(COLUMN_WIDTH / zoom);
-    const rows = layoutTopo(canyon.obstacles, described, { t, width, print: true });
-    return { text, zoom, width, ...paginate(rows, zoom, text.height) };
-  }).reduce((best, tighter) => (paperFor(tighter.sides) < paperFor(best.sides) ? tighter : best));
+  const key = legend(t);
+  const { text, blocks, drawing, legendFirst } = fitSheet({
+    textAt: (size) => front(canyon, facts, notes, size, t),
+    rowsAt: (options) => layoutTopo(canyon.obstacles, described, { t, ...options }),
+    frame:
+      HEADING +
+      3 +
+      heightOf(`${facts.safety} ${facts.edition} ${t("sheet.continued")}`, PAGE.width - 40, SMALLEST_TYPE),
+    legendHeight: key.height,
+  });
 
   let first = 1;
   const topo = blocks.map((block, index) => {
     const last = first + block.flat().length - 1;
-    const range = t("sheet.range", { first, last, count: described.length });
+    const range = blocks.length > 1 ? `· ${t("sheet.range", { first, last, count: described.length })}` : "";
     first = last + 1;
-    const continued = index < blocks.length - 1 ? ` <b>${t("sheet.continued")}</b>` : "";
-    return `<section class="topo"><h2><span>${encode(canyon.name)}</span><span>· ${range}</span>
-<span>${encode(facts.rope)} · ${t("sheet.emergency")} ${EMERGENCY_NUMBER}</span></h2>${columns(block, width, zoom)}
-<footer><b>${encode(facts.safety)}</b> ${t("topo.banks")}. ${encode(facts.edition)}.${continued}</footer></section>`;
+    const continued = index < blocks.length - 1 ? `<b class="continued">${t("sheet.continued")}</b>` : "";
+    const columns = block.map((rows) => stackSvg(rows, drawing.width, drawing.zoom));
+    return `<section class="topo"><h2><span>${t("sheet.topo")} · ${encode(canyon.name)}</span><span>${range}</span>
+<span>${encode(facts.rope)} · ${t("sheet.emergency")} ${EMERGENCY_NUMBER}</span></h2><div class="columns">${columns.join("")}</div>
+<footer>${continued}<b>${encode(facts.safety)}</b> ${encode(facts.edition)}</footer></section>`;
   });
+  const parts = legendFirst ? [text.html, key.html, ...topo] : [text.html, ...topo, key.html];
   return `<!doctype html><html lang="${language}"><head><meta charset="utf-8"><title>${encode(canyon.name)}</title>
-<style>${STYLE}</style></head><body><div class="sheet">${text.html}${topo.join("")}</div></body></html>`;
+<style>${STYLE}</style></head><body><div class="sheet">${parts.join("")}</div></body></html>`;
 }
-
-/** Text shrinks only to save a whole sheet of paper. */
-const paperFor = (sides: number): number => Math.ceil(sides / 2);
-
-const columns = (block: Block<TopoRow>, width: number, zoom: number): string =>
-  `<div class="columns">${block.map((rows) => stackSvg(rows, width, zoom)).join("")}</div>`;
 
 function liftLongNotes(
   all: ObstacleWords[],

@@ -6,7 +6,7 @@ import type { Ink, Label, Shape } from "../topo/marks";
 const INKS: Record<Ink, string> = {
   paper: "#fff",
   text: "#000",
-  muted: "#222",
+  muted: "#3c3c3c",
   faint: "#666",
   rock: "#f1ebdf",
   strata: "#d8cfbb",
@@ -32,15 +32,16 @@ function path({ d, fill, stroke, width, dash, transform }: Shape): string {
   return `<path d="${d}" fill="${fill ? INKS[fill] : "none"}"${outline}${extras}/>`;
 }
 
-function text({ x, y, lines, size, lineHeight, bold, ink }: Label): string {
+function text({ x, y, width, lines, size, lineHeight, bold, ink, flushRight }: Label): string {
   const font = `font-size="${size}" font-weight="${bold ? 700 : 400}" fill="${INKS[ink]}"`;
+  const place = flushRight ? `x="${(x + width).toFixed(1)}" text-anchor="end"` : `x="${x}"`;
   const baseline = (index: number): string => (y + (index + 0.5) * lineHeight + size * 0.35).toFixed(1);
   return lines
-    .map((line, index) => `<text x="${x}" y="${baseline(index)}" ${font}>${encode(line)}</text>`)
+    .map((line, index) => `<text ${place} y="${baseline(index)}" ${font}>${encode(line)}</text>`)
     .join("");
 }
 
-/** Pictures one under the other, each cut to its own height as on screen, then scaled by `zoom`. */
+/** Pictures one under the other, scaled by `zoom`. Shapes are cut to their row as on screen, and words never are. */
 export function stackSvg(
   pictures: readonly Pick<TopoRow, "draw" | "height">[],
   width: number,
@@ -51,7 +52,8 @@ export function stackSvg(
     const { shapes, labels } = draw();
     y += height;
     // Half a unit of overlap keeps a hairline of paper from showing between two rows.
-    return `<svg y="${y - height}" width="${width}" height="${height + 0.5}">${shapes.map(path).join("")}${labels.map(text).join("")}</svg>`;
+    const drawn = `<svg width="${width}" height="${height + 0.5}">${shapes.map(path).join("")}</svg>`;
+    return `<g transform="translate(0 ${y - height})">${drawn}${labels.map(text).join("")}</g>`;
   });
   const size = `width="${(width * zoom).toFixed(1)}" height="${(y * zoom).toFixed(1)}"`;
   return `<svg ${size} viewBox="0 0 ${width} ${y}" stroke-linecap="round" stroke-linejoin="round">${rows.join("")}</svg>`;

@@ -21,8 +21,8 @@ export type Placement = {
   exitX: number;
 };
 
-/** A bed steeper than this, across for down, would pass for a drop. */
-const STEEPEST_BED = 0.24;
+/** Across for down. A steeper bed would pass for a drop, and a wide profile can afford a gentler one. */
+const steepestBed = (width: number): number => Math.max(0.24, width / 600);
 const MARGIN = 12;
 
 export function placeSteps<Item extends { step: Step }>(
@@ -47,7 +47,7 @@ function flightsOf(steps: readonly Step[], width: number): Step[][] {
   for (const fall of falls) {
     const flight = flights.at(-1);
     const joined = flight && fall[0]?.join !== "never" && measure([...flight, ...fall]);
-    if (joined && MARGIN + joined.fixed + joined.bed * STEEPEST_BED <= width) flight.push(...fall);
+    if (joined && MARGIN + joined.fixed + joined.bed * steepestBed(width) <= width) flight.push(...fall);
     else flights.push(fall);
   }
   return flights;
@@ -76,7 +76,7 @@ function measure(flight: readonly Step[]): { fixed: number; bed: number } {
 function spread(flight: readonly Step[], width: number): Placement[] {
   const { fixed, bed } = measure(flight);
   const spare = Math.max(0, width - fixed);
-  const slope = bed === 0 ? 0 : Math.min(1.6, Math.max(STEEPEST_BED, (spare - 2 * MARGIN) / bed));
+  const slope = bed === 0 ? 0 : Math.min(1.6, Math.max(steepestBed(width), (spare - 2 * MARGIN) / bed));
   let x = Math.min(spare, Math.max(MARGIN, (spare - slope * bed) / 2));
   return flight.map((step, index) => {
     const { above, below } = beds(flight, index);

@@ -74,7 +74,7 @@ const anyObstacle = fc
   .map(obstacle);
 
 /** Everything that is wrong with one row. Rows are stacked, so what stays inside its own touches no other. */
-function faultsOf(row, words, width, showsNote) {
+function faultsOf(row, words, { width, print }, showsNote) {
   const faults = [];
   const boxes = row.labels.map((label) => ({
     name: label.lines[0],
@@ -93,9 +93,21 @@ function faultsOf(row, words, width, showsNote) {
   });
   const rock = row.shapes.find(({ fill }) => fill === "rock");
   if (pointsOf(rock).some(([x]) => x > row.card.x)) faults.push("the rock runs under the words");
+  const rockEnd = Math.max(...pointsOf(rock).map(([, y]) => y));
+  for (const box of boxes) {
+    if (box.left === 0 && box.top < rockEnd) faults.push(`${box.name} is on the rock`);
+  }
   if (row.shapes.some(({ d }) => /NaN|Infinity/.test(d))) faults.push("a shape has no place");
   const { title, distance, details, caution, hazards, forbidden } = words;
-  const said = [title, distance, ...details, caution, ...hazards, forbidden?.title, forbidden?.advice];
+  const said = [
+    title,
+    print && print.setting !== "roomy" ? words.whereabouts : distance,
+    ...details,
+    caution,
+    ...hazards,
+    forbidden?.title,
+    forbidden?.advice,
+  ];
   const written = textOf(row);
   for (const text of [...said, ...Object.values(words.escape ?? {}), showsNote && words.note]) {
     if (text && !written.includes(squeeze(text))) faults.push(`${text} is missing`);
@@ -112,16 +124,26 @@ test.each([
     const options = fc.record({
       width: fc.constantFrom(280, 360, 390, 760),
       fontScale: fc.constantFrom(0.85, 1, 1.3, 2, 3.1),
-      print: fc.boolean(),
+      print: fc.option(
+        fc.record({
+          setting: fc.constantFrom("roomy", "tight", "vignettes"),
+          profileWidth: fc.constantFrom(68, 108),
+          perMetre: fc.constantFrom(1.3, 15),
+          heads: fc.array(fc.nat(12)),
+        }),
+        { nil: undefined, freq: 2 },
+      ),
       open: fc.record({ index: fc.nat(12), slotHeight: fc.nat(300) }),
       reportCounts: fc.array(fc.nat(2000)),
     });
-    const obstacles = fc.array(anyObstacle, { minLength, maxLength });
+    const obstacles = fc
+      .array(anyObstacle, { minLength, maxLength })
+      .filter((list) => list.length < 3 || list.some(({ distanceFromPrevM }) => distanceFromPrevM !== null));
     fc.assert(
       fc.property(obstacles, options, fc.constantFrom(...readers), (list, given, reader) => {
         const rows = lay(list, given, reader);
         const faults = describeObstacles(list, reader).flatMap((words, index) =>
-          faultsOf(rows[index], words, given.width, given.print || given.open.index === index),
+          faultsOf(rows[index], words, given, given.print || given.open.index === index),
         );
         expect(faults).toEqual([]);
         expect(rows.slice(1).map(({ top }) => top)).toEqual(
@@ -178,6 +200,21 @@ test("no rope hangs down a forbidden drop, and no pool is drawn that was not rec
   expect(inks({ hazards: ["do_not_descend"] })).not.toContain("ropeLine");
   expect(inks({ pool: "deep" })).toContain("water");
   expect(inks({})).not.toContain("water");
+});
+
+test("with no distance at all the topo says so once, and otherwise wherever one is missing", () => {
+  const said = (distances) =>
+    lay(distances.map((distanceFromPrevM) => obstacle({ type: "swim", distanceFromPrevM }))).map(textOf);
+  expect(said([null, null, null])).toEqual(["nodistancesrecorded1Swim", "2Swim", "3Swim"]);
+  expect(said([null, null, 5])).toEqual(["1Swim", "distanceunknown2Swim", "5mfurtheron3Swim"]);
+});
+
+test("on paper, where the columns break changes no row's height", () => {
+  const heights = (heads) =>
+    lay(sampleObstacles(25), { print: { setting: "tight", profileWidth: 150, perMetre: 6, heads } }).map(
+      ({ height }) => height,
+    );
+  expect(heights([1, 4, 10, 17])).toEqual(heights([]));
 });
 
 test("opening a note changes no other row's picture", () => {

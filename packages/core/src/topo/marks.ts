@@ -37,6 +37,8 @@ export type Label = Font & {
   lines: string[];
   lineHeight: number;
   ink: Ink;
+  /** Only on paper. */
+  flushRight?: boolean;
 };
 
 /** Shapes are painted in order, and labels over them. */

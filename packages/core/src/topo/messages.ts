@@ -4,7 +4,9 @@ export const topoMessages = defineMessages(
   {
     heightUnknown: "{{type}}, height unknown",
     distanceUnknown: "distance unknown",
+    noDistances: "no distances recorded",
     further: "{{distance}} further on",
+    after: "{{distance}} after no.\u00a0{{number}}",
     alternative: "or {{way}}",
     fromBelay: "from a belay",
     handline: "handline",
@@ -41,11 +43,13 @@ export const topoMessages = defineMessages(
   {
     heightUnknown: "{{type}}, hauteur inconnue",
     distanceUnknown: "distance inconnue",
+    noDistances: "distances non relevées",
     further: "{{distance}} plus loin",
+    after: "à {{distance}} du n°\u00a0{{number}}",
     alternative: "ou {{way}}",
     fromBelay: "depuis un relais",
     handline: "main courante",
-    checkPool: "Sondez d’abord la vasque",
+    checkPool: "Sondez la vasque",
     banks: "Les rives sont nommées en regardant vers l’aval",
     bankMark: { left: "RG", right: "RD" },
     escape: {

@@ -12,6 +12,7 @@ import {
   faceOf,
   floorOf,
   type Relief,
+  SLOPE,
   STREAM,
   UNKNOWN_FACE,
 } from "./relief";
@@ -39,6 +40,8 @@ export type ProfileRow = Placement & {
   top: number;
   width: number;
   height: number;
+  /** Where the rock ends, in the last row of a flight. */
+  base: number;
   /** Where the captions begin. */
   captionX: number;
 };
@@ -47,20 +50,15 @@ export type ProfileRow = Placement & {
 const BLEED = 2;
 
 export function drawProfile(row: ProfileRow): Picture {
-  const { obstacle, relief, caption, ledgeX, captionX } = row;
+  const { obstacle, relief, caption, ledgeX, bank } = row;
   const lip: Point = [ledgeX + relief.ledge, caption.lipY];
   const foot: Point = [lip[0] + relief.run, lip[1] + relief.fall];
   const rim: Point = [foot[0] + relief.basinWidth, foot[1]];
   const anchor: Point = [lip[0] + (obstacle.fromBelay ? 3 : 0), lip[1] - 10];
   const anchored = obstacle.type === "rappel" || !["unknown", "none"].includes(obstacle.anchor);
-  const leaderX = isDrop(obstacle.type) ? Math.max(lip[0] + 20, foot[0] + 8) : rim[0] + 8;
-  const leader: Point[] = [
-    [leaderX, lip[1] + 3],
-    [captionX - 4, lip[1] + 3],
-  ];
   return {
     shapes: [
-      ...(leaderX < captionX - 12 ? [line(leader, { stroke: "faint", width: 1.25, dash: "0.1 4" })] : []),
+      ...drawLeader(row, lip, foot, rim),
       ...drawArrival(row),
       ...drawGround(row, lip, foot, rim),
       ...drawEscape(row, lip, rim),
@@ -69,17 +67,39 @@ export function drawProfile(row: ProfileRow): Picture {
       ...(anchored ? drawAnchor(obstacle.anchor, anchor) : []),
       ...drawWarnings(row, lip, foot),
     ],
-    labels: row.bank && anchored ? [bankMark(row.bank, [anchor[0] + 9, anchor[1] - 1])] : [],
+    labels:
+      bank && anchored && isDrop(obstacle.type)
+        ? [bankMark(bank, [anchor[0] + (obstacle.type === "jump" ? 15 : 9), anchor[1] - 1])]
+        : [],
   };
+}
+
+function drawLeader(
+  { obstacle, caption: { leaderY }, captionX }: ProfileRow,
+  lip: Point,
+  foot: Point,
+  rim: Point,
+): Shape[] {
+  const x = isDrop(obstacle.type) ? Math.max(lip[0] + 20, foot[0] + 8) : rim[0] + 8;
+  if (leaderY === null || x >= captionX - 12) return [];
+  return [
+    line(
+      [
+        [x, leaderY],
+        [captionX - 4, leaderY],
+      ],
+      { stroke: "faint", width: 1.25, dash: "0.1 4" },
+    ),
+  ];
 }
 
 function drawArrival({ first, arrival, width }: ProfileRow): Shape[] {
   if (!first || arrival === "start") return [];
-  return arrival === "turn" ? drawTurn(3, width, 4) : drawBreak(0, width, 5);
+  return arrival === "turn" ? drawTurn(3, width, 4) : drawBreak(0, width, 7);
 }
 
 function drawGround(row: ProfileRow, lip: Point, foot: Point, rim: Point): Shape[] {
-  const { obstacle, relief, first, last, entryX, ledgeX, exitX, width, height, top } = row;
+  const { obstacle, relief, first, last, entryX, ledgeX, exitX, width, height, base, top } = row;
   const sheerAbove = obstacle.fromBelay && !first;
   const above: Point[] = first
     ? [[-BLEED, lip[1] - 2], [ledgeX, lip[1]], lip]
@@ -99,7 +119,6 @@ function drawGround(row: ProfileRow, lip: Point, foot: Point, rim: Point): Shape
         [-BLEED, -BLEED],
         [entryX, -BLEED],
       ];
-  const base = Math.min(height, rim[1] + relief.depth + 34);
   const end: Point[] = last
     ? [
         [width, base - 6],
@@ -110,12 +129,15 @@ function drawGround(row: ProfileRow, lip: Point, foot: Point, rim: Point): Shape
         [-BLEED, height + BLEED],
       ];
   const rock = [...start, ...above, ...face, ...floor, ...below, ...end];
-  const stream = (bed: Point[], dx: number): Shape[] => [line(shift(bed, dx, -1.2), STREAM), line(bed, BED)];
+  const stream = (bed: Point[], isLevel: boolean, isSheer: boolean): Shape[] => [
+    line(shift(bed, isSheer ? 4 : 1.2, -1.2), STREAM),
+    line(bed, isLevel || isSheer ? BED : SLOPE),
+  ];
   return [
     area(rock, "rock"),
     hatch(rock, top),
-    ...stream(above, sheerAbove ? 4 : 1.2),
-    ...stream(below, relief.basin === "belay" ? 4 : 1.2),
+    ...stream(above, first, sheerAbove),
+    ...stream(below, last, relief.basin === "belay"),
     ...drawBasin(relief.basin, floor),
     ...drawWaterfall(obstacle, relief, face),
     ...(isDrop(obstacle.type) ? [line(face, obstacle.heightM === null ? UNKNOWN_FACE : FACE)] : []),

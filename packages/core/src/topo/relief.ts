@@ -25,6 +25,8 @@ const DEPTHS: Record<Basin, number> = { deep: 14, shallow: 6, unknown: 10, bould
 export const FACE: Stroke = { stroke: "edge", width: 2.75 };
 export const UNKNOWN_FACE: Stroke = { ...FACE, dash: "1 5.5" };
 export const BED: Stroke = { stroke: "edge", width: 1.1 };
+/** The slope between two obstacles is pale, so that the eye takes only the dark lines for drops. */
+export const SLOPE: Stroke = { stroke: "faint", width: 0.9 };
 export const STREAM: Stroke = { stroke: "water", width: 1.75 };
 const WATERFALL: Stroke = { stroke: "water", width: 3.25 };
 

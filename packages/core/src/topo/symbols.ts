@@ -31,8 +31,16 @@ export function drawAnchor(anchor: Anchor, [x, y]: Point): Shape[] {
 
 /** The bank's initials. They repeat the caption, so they keep their size when text is enlarged. */
 export function bankMark(text: string, [x, y]: Point): Label {
-  const font = { size: 10, bold: true };
-  return { ...font, x, y: y - 6, width: textWidth(text, font), lines: [text], lineHeight: 12, ink: "muted" };
+  const font = { size: 11.5, bold: true };
+  return {
+    ...font,
+    x,
+    y: y - 6.5,
+    width: textWidth(text, font),
+    lines: [text],
+    lineHeight: 12,
+    ink: "muted",
+  };
 }
 
 export function drawHandline(from: Point, to: Point): Shape[] {
@@ -77,7 +85,7 @@ export function drawTurn(left: number, right: number, y: number): Shape[] {
 
 /** The draughtsman's sign for a length left out. */
 export function drawBreak(left: number, right: number, y: number): Shape[] {
-  const x = (left + right) / 2;
+  const x = Math.max((left + right) / 2, right - 16);
   const points: Point[] = [
     [left, y],
     [x - 9, y],

@@ -78,6 +78,6 @@ test("a screen reader hears it all, in the reader's language and units", () => {
   };
   expect(describe([{ type: "walk" }, rappel], readerOf("fr", "imperial"))[1].spoken).toBe(
     "2. Rappel 100 ft. 200 ft plus loin. Chaîne, rive droite, main courante, ou saut 20 ft. " +
-      "Sondez d’abord la vasque. Siphon. Échappatoire en bas. Sente raide.",
+      "Sondez la vasque. Siphon. Échappatoire en bas. Sente raide.",
   );
 });

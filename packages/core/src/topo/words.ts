@@ -12,6 +12,8 @@ export type ObstacleWords = {
   title: string;
   /** From the previous obstacle: "40 m further on" or "distance unknown". A bare figure could pass for a height. */
   distance: string | null;
+  /** The same, for a place under the title, where "further on" could point to the next one: "40 m after no. 3". */
+  whereabouts: string | null;
   /** Anchor, bank, handline, pool and alternatives, in that order. */
   details: string[];
   /** "Check the pool first", for whatever can be jumped or slid. On a forbidden drop it would read as leave to go. */
@@ -52,15 +54,15 @@ export function describeObstacles(obstacles: readonly ObstacleInput[], reader: R
   const { exitOf, forbiddenAfter } = pairExits(obstacles);
   return obstacles.map((obstacle, index) => {
     const { distanceFromPrevM, hazards, fromBelay } = obstacle;
-    const distance =
-      distanceFromPrevM === null
-        ? null
-        : t("topo.further", { distance: measures.distance(distanceFromPrevM) });
+    const length = distanceFromPrevM === null ? null : measures.distance(distanceFromPrevM);
+    const further = length && t("topo.further", { distance: length });
     const follows = index > 0 && !fromBelay;
+    const distance = follows ? (further ?? t("topo.distanceUnknown")) : distanceFromPrevM ? further : null;
     const words = {
       number: index + 1,
       title: obstacleTitle(obstacle, reader),
-      distance: follows ? (distance ?? t("topo.distanceUnknown")) : distanceFromPrevM ? distance : null,
+      distance,
+      whereabouts: follows && length ? t("topo.after", { distance: length, number: index }) : distance,
       details: detailsOf(obstacle, reader),
       caution: endsInPool(obstacle) && !isForbidden(obstacle) ? t("topo.checkPool") : null,
       hazards: [...new Set(hazards)]

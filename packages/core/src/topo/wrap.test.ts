@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { textWidth, wrap, wrapPhrases } from "./wrap";
+import { splitAfterLines, textWidth, wrap, wrapPhrases } from "./wrap";
 
 const font = { size: 14, bold: false };
 
@@ -12,6 +12,21 @@ test("a figure keeps its unit, and a line break is kept", () => {
     "and 3",
     "minutes",
   ]);
+});
+
+test("French punctuation never starts a line", () => {
+  expect(wrap("à gauche : 25 m ; fin", textWidth("à gauche ", font) + 1, font)).toEqual([
+    "à",
+    "gauche :",
+    "25 m ; fin",
+  ]);
+});
+
+test("text splits after whole lines, and a link that is cut there gains no space", () => {
+  const width = textWidth("aaaaaaaa", font) + 1;
+  expect(splitAfterLines("aa aa aaaa aa", 1, width, font)).toEqual(["aa aa", "aaaa aa"]);
+  expect(splitAfterLines("a".repeat(20), 1, width, font)).toEqual(["a".repeat(8), "a".repeat(12)]);
+  expect(splitAfterLines("aa aa", -1, width, font)).toEqual(["", "aa aa"]);
 });
 
 test("phrases stay whole", () => {

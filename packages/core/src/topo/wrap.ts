@@ -1,4 +1,5 @@
-export type Font = { size: number; bold: boolean };
+/** `printed` text is never in San Francisco, the widest of the fonts that the table allows for. */
+export type Font = { size: number; bold: boolean; printed?: boolean };
 
 /** Widths in ems, no less than in Roboto, San Francisco or Arial. Real text is a few percent narrower. */
 const WIDTHS = new Map<string, number>(
@@ -16,6 +17,7 @@ const WIDTHS = new Map<string, number>(
   ).flatMap(([letters, width]) => [...letters].map((letter) => [letter, width] as const)),
 );
 const BOLD = 1.08;
+const PRINTED = 0.95;
 
 function letterWidth(letter: string): number {
   const known = WIDTHS.get(letter) ?? WIDTHS.get(letter.normalize("NFD").charAt(0));
@@ -23,16 +25,16 @@ function letterWidth(letter: string): number {
   return known ?? (/[\u2190-\u2bff\ud800-\udfff]/.test(letter) ? 1.4 : 1.05);
 }
 
-export function textWidth(text: string, { size, bold }: Font): number {
+export function textWidth(text: string, { size, bold, printed }: Font): number {
   let ems = 0;
   for (const letter of text) ems += letterWidth(letter);
-  return ems * size * (bold ? BOLD : 1);
+  return ems * size * (bold ? BOLD : 1) * (printed ? PRINTED : 1);
 }
 
-/** Breaks text into lines no wider than `width`. A figure keeps its unit. */
+/** Breaks text into lines no wider than `width`. A figure keeps its unit, and French punctuation its word. */
 export function wrap(text: string, width: number, font: Font): string[] {
   return text.split(/\r\n?|\n/).flatMap((paragraph) => {
-    const words = paragraph.match(/[^ \t]+(?: (?:m|ft|km|mi)[,.]?(?![^ \t]))?/g) ?? [];
+    const words = paragraph.match(/[^ \t]+(?: (?:m|ft|km|mi)[,.]?(?![^ \t]))?(?: [:;!?»](?![^ \t]))?/g) ?? [];
     const parts = words.flatMap((word) => cut(word, width, font));
     return pack(parts, " ", width, font);
   });
@@ -40,7 +42,18 @@ export function wrap(text: string, width: number, font: Font): string[] {
 
 /** Breaks between phrases where it can, so that "no pool" is never read as "pool". */
 export function wrapPhrases(phrases: readonly string[], joint: string, width: number, font: Font): string[] {
-  return pack(phrases, joint, width, font).flatMap((line) => wrap(line, width, font));
+  return pack(phrases, joint, width, font).flatMap((line) =>
+    textWidth(line, font) <= width ? line : wrap(line, width, font),
+  );
+}
+
+/** The text that fills the first `count` lines, and the rest of it. */
+export function splitAfterLines(text: string, count: number, width: number, font: Font): [string, string] {
+  let end = 0;
+  for (const line of wrap(text, width, font).slice(0, Math.max(0, count))) {
+    for (const word of line.split(" ")) end = text.indexOf(word, end) + word.length;
+  }
+  return [text.slice(0, end), text.slice(end).trim()];
 }
 
 function pack(parts: readonly string[], joint: string, width: number, font: Font): string[] {
