@@ -137,17 +137,17 @@ test("two tabs and a lost reply make no duplicate", async ({ server, openApp }) 
   const second = await first.context().newPage();
   await second.goto(conditionsOf(canyon));
   let losesReplies = true;
-  let posts = 0;
-  await first.context().route("**/reports", async (route) => {
-    if (route.request().method() !== "POST" || !losesReplies) return route.continue();
+  let writes = 0;
+  await first.context().route(/\/reports/, async (route) => {
+    if (route.request().method() === "GET" || !losesReplies) return route.continue();
     await route.fetch();
-    posts++;
+    writes++;
     await route.abort();
   });
   await fillReport(first, TEXT);
   await sendReport(first);
   await expect(pending(second)).toBeVisible();
-  await expect.poll(() => posts).toBeGreaterThanOrEqual(2);
+  await expect.poll(() => writes).toBeGreaterThanOrEqual(2);
 
   await button(second, "Edit").click();
   await second.getByLabel("What did you find?").fill("The tree has gone after all.");

@@ -50,6 +50,7 @@ const TABLE = {
   "GET /canyons/{id}/reports": [ANYONE],
   "GET /canyons/{id}/reports/updates": [ANYONE],
   "GET /canyons/{id}/photos": [ANYONE],
+  "GET /canyons/{id}/reports/{reportId}": [ANYONE],
   "GET /canyons/{id}/reports/{reportId}/photos/{photoId}": [ANYONE],
   "GET /reports": [ANYONE, ({ canyon }) => ({ query: `canyons=${canyon.id}` })],
   "POST /canyons/{id}/reports": [CONTRIBUTORS, () => ({ body: reportBody() })],

@@ -6,6 +6,7 @@ export const postingMessages = defineMessages(
     deleted: "This report was deleted",
     notYours: "Only its author can change this report",
     idTaken: "A different report already has this id",
+    stale: "This canyon’s reports have changed since that version was read",
     notPublished: "Reports can only be posted on a published canyon",
     photo: {
       notFound: "This photo does not exist",
@@ -20,6 +21,7 @@ export const postingMessages = defineMessages(
     deleted: "Cette observation a été supprimée",
     notYours: "Seul son auteur peut modifier cette observation",
     idTaken: "Une autre observation porte déjà cet identifiant",
+    stale: "Les observations de ce canyon ont changé depuis la lecture de cette version",
     notPublished: "Une observation ne peut concerner qu’un canyon publié",
     photo: {
       notFound: "Cette photo n’existe pas",

@@ -183,3 +183,35 @@ test("several canyons' reports come in one list, without those of a withdrawn ca
   const { reports } = await server.ok("GET", `/reports?canyons=${idsOf(canyons)}`);
   expect(reports.map(({ canyonName }) => canyonName)).toEqual(["C", "A"]);
 });
+
+test("an edit that arrives after a later one is refused, even when the later one changed nothing", async () => {
+  const report = await server.addReport(as, await server.addCanyon(as));
+  const read = () => server.ok("GET", pathOf(report));
+  const edit = (version, text) =>
+    server.call("PUT", `${pathOf(report)}?version=${version}`, { as, body: { ...report, text } });
+  for (const later of ["The water is rising fast.", "The water is rising fast."]) {
+    const { version } = await read();
+    expect((await edit(version, later)).status).toBe(200);
+    expect((await edit(version, "Held up by the network.")).body.code).toBe("stale_version");
+    expect((await read()).text).toBe(later);
+  }
+});
+
+test("a report that arrives after it was forestalled is not published", async () => {
+  const canyon = await server.addCanyon(as);
+  const body = reportBody();
+  const path = pathOf({ canyonId: canyon.id, id: body.id });
+  expect((await server.call("DELETE", path, { as })).status).toBe(404);
+  expect((await server.call("DELETE", `${path}?forestall=true`, { as })).status).toBe(200);
+  expect((await post(canyon, body)).status).toBe(410);
+  const { updatesSince, reports } = await list(canyon);
+  expect(reports).toEqual([]);
+  const next = await server.addReport(as, canyon);
+  expect((await list(canyon, `/updates?since=${updatesSince}`)).updates).toMatchObject([
+    { reportId: next.id },
+  ]);
+  const byOther = await server.call("DELETE", `${pathOf(next)}?forestall=true`, {
+    as: await server.signIn(),
+  });
+  expect(byOther.status).toBe(403);
+});

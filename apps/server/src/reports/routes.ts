@@ -11,6 +11,7 @@ import {
 } from "@canyon-topo/core";
 import { eq } from "drizzle-orm";
 import * as z from "zod";
+import type { Viewer } from "../accounts/users";
 import { findCanyonState, visible } from "../canyons/read";
 import { canyonParams } from "../canyons/routes";
 import type { Queries } from "../db/engine";
@@ -22,7 +23,7 @@ import type { Api, Services } from "../services";
 import { reencodePhotos } from "./images";
 import { findPhoto } from "./photos";
 import { findReport, readReports, visibleReport } from "./read";
-import { createReport, deleteReport, type ReportContent, updateReport } from "./save";
+import { createReport, deleteReport, forestallReport, type ReportContent, updateReport } from "./save";
 
 const reportParams = canyonParams.extend({ reportId: idSchema });
 
@@ -48,6 +49,24 @@ export function reportRoutes(app: Api, { db, sessions, now }: Services): void {
     },
   );
 
+  app.get(
+    "/canyons/:id/reports/:reportId",
+    {
+      schema: {
+        summary: "A report, with the version to edit it at",
+        params: reportParams,
+        response: { 200: reportReplySchema },
+      },
+    },
+    async (request) => {
+      const { params } = request;
+      // Before the report, so that it is never older than it says.
+      const canyon = await findCanyonState(db.read, params.id);
+      await checkVisible(db.read, params, await sessions.viewerOf(request));
+      return { ...(await replyWith(db.read, params.reportId)), version: canyon?.revision ?? 0 };
+    },
+  );
+
   app.put(
     "/canyons/:id/reports/:reportId",
     {
@@ -56,14 +75,15 @@ export function reportRoutes(app: Api, { db, sessions, now }: Services): void {
       schema: {
         summary: "Edit my report",
         params: reportParams,
+        querystring: z.object({ version: z.coerce.number().int().nonnegative().optional() }),
         body: reportUpdateSchema,
         response: { 200: reportReplySchema },
       },
     },
-    async ({ params: { id: canyonId, reportId: id }, caller, body }) => {
+    async ({ params: { id: canyonId, reportId: id }, query, caller, body }) => {
       const content = await contentOf(body);
       return db.write(async (tx) => {
-        await updateReport(tx, { id, canyonId, author: caller, at: now() }, content);
+        await updateReport(tx, { id, canyonId, author: caller, at: now() }, content, query.version);
         return replyWith(tx, id);
       });
     },
@@ -73,10 +93,19 @@ export function reportRoutes(app: Api, { db, sessions, now }: Services): void {
     "/canyons/:id/reports/:reportId",
     {
       config: { access: "contributor" },
-      schema: { summary: "Delete my report", params: reportParams, response: { 200: doneReplySchema } },
+      schema: {
+        summary: "Delete my report",
+        params: reportParams,
+        querystring: z.object({ forestall: z.stringbool().optional() }),
+        response: { 200: doneReplySchema },
+      },
     },
-    async ({ params: { id: canyonId, reportId: id }, caller }) => {
-      await db.write((tx) => deleteReport(tx, { id, canyonId, author: caller, at: now() }));
+    async ({ params: { id: canyonId, reportId: id }, query, caller }) => {
+      await db.write(async (tx) => {
+        const posting = { id, canyonId, author: caller, at: now() };
+        if (query.forestall) await forestallReport(tx, posting);
+        await deleteReport(tx, posting);
+      });
       return { version: API_VERSION };
     },
   );
@@ -93,16 +122,23 @@ export function reportRoutes(app: Api, { db, sessions, now }: Services): void {
     },
     async (request, reply) => {
       const { params, query } = request;
-      const viewer = await sessions.viewerOf(request);
-      const found = await findReport(db.read, params.reportId);
-      const report = visibleReport(found?.canyonId === params.id ? found : undefined, viewer);
-      if (report.authorId !== viewer?.id) visible(await findCanyonState(db.read, params.id), viewer);
+      await checkVisible(db.read, params, await sessions.viewerOf(request));
       const photo = await findPhoto(db.read, params, query.size);
       if (!photo) throw refuse("not_found", "posting.photo.notFound");
       reply.type("image/jpeg");
       return photo;
     },
   );
+}
+
+async function checkVisible(
+  db: Queries,
+  { id, reportId }: z.infer<typeof reportParams>,
+  viewer: Viewer,
+): Promise<void> {
+  const found = await findReport(db, reportId);
+  const report = visibleReport(found?.canyonId === id ? found : undefined, viewer);
+  if (report.authorId !== viewer?.id) visible(await findCanyonState(db, id), viewer);
 }
 
 async function contentOf({ photos, ...observation }: Omit<ReportInput, "id">): Promise<ReportContent> {

@@ -40,12 +40,24 @@ export async function createReport(tx: Queries, posting: Posting, content: Repor
   await markReportsChanged(tx, [canyonId]);
 }
 
-/** A hidden report stays hidden. */
-export async function updateReport(tx: Queries, posting: Posting, content: ReportContent): Promise<void> {
+/**
+ * A hidden report stays hidden. `readAt` is a version of the canyon's reports: of several edits that name the same
+ * one only the first applies, even if it changes nothing, so an edit that the network held up undoes no later one.
+ */
+export async function updateReport(
+  tx: Queries,
+  posting: Posting,
+  content: ReportContent,
+  readAt?: number,
+): Promise<void> {
   const { id, canyonId, at } = posting;
   const stored = await own(tx, await findReport(tx, id), posting);
   const observation = await linked(tx, canyonId, content.observation);
-  if (await changesNothing(tx, stored, { ...content, observation })) return;
+  if (readAt === undefined) {
+    if (await changesNothing(tx, stored, { ...content, observation })) return;
+  } else if (readAt !== (await findCanyonState(tx, canyonId))?.revision) {
+    throw refuse("stale_version", "posting.stale");
+  }
   // Only a new date is checked, so that a slip in a report of last year can still be mended.
   if (observation.visitDate !== stored.visitDate) checkVisitDate(observation, at);
   await tx.update(reports).set(observation).where(eq(reports.id, id));
@@ -58,6 +70,13 @@ export async function deleteReport(tx: Queries, posting: Posting): Promise<void>
   if (stored?.state === "deleted" && stored.authorId === posting.author.id) return;
   await eraseReports(tx, eq(reports.id, (await own(tx, stored, posting)).id));
   await markReportsChanged(tx, [posting.canyonId]);
+}
+
+/** Takes the id of a report that has not arrived, so that it never can. */
+export async function forestallReport(tx: Queries, { id, canyonId, author }: Posting): Promise<void> {
+  if (await findReport(tx, id)) return;
+  visible(await findCanyonState(tx, canyonId), author);
+  await tx.insert(reports).values({ id, canyonId, authorId: author.id, createdAt: new Date(0), ...ERASED });
 }
 
 /** Leaves only the rows that keep their ids taken. */

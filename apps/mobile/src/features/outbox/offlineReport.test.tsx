@@ -45,6 +45,14 @@ async function press(text) {
   await act(async () => fireEvent.press(button));
 }
 
+/** The server does not have the report yet, and nothing else gets through. */
+const answerPosts = (answer) =>
+  answerRequests(({ method, path, body }) =>
+    method === "POST"
+      ? answer(body)
+      : path.includes("/reports/") && !path.endsWith("/updates") && refusal(404, "not_found"),
+  );
+
 afterAll(() => queryClient.clear());
 
 test("a report written with no signal is kept with its photo, survives a refusal, and is sent when the network returns", async () => {
@@ -73,9 +81,7 @@ test("a report written with no signal is kept with its photo, survives a refusal
       .map(keyValue.get),
   ).toEqual([expect.stringContaining(TEXT)]);
 
-  answerRequests(
-    ({ method }) => method === "POST" && refusal(422, "broken_rule", "The canyon is not published"),
-  );
+  answerPosts(() => refusal(422, "broken_rule", "The canyon is not published"));
   await act(async () => {
     for (const isConnected of [false, true]) {
       for (const [listener] of NetInfo.addEventListener.mock.calls) listener({ isConnected });
@@ -84,9 +90,7 @@ test("a report written with no signal is kept with its photo, survives a refusal
   expect(screen.getByText("The canyon is not published")).toBeVisible();
 
   // Only the report gets through: it must stay in view though the list cannot be refreshed.
-  const requests = answerRequests(
-    ({ method, body }) => method === "POST" && { body: reportDocument({ ...body, photos: [] }) },
-  );
+  const requests = answerPosts((body) => ({ body: reportDocument({ ...body, photos: [] }) }));
   await act(async () => fireEvent.press(screen.getAllByText("Retry").at(-1)));
   await waitFor(() => expect(lastToast()).toBe("Report sent: Clue des Hirondelles"));
   expect(requests.filter(({ method }) => method === "POST")).toMatchObject([

@@ -50,13 +50,15 @@ function startApp() {
 }
 
 /** Keeps reports as the API describes. A token is its holder's id. */
-function handle(stored, { method, path, body, headers }) {
+function handle(stored, { method, path, query, body, headers }) {
   const id = body?.id ?? path.split("/").at(-1);
   const authorId = headers.authorization?.replace("Bearer ", "");
   const before = stored.get(id);
-  if (!authorId) return refusal(401, "unauthorized");
+  if (!authorId && method !== "GET") return refusal(401, "unauthorized");
   if (before === null) return refusal(410, "gone");
-  if (!before && method !== "POST") return refusal(404, "not_found");
+  if (!before && method !== "POST" && !query.forestall) return refusal(404, "not_found");
+  if (method === "GET") return { body: { ...reportDocument({ id }), version: stored.version } };
+  if (query.version && Number(query.version) !== stored.version) return refusal(409, "stale_version");
   if (before && before.authorId !== authorId) return refusal(403, "forbidden");
   if (method === "DELETE") {
     stored.set(id, null);
@@ -69,6 +71,7 @@ function handle(stored, { method, path, body, headers }) {
   const sent = { authorId, text: body.text, photos };
   if (before && method === "POST" && JSON.stringify(before) !== JSON.stringify(sent))
     return refusal(409, "id_taken");
+  if (!before || method === "PUT") stored.version++;
   stored.set(id, sent);
   return { body: reportDocument({ id }) };
 }
@@ -88,7 +91,8 @@ const FATES = {
 /** Plays the steps, then lets everything through. Gives what the server holds and what the authors meant it to. */
 async function play(steps) {
   for (const key of keyValue.keys()) keyValue.remove(key);
-  const stored = new Map();
+  const stored = Object.assign(new Map(), { version: 1 });
+  const heldUp = [];
   const meant = new Map();
   let inFlight = [];
   answerRequests(
@@ -153,6 +157,12 @@ async function play(steps) {
       const request = inFlight.shift();
       request?.resolve(FATES[fate === "refused" && isDeleting ? "neverArrives" : fate](request.serve));
     },
+    holdUp() {
+      const request = inFlight.shift();
+      if (request) heldUp.push(request.serve);
+      request?.resolve(undefined);
+    },
+    arriveLate: (n) => heldUp.splice(n % heldUp.length, 1)[0]?.(),
     signIn: (n) => signIn(PEOPLE[n % 2]),
     signOut: () => app.session.update({ token: null, user: null }),
     sign: () => app.session.get().token && signUnsigned(),
@@ -185,6 +195,7 @@ async function play(steps) {
     void send();
     for (await settle(); inFlight.length > 0; await settle()) actions.reply(0);
   }
+  for (const serve of heldUp) serve();
   const existing = (reports) => Object.fromEntries([...reports].filter(([, report]) => report));
   return {
     stored: existing(stored),
@@ -193,7 +204,18 @@ async function play(steps) {
   };
 }
 
-const WEIGHTS = { write: 3, edit: 4, remove: 1, reply: 10, signIn: 2, signOut: 1, sign: 1, restart: 1 };
+const WEIGHTS = {
+  write: 3,
+  edit: 4,
+  remove: 1,
+  reply: 12,
+  holdUp: 3,
+  arriveLate: 1,
+  signIn: 2,
+  signOut: 1,
+  sign: 1,
+  restart: 1,
+};
 const step = fc.tuple(
   fc.oneof(
     ...Object.entries(WEIGHTS).map(([action, weight]) => ({ arbitrary: fc.constant(action), weight })),

@@ -1,4 +1,4 @@
-import { doneReplySchema, type Report, reportSchema } from "@canyon-topo/core";
+import { doneReplySchema, type Report, reportReplySchema, reportSchema } from "@canyon-topo/core";
 import { describeFailure, isGone, isTemporary, Refused } from "@/api/failure";
 import { path, request } from "@/api/request";
 import { session } from "@/api/session";
@@ -22,15 +22,23 @@ export function sendable(): Outgoing[] {
 }
 
 const isRefusal = (error: unknown): boolean =>
-  error instanceof Refused && !isTemporary(error) && error.status !== 401;
+  error instanceof Refused && !isTemporary(error) && error.status !== 401 && error.code !== "stale_version";
 
+const onStatus =
+  (status: number, instead: () => Promise<Report>) =>
+  (error: unknown): Promise<Report> =>
+    error instanceof Refused && error.status === status ? instead() : Promise.reject(error);
+
+/** A request that was given up may still arrive, after the ones that follow it. Each is worded so that it then fails. */
 async function deliver(item: Outgoing, token: string | null): Promise<Report | null> {
   const { id, canyonId } = item;
   const address = path`/canyons/${canyonId}/reports/${id}`;
   if (item.withdrawn) {
-    await request(address, doneReplySchema, { method: "DELETE", token }).catch((error: unknown) => {
-      if (!isGone(error)) throw error;
-    });
+    await request(address, doneReplySchema, { method: "DELETE", query: { forestall: "true" }, token }).catch(
+      (error: unknown) => {
+        if (!isGone(error)) throw error;
+      },
+    );
     return null;
   }
   // A photo that goes without its data is one that the server has.
@@ -38,15 +46,17 @@ async function deliver(item: Outgoing, token: string | null): Promise<Report | n
     item.photos.map(async (photo) => ({ id: photo.id, data: await outboxPhotos.read(photo.id) })),
   );
   const options = { token, body: { id, ...item.observation, photos } };
+  const put = async (): Promise<Report> => {
+    const { version } = await request(address, reportReplySchema, { token });
+    return request(address, reportSchema, { method: "PUT", query: { version }, ...options });
+  };
+  // 409: an earlier wording arrived after all.
   const post = (): Promise<Report> =>
-    request(path`/canyons/${canyonId}/reports`, reportSchema, { method: "POST", ...options });
-  const put = (): Promise<Report> => request(address, reportSchema, { method: "PUT", ...options });
-  // 409: an earlier wording arrived after all. 404: the server never had it, or was restored from a backup.
-  const [likely, other, cue] = item.onServer === "yes" ? [put, post, 404] : [post, put, 409];
-  return likely().catch((error: unknown) => {
-    if (!(error instanceof Refused && error.status === cue)) throw error;
-    return other();
-  });
+    request(path`/canyons/${canyonId}/reports`, reportSchema, { method: "POST", ...options }).catch(
+      onStatus(409, put),
+    );
+  // 404: the server never had it, or was restored from a backup.
+  return item.onServer === "no" ? post() : put().catch(onStatus(404, post));
 }
 
 async function send(item: Outgoing, hooks: SendingHooks): Promise<void> {
