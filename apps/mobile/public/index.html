@@ -23,6 +23,10 @@
           background: #111716;
         }
       }
+      /* Android's own ring is orange, which here means caution. */
+      :focus-visible {
+        outline-color: var(--focus);
+      }
       #root {
         display: flex;
         height: 100%;

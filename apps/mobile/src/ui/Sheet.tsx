@@ -39,7 +39,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
           aria-hidden
           focusable={false}
           tabIndex={-1}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
           onPress={onClose}
         />
         <View
@@ -90,6 +90,8 @@ export function Confirm({ title, body, action, busy, onConfirm, onClose }: Confi
 
 const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: "flex-end", alignItems: "center" },
+  // A browser gives it the focus as the sheet opens, and would draw a ring around the whole screen.
+  backdrop: { outlineStyle: "solid", outlineWidth: 0 },
   wideStage: { justifyContent: "center" },
   sheet: { width: "100%", maxWidth: 560, flexShrink: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
   wideSheet: { borderRadius: 24, marginBottom: 24 },

@@ -11,7 +11,10 @@ import { useChosenTheme } from "@/ui/theme";
 export function Providers({ children }: { children: ReactNode }): ReactElement {
   const theme = useChosenTheme();
   const { language } = useWords();
-  useEffect(() => describePage({ language, dark: theme.dark }), [language, theme.dark]);
+  useEffect(
+    () => describePage({ language, dark: theme.dark, focusColour: theme.palette.primary }),
+    [language, theme],
+  );
   return (
     <QueryClientProvider client={queryClient}>
       <PaperProvider theme={theme}>
