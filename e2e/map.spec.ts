@@ -85,6 +85,12 @@ test("the Map leads from a cluster to a canyon, and keeps what was viewed", asyn
   await button(page, "My position").click();
   await expect(shown(page, /^Enable location/)).toBeVisible();
 
+  await button(page, "List the canyons in view").press("Enter");
+  await expect(page.getByRole("region", { name: "Selected canyons" }).getByRole("link")).toHaveCount(
+    island.canyons.length,
+  );
+  await button(page, "Close").press("Enter");
+
   await page.getByRole("searchbox").filter({ visible: true }).fill(canyon.name);
   await drawn(page, "pin", "name").toEqual([canyon.name]);
   await tapMapAt(page, canyon.start);

@@ -6,12 +6,14 @@ import {
   routeData,
   type Size,
   trackData,
+  visibleBbox,
 } from "@canyon-topo/core/mapStyle";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useWords } from "@/i18n/words";
 import { MapSurface } from "@/platform/mapView";
 import type { PressedFeature } from "@/platform/mapView.types";
+import { toast } from "@/platform/toast";
 import { canyonLandmarks } from "./landmarks";
 import { MapControls } from "./MapControls";
 import type { MapViewProps } from "./props";
@@ -82,6 +84,15 @@ function SizedMap(props: Props & { size: Size }): ReactElement | null {
     const box = extent();
     if (box) camera.show(box);
   };
+  // A keyboard or a screen reader cannot press a pin.
+  const listPins = (): void => {
+    const [west, south, east, north] = visibleBbox(camera.live.getState(), size);
+    const isInView = ({ lat, lng }: LatLng): boolean =>
+      lng >= west && lng <= east && lat >= south && lat <= north;
+    const inView = pins?.filter(({ start }) => start && isInView(start)) ?? [];
+    if (inView.length === 0) toast(t("map.noneInView"), "error");
+    onPressPins?.(inView.map(({ id }) => id));
+  };
 
   return (
     <>
@@ -102,6 +113,7 @@ function SizedMap(props: Props & { size: Size }): ReactElement | null {
         own={own}
         credits={style.credits}
         isTall={size.height >= 270}
+        onList={pins?.length ? listPins : undefined}
         onShowAll={
           landmarks.length > 0 || tracks?.length || route?.length || pins?.length ? showAll : undefined
         }

@@ -1,5 +1,5 @@
 import { scaleBar } from "@canyon-topo/core/mapStyle";
-import { mdiCrosshairsGps, mdiFitToScreenOutline, mdiMinus, mdiPlus } from "@mdi/js";
+import { mdiCrosshairsGps, mdiFitToScreenOutline, mdiFormatListBulleted, mdiMinus, mdiPlus } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActivityIndicator, Text } from "react-native-paper";
@@ -11,10 +11,17 @@ import { StaleFix } from "./StaleFix";
 import type { Camera } from "./useCamera";
 import type { OwnPosition } from "./useOwnPosition";
 
-type Props = { camera: Camera; own: OwnPosition; credits: string; isTall: boolean; onShowAll?(): void };
+type Props = {
+  camera: Camera;
+  own: OwnPosition;
+  credits: string;
+  isTall: boolean;
+  onShowAll?(): void;
+  onList?(): void;
+};
 
 /** What lies over the map. Wet fingers cannot pinch, so zooming has buttons wherever they fit. */
-export function MapControls({ camera, own, credits, isTall, onShowAll }: Props): ReactElement {
+export function MapControls({ camera, own, credits, isTall, onShowAll, onList }: Props): ReactElement {
   const { t } = useWords();
   const { palette } = useTheme();
   const plate = [styles.plate, { backgroundColor: palette.card, borderColor: palette.line }];
@@ -37,6 +44,7 @@ export function MapControls({ camera, own, credits, isTall, onShowAll }: Props):
       </View>
       <View style={styles.buttons}>
         <View style={plate}>
+          {onList && <IconButton icon={mdiFormatListBulleted} label={t("map.list")} onPress={onList} />}
           {onShowAll && (
             <IconButton icon={mdiFitToScreenOutline} label={t("map.showAll")} onPress={onShowAll} />
           )}

@@ -20,7 +20,10 @@ export function MapScreen(): ReactElement {
   const hasAny = useCatalogue(({ canyons }) => canyons.index.size > 0);
   const [pressed, setPressed] = useState<string[]>([]);
   const [loaded, setLoaded] = useState<Canyon>();
-  const selected = useMemo(() => results.filter(({ id }) => pressed.includes(id)), [results, pressed]);
+  const selected = useMemo(() => {
+    const ids = new Set(pressed);
+    return results.filter(({ id }) => ids.has(id));
+  }, [results, pressed]);
 
   // The camera goes to new results and to a selected canyon, and stays there when its sheet closes.
   const extent = useMemo(() => bboxAround(results.flatMap(({ start }) => start ?? [])), [results]);

@@ -2,7 +2,7 @@ import type { Canyon, CanyonSummary } from "@canyon-topo/core";
 import { mdiClose } from "@mdi/js";
 import { router } from "expo-router";
 import { type ReactElement, useEffect } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useCanyon } from "@/features/canyon/useCanyon";
 import { CanyonRow } from "@/features/search/CanyonRow";
 import { useWords } from "@/i18n/words";
@@ -12,7 +12,7 @@ import { useTheme } from "@/ui/theme";
 
 type Props = { canyons: CanyonSummary[]; isWide: boolean; onLoaded(canyon: Canyon): void; onClose(): void };
 
-/** The canyons under a tap. It lies beside the map and not over it, so that their tracks stay in view. */
+/** The canyons under a tap, or in view. It lies beside the map and not over it, so that their tracks stay in view. */
 export function PinSheet({ canyons, isWide, onLoaded, onClose }: Props): ReactElement {
   const { t } = useWords();
   const { palette } = useTheme();
@@ -23,11 +23,7 @@ export function PinSheet({ canyons, isWide, onLoaded, onClose }: Props): ReactEl
       aria-label={only?.name ?? t("map.selection")}
       style={[isWide ? styles.side : styles.bottom, { backgroundColor: palette.card }]}
     >
-      <ScrollView style={styles.rows}>
-        {canyons.map((canyon) => (
-          <CanyonRow key={canyon.id} canyon={canyon} />
-        ))}
-      </ScrollView>
+      <FlatList style={styles.rows} data={canyons} renderItem={({ item }) => <CanyonRow canyon={item} />} />
       <Row style={styles.actions}>
         {only && <Tracks id={only.id} onLoaded={onLoaded} />}
         <Button icon={mdiClose} label={t("common.close")} onPress={onClose} />

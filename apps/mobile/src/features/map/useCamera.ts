@@ -1,7 +1,8 @@
-import type { Bbox, LatLng } from "@canyon-topo/core";
+import { type Bbox, bboxAround, type LatLng } from "@canyon-topo/core";
 import { cameraFraming, MAX_MAP_ZOOM, type MapCamera, type Size } from "@canyon-topo/core/mapStyle";
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
 import { createStore, type StoreApi } from "zustand";
+import { useCatalogue } from "@/features/catalogue/catalogue";
 import type { MapSurfaceHandle } from "@/platform/mapView.types";
 
 const WHOLE_WORLD: Bbox = [-130, -45, 150, 62];
@@ -20,11 +21,19 @@ export type Camera = {
   zoomBy(levels: number, center?: LatLng): void;
 };
 
+/** Where a map with nothing to show opens: a club's next canyon is near its others. */
+function guideExtent(): Bbox | null {
+  const known = useCatalogue.getState().canyons.index.search({});
+  return bboxAround(known.flatMap(({ start }) => start ?? []));
+}
+
 /** `followed` is the position to keep in the middle, if any. */
 export function useCamera(frame: Bbox | null, followed: LatLng | null, size: Size): Camera {
   const surface = useRef<MapSurfaceHandle>(null);
   const [resting, setResting] = useState(() =>
-    followed ? { center: followed, zoom: WALKING_ZOOM } : cameraFraming(frame ?? WHOLE_WORLD, size),
+    followed
+      ? { center: followed, zoom: WALKING_ZOOM }
+      : cameraFraming(frame ?? guideExtent() ?? WHOLE_WORLD, size),
   );
   const [live] = useState(() => createStore(() => resting));
   // Who last placed the camera. A person's choice is not undone by a new layout or a new fix.
