@@ -1,21 +1,27 @@
 import type { ActionRecord, TargetType } from "@canyon-topo/core";
 import { desc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
+import type { CanyonState } from "../canyons/read";
 import type { Queries } from "../db/engine";
 import { nextRevision } from "../db/revision";
 import { actions, canyons, reports, users } from "../db/schema";
+import { openCase } from "./cases";
 
 /**
  * Records a change to a canyon when its editor is not its author, and so a moderator. Call it before a deletion:
  * nobody is asked for a reason, so the record holds the canyon's name in its place.
+ * An author who mends an unpublished canyon cannot publish it, so it goes back to the queue.
  */
 export async function recordIntervention(
   tx: Queries,
   action: "edit" | "delete",
-  { id, authorId }: { id: string; authorId: string | null },
+  { id, authorId, hold }: Pick<CanyonState, "id" | "authorId" | "hold">,
   { editor, at }: { editor: { id: string }; at: Date },
 ): Promise<void> {
-  if (editor.id === authorId) return;
+  if (editor.id === authorId) {
+    if (action === "edit" && hold) await openCase(tx, { targetType: "canyon", targetId: id });
+    return;
+  }
   await tx.insert(actions).values({
     revision: await nextRevision(tx),
     targetType: "canyon",

@@ -136,6 +136,8 @@ test("only a moderator's restore undoes an unpublishing", async () => {
     dropM: 9,
   });
   expect(held).toMatchObject({ status: "unpublished", moderationReason: "R3 is 45 m, not 28", dropM: 9 });
+  // Its author has no other way to ask for it back.
+  expect(await itemFor({ id })).toMatchObject({ lastAction: { action: "unpublish" } });
   const republished = await server.call("PUT", path, {
     as,
     body: { ...held, status: "published", moderationReason: null },

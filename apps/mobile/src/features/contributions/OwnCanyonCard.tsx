@@ -41,7 +41,9 @@ export function OwnCanyonCard({
             />
           )}
         </Row>
-        {moderationReason !== null && <Notice title={t("editor.held")} text={moderationReason} />}
+        {moderationReason !== null && (
+          <Notice title={t("editor.held")} text={`${moderationReason}\n${t("editor.heldAdvice")}`} />
+        )}
         <Row>
           <Button
             mode="tonal"

@@ -22,10 +22,10 @@ async function press(text) {
   await act(async () => fireEvent.press(target));
 }
 
-function open(userId) {
+function open(userId, body = canyon) {
   session.update({ token: "token", user: { id: userId, role: "canyoner" } });
   const requests = answerRequests(({ method }) =>
-    method === "GET" ? { body: canyon } : refusal(410, "gone", "Deleted"),
+    method === "GET" ? { body } : refusal(410, "gone", "Deleted"),
   );
   useLocalSearchParams.mockReturnValue({ id: canyon.id });
   renderOnPhone(<EditorScreen />);
@@ -70,4 +70,18 @@ test("editing in feet changes only what is typed, and the work outlives the cany
   const [draft, ...others] = Object.values(drafts.read());
   expect([draft.base, draft.content.obstacles[0].heightM, others]).toEqual([null, 30.48, []]);
   expect(router.replace).toHaveBeenCalledWith(`/edit/${draft.canyonId}?new=1`);
+});
+
+test("a canyon that a moderator unpublished is saved for review, and not offered a Publish that would be refused", async () => {
+  const requests = open(canyon.authorId, {
+    ...canyon,
+    version: 99,
+    status: "unpublished",
+    moderationReason: "Copied",
+  });
+  await press("Save for review");
+  await waitFor(() =>
+    expect(requests.at(-1)).toMatchObject({ method: "PUT", body: { status: "unpublished" } }),
+  );
+  expect(screen.queryByText("Publish")).toBeNull();
 });

@@ -41,7 +41,12 @@ export function Workspace({ moderationReason, lostTrack }: WorkspaceProps): Reac
 
   const { send, sending, dialog } = useSending(goTo);
   return (
-    <Frame send={send} sending={sending} onChecklist={() => setShowsChecklist(true)}>
+    <Frame
+      moderationReason={moderationReason}
+      send={send}
+      sending={sending}
+      onChecklist={() => setShowsChecklist(true)}
+    >
       <TopTabs
         tabs={SECTIONS}
         current={section}
@@ -74,10 +79,11 @@ export function Workspace({ moderationReason, lostTrack }: WorkspaceProps): Reac
   );
 }
 
-type FrameProps = Omit<Sending, "dialog"> & { onChecklist(): void; children: ReactNode };
+type FrameProps = Omit<Sending, "dialog"> &
+  Pick<Canyon, "moderationReason"> & { onChecklist(): void; children: ReactNode };
 
 /** Apart from the sections, so that typing the name draws the header again and not the form. */
-function Frame({ send, sending, onChecklist, children }: FrameProps): ReactElement {
+function Frame({ send, sending, moderationReason, onChecklist, children }: FrameProps): ReactElement {
   const { t } = useWords();
   const name = useDraft(({ content }) => content.name.trim());
   const status = useDraft(({ base }) => base?.status);
@@ -87,10 +93,13 @@ function Frame({ send, sending, onChecklist, children }: FrameProps): ReactEleme
     return draft.unsent ? "kept" : (draft.base?.status ?? "blank");
   });
   const isPublished = status === "published";
+  // Only a moderator can publish it again, and saving it is what asks them to.
+  const isHeld = moderationReason !== null && !isPublished;
+  const goal = isHeld ? "save" : "publish";
   const footer = (
     <Row style={[styles.buttons, useIsWide() && styles.wideButtons]}>
       {/* A published canyon has no draft on the server: saving one would take it out of the guide. */}
-      {!isPublished && (
+      {!isPublished && !isHeld && (
         <Button
           label={t("editor.saveDraft")}
           busy={sending === "save"}
@@ -100,9 +109,9 @@ function Frame({ send, sending, onChecklist, children }: FrameProps): ReactEleme
       )}
       <Button
         mode="filled"
-        label={t(isPublished ? "editor.publishChanges" : "editor.publish")}
-        busy={sending === "publish"}
-        onPress={() => send("publish")}
+        label={t(isHeld ? "editor.saveForReview" : isPublished ? "editor.publishChanges" : "editor.publish")}
+        busy={sending === goal}
+        onPress={() => send(goal)}
         style={formStyles.field}
       />
     </Row>

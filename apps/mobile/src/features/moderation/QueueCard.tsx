@@ -30,11 +30,16 @@ export function describeAction(record: ActionRecord, { t, dates }: Words): strin
   return [parts.join(" · "), reason].filter(Boolean).join("\n");
 }
 
+function isMended({ canyon, lastAction }: QueueItem): boolean {
+  return lastAction?.action === "unpublish" && canyon !== null && canyon.updatedAt > lastAction.createdAt;
+}
+
 /** Leaves out what is in force already, or has nobody to fall on. */
-function isOffered(action: ModerationAction, { report, canyon, author }: QueueItem): boolean {
+function isOffered(action: ModerationAction, item: QueueItem): boolean {
+  const { report, canyon, author } = item;
   if (action === "ban") return author !== null && author.banReason === null;
   if (action === "hide") return report?.hiddenBy !== "moderator";
-  return action === "restore" || canyon?.moderationReason === null;
+  return action === "restore" || canyon?.moderationReason === null || isMended(item);
 }
 
 export function QueueCard({ item }: { item: QueueItem }): ReactElement {
@@ -56,6 +61,7 @@ export function QueueCard({ item }: { item: QueueItem }): ReactElement {
           report?.state === "hidden" && <Tag icon={mdiEyeOffOutline} label={t("conditions.hidden.title")} />
         )}
         {canyon && canyon.status !== "published" && <Tag label={t(`canyon.status.${canyon.status}`)} />}
+        {isMended(item) && <Tag tone="good" label={t("moderation.mended")} />}
         {author?.banReason ? <Tag tone="danger" label={t("moderation.authorBanned")} /> : null}
       </Row>
       {report ? (

@@ -13,6 +13,8 @@ export const editorMessages = defineMessages(
     notKept: "Your latest changes are not saved on this device",
     notKeptAdvice: "They will be lost if you leave before sending them.",
     held: "A moderator unpublished this canyon",
+    heldAdvice: "Mend it, and moderators will look at it again.",
+    saveForReview: "Save for review",
     lostTrack: "A track of this draft could not be read from the device. Check the tracks.",
     state: {
       blank: "Saved as you type",
@@ -186,6 +188,7 @@ export const editorMessages = defineMessages(
       notation: "Notation",
       fr: "French: C10 S5",
       en: "English: R1 80ft",
+      forExample: "For example:",
       example: { fr: "MC C10/S10 RD\nT5\nC25 chaîne RG", en: "R1: 80ft, 2 bolts\nJ 4m\nR2: 25m, chain" },
       help: {
         fr: "Type or paste from the top down. C rappel, S jump, T slide, MC handline, RD and RG the banks.",
@@ -302,6 +305,8 @@ export const editorMessages = defineMessages(
     notKept: "Vos dernières modifications ne sont pas enregistrées sur cet appareil",
     notKeptAdvice: "Elles seront perdues si vous quittez sans les envoyer.",
     held: "Un modérateur a dépublié ce canyon",
+    heldAdvice: "Corrigez-le, et la modération le réexaminera.",
+    saveForReview: "Soumettre à la modération",
     lostTrack: "Une trace de ce brouillon n’a pas pu être lue sur l’appareil. Vérifiez les traces.",
     state: {
       blank: "Gardé à la saisie",
@@ -476,6 +481,7 @@ export const editorMessages = defineMessages(
       notation: "Notation",
       fr: "Française : C10",
       en: "Anglaise : R1",
+      forExample: "Par exemple :",
       example: { fr: "MC C10/S10 RD\nT5\nC25 chaîne RG", en: "R1: 80ft, 2 bolts\nJ 4m\nR2: 25m, chain" },
       help: {
         fr: "Saisissez ou collez d’amont en aval. C cascade, S saut, T toboggan, MC main courante, RD et RG les rives.",

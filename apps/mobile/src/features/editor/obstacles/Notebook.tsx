@@ -69,7 +69,7 @@ export function Notebook({ actions, drawn }: Props): ReactElement {
         autoCorrect={false}
         spellCheck={false}
         label={t("editor.notebook.label")}
-        placeholder={t(`editor.notebook.example.${notation}`)}
+        placeholder={`${t("editor.notebook.forExample")}\n${t(`editor.notebook.example.${notation}`)}`}
         help={t(`editor.notebook.help.${notation}`)}
         value={text}
         onChangeText={(notebook) => editor.edit({ notebook })}
