@@ -45,6 +45,7 @@ test("acceptance 11: a third flag hides a report and puts it in the Moderation Q
   await inSheet(reader, "Flag");
   await expect(shown(reader, "A warning is under review")).toBeVisible();
   await expect(shown(reader, TEXT)).toHaveCount(0);
+  await expect(shown(reader, "No reports yet")).toHaveCount(0);
   expect(await reportsOn(server, canyon)).toEqual([]);
 
   const queue = await openApp("/you", { session: moderator });

@@ -39,10 +39,11 @@ function queryFor({ from, to, language }: Trip): object {
   };
 }
 
-/** The engine's French has an exit in the masculine, and says "at once" for a sharp turn. */
+/** The engine's French has an exit in the masculine, mixes "2e" with "3ème", and says "at once" for a sharp turn. */
 function corrected(instruction: string): string {
   return instruction
     .replace("la 1er sortie", "la 1re sortie")
+    .replace(/(?<=\d)ème sortie/, "e sortie")
     .replace(/tout de suite à (?=droite|gauche)/, "franchement à ");
 }
 

@@ -1,24 +1,26 @@
 import type { ObstacleInput } from "../canyon/obstacle";
 
-export type EscapeAhead = {
+export type Escape = {
   index: number;
   /** From the obstacle where the party is. Null when any distance on the way is unknown. */
   distanceM: number | null;
 };
 
+function withStepTo(obstacle: ObstacleInput, distanceM: number | null): number | null {
+  const stepM = obstacle.distanceFromPrevM ?? (obstacle.fromBelay ? 0 : null);
+  return distanceM === null || stepM === null ? null : distanceM + stepM;
+}
+
 /**
  * The escapes that a party at an obstacle can count on, nearest first. It ends at the first that cannot be lost:
  * the obstacle's own may be above it, and is out of reach once the rope is pulled.
  */
-export function escapesAhead(obstacles: readonly ObstacleInput[], at: number): EscapeAhead[] {
-  const found: EscapeAhead[] = [];
+export function escapesAhead(obstacles: readonly ObstacleInput[], at: number): Escape[] {
+  const found: Escape[] = [];
   let distanceM: number | null = 0;
   for (const [index, obstacle] of obstacles.entries()) {
     if (index < at) continue;
-    if (index > at) {
-      const stepM = obstacle.distanceFromPrevM ?? (obstacle.fromBelay ? 0 : null);
-      distanceM = distanceM === null || stepM === null ? null : distanceM + stepM;
-    }
+    if (index > at) distanceM = withStepTo(obstacle, distanceM);
     const isForbidden = obstacle.hazards.includes("do_not_descend");
     if (obstacle.escapeRoute && !(isForbidden && obstacle.escapeAt === "below")) {
       found.push({ index, distanceM });
@@ -37,12 +39,14 @@ export function escapesAhead(obstacles: readonly ObstacleInput[], at: number): E
 export function escapeBehind(
   obstacles: readonly ObstacleInput[],
   at: number,
-): { index: number; isWithinReach: boolean } | null {
+): (Escape & { isWithinReach: boolean }) | null {
   let isWithinReach = !obstacles[at]?.fromBelay;
+  let distanceM: number | null = 0;
   for (let index = at - 1; index >= 0; index--) {
+    distanceM = withStepTo(obstacles[index + 1] as ObstacleInput, distanceM);
     const { type, escapeRoute, escapeAt } = obstacles[index] as ObstacleInput;
     if (escapeRoute)
-      return { index, isWithinReach: isWithinReach && (escapeAt === "below" || type === "walk") };
+      return { index, distanceM, isWithinReach: isWithinReach && (escapeAt === "below" || type === "walk") };
     isWithinReach &&= type === "walk";
   }
   return null;

@@ -44,8 +44,12 @@ export function CanyonScreen(): ReactElement {
       subtitle={canyon.region}
       actions={
         <>
-          <FavouriteButton canyonId={canyon.id} />
-          {tab === "topo" && <PrintButton canyon={canyon} view={view} />}
+          {/* Never a third button: the name would wrap, and the tabs move under the finger. */}
+          {tab === "topo" ? (
+            <PrintButton canyon={canyon} view={view} />
+          ) : (
+            <FavouriteButton canyonId={canyon.id} />
+          )}
           <CanyonMenu canyon={canyon} />
         </>
       }

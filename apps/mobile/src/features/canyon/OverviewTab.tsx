@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
 import { Gallery, LatestReport } from "@/features/conditions/LatestReport";
+import { CanyonWarnings } from "@/features/conditions/Warnings";
 import { RainCard } from "@/features/weather/RainCard";
 import { useWords } from "@/i18n/words";
 import { Card, Muted, Page, Row } from "@/ui/layout";
@@ -26,6 +27,7 @@ export function OverviewTab({ canyon }: { canyon: Canyon }): ReactElement {
         {!isRegulated(canyon) && <AccessTag canyon={canyon} />}
       </Row>
       <AccessNotice canyon={canyon} />
+      <CanyonWarnings canyon={canyon} />
       {canyon.damUpstream && <Notice title={t("overview.dam.title")} text={t("overview.dam.body")} />}
       {forbidden.length > 0 && (
         <Notice

@@ -30,6 +30,9 @@ export function ConditionsTab({ canyon }: { canyon: Canyon }): ReactElement {
     ...new Map([...view.reports, ...older.reports].map((each) => [each.id, each])).values(),
   ].filter(({ id }) => !pending.some((item) => item.id === id));
 
+  // "No reports yet" would contradict any of these.
+  const hasOther = pending.length > 0 || news.count > 0 || Boolean(view.copy?.underReview.length);
+
   // Someone who writes after reading far down comes back to their own report.
   const newestPendingId = pending[0]?.id;
   useEffect(() => {
@@ -73,9 +76,7 @@ export function ConditionsTab({ canyon }: { canyon: Canyon }): ReactElement {
             ))}
           </View>
         }
-        ListEmptyComponent={
-          pending.length === 0 || !view.copy ? <NoReports canyon={canyon} view={view} /> : null
-        }
+        ListEmptyComponent={!hasOther || !view.copy ? <NoReports canyon={canyon} view={view} /> : null}
         ListFooterComponent={older.more}
         contentContainerStyle={[pageContent, styles.content]}
       />

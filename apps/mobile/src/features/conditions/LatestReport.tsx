@@ -11,52 +11,46 @@ import { Card, Muted, Row } from "@/ui/layout";
 import { Photos } from "./Photos";
 import { AnchorTag, VisitDate, WaterTag } from "./tags";
 import { useConditions, useReports, useShown } from "./useReports";
-import { Warnings } from "./Warnings";
 
-/** The past week's warnings, then the latest report. */
 export function LatestReport({ canyon }: { canyon: Canyon }): ReactElement {
   const { t, dates } = useWords();
   const view = useReports(canyon);
-  const conditions = useConditions(canyon, view);
-  const { latestReportDate: visitDate, latestWaterLevel: level } = conditions;
+  const { latestReportDate: visitDate, latestWaterLevel: level } = useConditions(canyon, view);
   // The conditions may be fresher than the reports, and one report's words must not go under another's date.
   const [newest] = view.reports;
   const report = newest?.visitDate === visitDate && newest.waterLevel === level ? newest : undefined;
   return (
-    <>
-      <Warnings conditions={conditions} view={view} />
-      <TouchableRipple
-        borderless
-        role="button"
-        onPress={() => router.setParams({ tab: "conditions" })}
-        style={styles.link}
-      >
-        <Card
-          title={t("conditions.latest")}
-          aside={
-            visitDate && (
-              <Row>
-                <VisitDate visitDate={visitDate} />
-              </Row>
-            )
-          }
-        >
-          {visitDate && level ? (
+    <TouchableRipple
+      borderless
+      role="button"
+      onPress={() => router.setParams({ tab: "conditions" })}
+      style={styles.link}
+    >
+      <Card
+        title={t("conditions.latest")}
+        aside={
+          visitDate && (
             <Row>
-              <WaterTag level={level} visitDate={visitDate} />
-              {report && <AnchorTag state={report.anchorState} />}
-              <RainSince canyon={canyon} visitDate={visitDate} />
+              <VisitDate visitDate={visitDate} />
             </Row>
-          ) : (
-            <Muted>{t("conditions.none")}</Muted>
-          )}
-          {report && <Text variant="bodyMedium">{report.text}</Text>}
-          {view.error && view.copy ? (
-            <Muted small>{t("conditions.lastChecked", { time: dates.moment(view.copy.checkedAt) })}</Muted>
-          ) : null}
-        </Card>
-      </TouchableRipple>
-    </>
+          )
+        }
+      >
+        {visitDate && level ? (
+          <Row>
+            <WaterTag level={level} visitDate={visitDate} />
+            {report && <AnchorTag state={report.anchorState} />}
+            <RainSince canyon={canyon} visitDate={visitDate} />
+          </Row>
+        ) : (
+          <Muted>{t("conditions.none")}</Muted>
+        )}
+        {report && <Text variant="bodyMedium">{report.text}</Text>}
+        {view.error && view.copy ? (
+          <Muted small>{t("conditions.lastChecked", { time: dates.moment(view.copy.checkedAt) })}</Muted>
+        ) : null}
+      </Card>
+    </TouchableRipple>
   );
 }
 

@@ -1,10 +1,10 @@
-import { type Conditions, isRecentWarning, type Report, warningKind } from "@canyon-topo/core";
+import { type Canyon, type Conditions, isRecentWarning, type Report, warningKind } from "@canyon-topo/core";
 import type { ReactElement } from "react";
 import { today } from "@/i18n/dates";
 import { useWords } from "@/i18n/words";
 import { Notice } from "@/ui/Notice";
 import { describeVisit, recentWarning } from "./tags";
-import type { ReportsView } from "./useReports";
+import { type ReportsView, useConditions, useReports } from "./useReports";
 
 const MOST_SHOWN = 3;
 
@@ -16,6 +16,11 @@ type Props = {
   /** A report that is on screen beside these, and need not be quoted twice. */
   beside?: Report;
 };
+
+export function CanyonWarnings({ canyon }: { canyon: Canyon }): ReactElement {
+  const view = useReports(canyon);
+  return <Warnings conditions={useConditions(canyon, view)} view={view} />;
+}
 
 /** The past week's warnings, whatever was reported since. Neither flags nor a block make one vanish. */
 export function Warnings({ conditions, view: { copy, reports }, beside }: Props): ReactElement {

@@ -3,6 +3,7 @@ import { mdiExitRun, mdiFormatListNumbered } from "@mdi/js";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
+import { useReports } from "@/features/conditions/useReports";
 import { TopoDrawing } from "@/features/topo/TopoDrawing";
 import { useWords } from "@/i18n/words";
 import { attempt } from "@/ui/attempt";
@@ -22,10 +23,12 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
   const { obstacles } = canyon;
   const described = useMemo(() => describeObstacles(obstacles, words), [obstacles, words]);
   const [showsTopo, setShowsTopo] = useState(false);
+  const { reports } = useReports(canyon);
   const at = outing.mark?.index ?? 0;
   const [current, next] = [at, at + 1].map((index) => {
     const [obstacle, said] = [obstacles[index], described[index]];
-    return obstacle && said && { type: obstacle.type, words: said };
+    const report = reports.find(({ obstacleId }) => obstacleId === obstacle?.id);
+    return obstacle && said && { type: obstacle.type, words: said, report };
   });
   const escapes = describeEscapesAhead(obstacles, described, at, words);
   const behind = describeEscapeBehind(obstacles, described, at, words);
@@ -59,6 +62,7 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
       ) : (
         <Page key={at} style={styles.page}>
           {current && <ObstacleCard {...current} />}
+          {escapes.map((exit) => exit.isHere && <EscapeFlag key={exit.where} {...exit} />)}
           {behind?.isWithinReach && <EscapeFlag {...behind} />}
           {forbiddenLater && <Flag tone="alarm" text={forbiddenLater.summary} />}
           {next && (
@@ -69,9 +73,7 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
                 .join(" · ")}
             />
           )}
-          {escapes.map((exit) => (
-            <EscapeFlag key={exit.where} {...exit} />
-          ))}
+          {escapes.map((exit) => !exit.isHere && <EscapeFlag key={exit.where} {...exit} />)}
           <Muted small>{t("topo.banks")}</Muted>
         </Page>
       )}

@@ -53,6 +53,7 @@ export function DriveView({ canyon, outing: { leg }, notices }: LegViewProps): R
   const road = driving?.road;
   const turn = driving && nextTurn(driving.road, driving.drive.progress.alongM);
   const isOnRoute = driving !== null && !driving.drive.lost;
+  const isThere = driving?.drive.arrived && reachesGoal(driving.road.route);
 
   const frame = useMemo(() => (road ? bboxAround(road.points) : null), [road]);
   const [follows, setFollows] = useState(false);
@@ -85,7 +86,7 @@ export function DriveView({ canyon, outing: { leg }, notices }: LegViewProps): R
         {(driving ? driving.drive.arrived : Boolean(routing.error)) && (
           <NextLegButton canyon={canyon} leg={leg} isDue={driving !== null} />
         )}
-        {goal && (
+        {goal && !isThere && (
           <ExternalMapsButton
             goal={goal}
             name={legName(leg, words)}
@@ -95,7 +96,7 @@ export function DriveView({ canyon, outing: { leg }, notices }: LegViewProps): R
       </Panel>
       {showsSteps && road && turn && (
         <Sheet title={t("navigate.drive.steps")} onClose={() => setShowsSteps(false)}>
-          <RouteSteps steps={road.route.steps.slice(turn.index - 1)} />
+          <RouteSteps steps={road.route.steps.slice(turn.index > 1 ? turn.index : 0)} />
         </Sheet>
       )}
     </>

@@ -1,21 +1,25 @@
-import type { ObstacleType } from "@canyon-topo/core";
+import type { ObstacleType, Report } from "@canyon-topo/core";
 import { OBSTACLE_ICONS, type ObstacleWords } from "@canyon-topo/core/topo";
 import { mdiAlert, mdiCancel } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { ShortReport } from "@/features/conditions/ShortReport";
 import { Icon } from "@/ui/Icon";
 import { Card, Muted } from "@/ui/layout";
 import { type Tone, useTheme } from "@/ui/theme";
 
 type Props = {
   type: ObstacleType;
-  words: ObstacleWords /** Set on the one that comes next. */;
+  words: ObstacleWords;
+  /** The newest about this obstacle: an anchor may have gone since the topo was drawn. */
+  report?: Report;
+  /** Set on the one that comes next. */
   caption?: string;
 };
 
 /** Read at arm's length, through spray. */
-export function ObstacleCard({ type, words, caption }: Props): ReactElement {
+export function ObstacleCard({ type, words, report, caption }: Props): ReactElement {
   const { palette } = useTheme();
   const { title, details, forbidden, hazards, caution, note, escape: exit } = words;
   const size = caption ? styles.next : styles.now;
@@ -32,10 +36,11 @@ export function ObstacleCard({ type, words, caption }: Props): ReactElement {
       </View>
       {forbidden && <Flag tone="alarm" icon={mdiCancel} text={`${forbidden.title}. ${forbidden.advice}`} />}
       {!forbidden && exit?.lastExit && <Flag tone="alarm" text={exit.lastExit} />}
-      {details.length > 0 && <Text style={detail}>{details.join(" · ")}</Text>}
+      {details.length > 0 && <Text style={detail}>{details.join("\u00a0· ")}</Text>}
       {hazards.length > 0 && <Flag tone="danger" text={hazards.join(" · ")} />}
       {caution && <Flag tone="caution" text={caution} />}
       {note && <Text style={caption ? styles.nextNote : styles.nextDetail}>{note}</Text>}
+      {report && <ShortReport report={report} />}
     </Card>
   );
 }

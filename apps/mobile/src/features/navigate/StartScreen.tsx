@@ -7,6 +7,7 @@ import { AccessNotice } from "@/features/canyon/access";
 import { CopyNotice } from "@/features/canyon/CopyNotice";
 import { NoCanyon } from "@/features/canyon/NoCanyon";
 import { type CanyonView, useCanyon } from "@/features/canyon/useCanyon";
+import { CanyonWarnings } from "@/features/conditions/Warnings";
 import { EmergencyButton } from "@/features/emergency/EmergencyButton";
 import { DownloadButton } from "@/features/library/DownloadButton";
 import { downloads } from "@/features/library/downloads";
@@ -76,6 +77,7 @@ function Choices({ canyon, view }: { canyon: Canyon; view: CanyonView }): ReactE
       <CopyNotice canyon={canyon} view={view} />
       <Page>
         <AccessNotice canyon={canyon} />
+        <CanyonWarnings canyon={canyon} />
         <LocationNotice access={access} />
         {CAR_PARKS.some((leg) => canyon[leg]) && (
           <Card title={t("navigate.start.byCar")}>

@@ -11,7 +11,7 @@ export function describeEscapesAhead(
   described: readonly ObstacleWords[],
   at: number,
   { t, measures }: Words,
-): EscapeWords[] {
+): (EscapeWords & { isHere: boolean })[] {
   return escapesAhead(obstacles, at).flatMap(({ index, distanceM }) => {
     const exit = described[index]?.escape;
     if (!exit) return [];
@@ -19,7 +19,7 @@ export function describeEscapesAhead(
     const distance = distanceM === null ? t("topo.distanceUnknown") : measures.distance(distanceM);
     const here = obstacles[index]?.escapeAt === "below" ? "here" : "hereAbove";
     const where = t(`navigate.escape.${index === at ? here : "ahead"}`, { number, distance });
-    return { title: exit.title, where, note: exit.note };
+    return { title: exit.title, where, note: exit.note, isHere: index === at };
   });
 }
 
@@ -30,12 +30,16 @@ export function describeEscapeBehind(
   obstacles: readonly Obstacle[],
   described: readonly ObstacleWords[],
   at: number,
-  { t }: Words,
+  { t, measures }: Words,
 ): EscapeBehind | null {
   const behind = escapeBehind(obstacles, at);
   const exit = behind && described[behind.index]?.escape;
   if (!exit) return null;
-  const { index, isWithinReach } = behind;
-  const where = t(`navigate.escape.${isWithinReach ? "justBehind" : "behind"}`, { number: index + 1 });
+  const { index, distanceM, isWithinReach } = behind;
+  const back = distanceM ? "walkBack" : "justBehind";
+  const where = t(`navigate.escape.${isWithinReach ? back : "behind"}`, {
+    number: index + 1,
+    distance: measures.distance(distanceM ?? 0),
+  });
   return { title: exit.title, where, note: exit.note, isWithinReach };
 }

@@ -4,10 +4,12 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Location from "expo-location";
 import { AppState, Linking, Platform, Share } from "react-native";
 import { queryClient } from "@/api/queryClient";
+import { today } from "@/i18n/dates";
 import { canyonDocument } from "@/testing/canyons";
 import { simulateGps } from "@/testing/gps";
 import { answerRequests, refusal } from "@/testing/network";
 import { renderOnPhone } from "@/testing/render";
+import { reportDocument, reportList } from "@/testing/reports";
 import { EmergencyScreen, NavigationScreen, StartScreen, TripPlanScreen } from "./bundle";
 import { beginOuting, changeOuting, endOuting, markObstacle, navigation, pauseOuting } from "./outing";
 import { ShuttleItem } from "./ShuttleItem";
@@ -158,17 +160,50 @@ test("the escape at the foot of the last drop stays in view until the party goes
   simulateGps("denied");
   const [first, second] = canyon.obstacles;
   const exitBelow = { ...first, escapeRoute: true, escapeAt: "below", escapeBank: "left" };
-  const forbidden = { ...second, escapeRoute: false, fromBelay: false, hazards: ["do_not_descend"] };
+  const forbidden = {
+    ...second,
+    escapeRoute: false,
+    fromBelay: false,
+    distanceFromPrevM: 250,
+    hazards: ["do_not_descend"],
+  };
   await beginOuting({ ...canyon, obstacles: [exitBelow, forbidden] }, "descent");
   markObstacle(1);
   for (const Screen of [NavigationScreen, EmergencyScreen]) {
     renderOnPhone(<Screen />);
-    await screen.findByText("Just behind you, at no. 1. Decide before you go down");
+    await screen.findByText("250 m behind you, at no. 1. Decide before you go down");
     expect(screen.getByText("No escape recorded ahead")).toBeTruthy();
     if (Screen === NavigationScreen) screen.unmount();
   }
   await press("Text message");
   expect(opened()).toContain("Escape below, left bank");
+});
+
+test("a warning shows before setting out, and an obstacle's report and escape before going down it", async () => {
+  simulateGps("denied");
+  const [first, second] = canyon.obstacles;
+  const report = reportDocument({
+    visitDate: today(),
+    warning: true,
+    obstacleId: second.id,
+    text: "The chain has gone.",
+  });
+  answerRequests(({ path }) => ({
+    body: path.endsWith("/reports") ? reportList({ reports: [report] }) : canyon,
+  }));
+  renderOnPhone(<StartScreen />);
+  await screen.findByText(/The chain has gone/);
+  screen.unmount();
+
+  await beginOuting(
+    { ...canyon, obstacles: [{ ...first, escapeRoute: true, escapeAt: "above" }, second] },
+    "descent",
+  );
+  renderOnPhone(<NavigationScreen />);
+  await screen.findByText("The chain has gone.");
+  expect(
+    screen.getAllByText(/^(Here, at|Then no|The chain)/).map(({ children }) => children[0].slice(0, 8)),
+  ).toEqual(["Here, at", "Then no.", "The chai"]);
 });
 
 test("obstacles leafed through at home are not where the next day's descent begins", async () => {

@@ -62,7 +62,7 @@ export const overviewMessages = defineMessages(
       unknown: "Corde inconnue",
       total: "{{length}} au total",
       totalAtLeast: "au moins {{length}} au total",
-      minimum: "2 × {{strand}} au moins, sans secours",
+      minimum: "2 × {{strand}} au moins, sans marge",
       stated: "2 × {{strand}}, selon l’auteur",
     },
     drop: "Dénivelé",
