@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { ActivityIndicator, Text, TouchableRipple } from "react-native-paper";
+import { Text, TouchableRipple } from "react-native-paper";
 import { Icon } from "./Icon";
+import { Spinner } from "./Spinner";
 import { TOUCH_TARGET, useTheme } from "./theme";
 
 type ButtonProps = {
@@ -40,11 +41,7 @@ export function Button(props: ButtonProps): ReactElement {
       style={[styles.button, box, disabled && styles.disabled, style]}
     >
       <View style={[styles.content, mode === "text" && styles.tight]}>
-        {busy ? (
-          <ActivityIndicator aria-hidden size={18} color={color} />
-        ) : (
-          icon && <Icon path={icon} size={20} color={color} />
-        )}
+        {busy ? <Spinner aria-hidden color={color} /> : icon && <Icon path={icon} size={20} color={color} />}
         <Text variant="labelLarge" style={[styles.label, { color }]}>
           {label}
         </Text>

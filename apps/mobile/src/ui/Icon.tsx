@@ -1,6 +1,5 @@
-import type { ReactElement } from "react";
-import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import { memo, type ReactElement } from "react";
+import { Glyph } from "@/platform/Glyph";
 import { useTheme } from "./theme";
 
 type Props = {
@@ -11,13 +10,7 @@ type Props = {
 };
 
 /** Decoration only: whatever shows an icon also says it in words. */
-export function Icon({ path, size = 24, color }: Props): ReactElement {
+export const Icon = memo(function Icon({ path, size = 24, color }: Props): ReactElement {
   const { palette } = useTheme();
-  return (
-    <View aria-hidden style={{ width: size, height: size, pointerEvents: "none" }}>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={path} fill={color ?? palette.text} />
-      </Svg>
-    </View>
-  );
-}
+  return <Glyph path={path} size={size} color={color ?? palette.text} />;
+});

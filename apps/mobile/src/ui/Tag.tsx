@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { Icon } from "./Icon";
@@ -7,7 +7,7 @@ import { type Tone, useTheme } from "./theme";
 type Props = { label: string; tone?: Tone; icon?: string /** In place of an icon. */; figure?: ReactNode };
 
 /** A state, in words as well as colour. */
-export function Tag({ label, tone = "neutral", icon, figure }: Props): ReactElement {
+export const Tag = memo(function Tag({ label, tone = "neutral", icon, figure }: Props): ReactElement {
   const { background, text } = useTheme().palette.tone[tone];
   return (
     <View style={[styles.tag, { backgroundColor: background }]}>
@@ -17,7 +17,7 @@ export function Tag({ label, tone = "neutral", icon, figure }: Props): ReactElem
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

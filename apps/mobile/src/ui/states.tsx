@@ -1,11 +1,12 @@
 import { mdiCloudOffOutline } from "@mdi/js";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { ActivityIndicator, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
 import { describeFailure } from "@/api/failure";
 import { useWords } from "@/i18n/words";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
+import { Spinner } from "./Spinner";
 import { useTheme } from "./theme";
 
 type EmptyProps = {
@@ -39,7 +40,7 @@ export function Loading(): ReactElement {
   const { t } = useWords();
   return (
     <View style={styles.centre}>
-      <ActivityIndicator size="large" aria-label={t("common.loading")} />
+      <Spinner size="large" aria-label={t("common.loading")} />
     </View>
   );
 }

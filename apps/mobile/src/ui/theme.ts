@@ -1,4 +1,4 @@
-import { useColorScheme } from "react-native";
+import { StyleSheet, useColorScheme } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme as usePaperTheme } from "react-native-paper";
 import { settings } from "@/storage/settings";
 
@@ -84,7 +84,8 @@ function themeOf(base: MD3Theme, palette: typeof light): Theme {
   return {
     ...base,
     palette,
-    fonts: {
+    // As a style sheet, so that a browser gets each as classes and need not work it out for every text.
+    fonts: StyleSheet.create({
       ...base.fonts,
       headlineMedium: font("headlineMedium", bold),
       headlineSmall: font("headlineSmall", bold),
@@ -96,7 +97,7 @@ function themeOf(base: MD3Theme, palette: typeof light): Theme {
       bodyLarge: font("bodyLarge", {}),
       bodyMedium: font("bodyMedium", {}),
       bodySmall: font("bodySmall", { fontSize: 13, lineHeight: 18 }),
-    },
+    }),
     colors: {
       ...base.colors,
       primary: palette.primary,

@@ -22,11 +22,17 @@ export function createTranslator<Areas extends MessageAreas>(
     // Messages are plain text. Whatever puts one in markup escapes it there.
     interpolation: { escapeValue: false },
   });
-  return (key, values) => i18next.t(key, { replace: values, count: countIn(values) });
+  // A long list asks for the same few words thousands of times.
+  const plain = new Map<string, string>();
+  return (key, values) => {
+    if (values) return i18next.t(key, { replace: values, count: countIn(values) });
+    if (!plain.has(key)) plain.set(key, i18next.t(key));
+    return plain.get(key) as string;
+  };
 }
 
-function countIn(values: MessageValues | undefined): number | undefined {
-  return typeof values?.count === "number" ? values.count : undefined;
+function countIn(values: MessageValues): number | undefined {
+  return typeof values.count === "number" ? values.count : undefined;
 }
 
 /** The first language that we speak among tags such as "fr-CH", in order of preference. */

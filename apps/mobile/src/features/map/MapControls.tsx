@@ -2,10 +2,11 @@ import { scaleBar } from "@canyon-topo/core/mapStyle";
 import { mdiCrosshairsGps, mdiFitToScreenOutline, mdiFormatListBulleted, mdiMinus, mdiPlus } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { ActivityIndicator, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
 import { useStore } from "zustand";
 import { useWords } from "@/i18n/words";
 import { IconButton } from "@/ui/Button";
+import { Spinner } from "@/ui/Spinner";
 import { TOUCH_TARGET, useTheme } from "@/ui/theme";
 import { StaleFix } from "./StaleFix";
 import type { Camera } from "./useCamera";
@@ -49,7 +50,7 @@ export function MapControls({ camera, own, credits, isTall, onShowAll, onList }:
             <IconButton icon={mdiFitToScreenOutline} label={t("map.showAll")} onPress={onShowAll} />
           )}
           {own.locating ? (
-            <ActivityIndicator aria-label={t("common.loading")} style={styles.locating} />
+            <Spinner aria-label={t("common.loading")} style={styles.locating} />
           ) : (
             <IconButton
               icon={mdiCrosshairsGps}
@@ -75,10 +76,14 @@ export function MapControls({ camera, own, credits, isTall, onShowAll, onList }:
   );
 }
 
+const SCALE_PIXELS = 110;
+
 function ScaleBar({ camera }: { camera: Camera }): ReactElement {
   const { t, units, measures } = useWords();
   const { palette } = useTheme();
-  const { metres, pixels } = scaleBar(useStore(camera.live), units, 110);
+  // In whole pixels, so that a pan does not draw it again at every frame.
+  const metres = useStore(camera.live, (live) => scaleBar(live, units, SCALE_PIXELS).metres);
+  const pixels = useStore(camera.live, (live) => Math.round(scaleBar(live, units, SCALE_PIXELS).pixels));
   const distance = measures.distance(metres);
   return (
     <View
