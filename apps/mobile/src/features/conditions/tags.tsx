@@ -12,7 +12,7 @@ import {
   warningKind,
 } from "@canyon-topo/core";
 import { mdiAlert } from "@mdi/js";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { today } from "@/i18n/dates";
 import { useWords, type Words } from "@/i18n/words";
@@ -65,8 +65,13 @@ export function LevelBars({
 }
 
 export function WaterTag({ level, visitDate }: { level: WaterLevel; visitDate: string }): ReactElement {
+  return (
+    <LevelTag level={level} tone={isWaterLevelStale(visitDate, today()) ? "neutral" : WATER_TONES[level]} />
+  );
+}
+
+const LevelTag = memo(function LevelTag({ level, tone }: { level: WaterLevel; tone: Tone }): ReactElement {
   const { t } = useWords();
-  const tone = isWaterLevelStale(visitDate, today()) ? "neutral" : WATER_TONES[level];
   const color = useTheme().palette.tone[tone].text;
   const label = t(`canyon.water.${level}`);
   return (
@@ -74,7 +79,7 @@ export function WaterTag({ level, visitDate }: { level: WaterLevel; visitDate: s
       <Tag tone={tone} label={label} figure={<LevelBars level={level} color={color} />} />
     </View>
   );
-}
+});
 
 export function AnchorTag({ state }: { state: AnchorState }): ReactElement {
   return <Tag tone={ANCHOR_TONES[state]} label={useWords().t(`conditions.anchors.${state}`)} />;

@@ -70,7 +70,7 @@ export const CanyonRow = memo(function CanyonRow({ canyon, from, tab }: Props): 
   );
 });
 
-function Figure({
+const Figure = memo(function Figure({
   icon,
   text,
   color,
@@ -93,7 +93,7 @@ function Figure({
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, paddingHorizontal: 16, paddingVertical: 12 },

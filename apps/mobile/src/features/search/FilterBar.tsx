@@ -1,6 +1,7 @@
 import { mdiClose, mdiMagnify, mdiTuneVariant } from "@mdi/js";
 import { type ReactElement, useState } from "react";
 import { ScrollView, StyleSheet, TextInput, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { useWords } from "@/i18n/words";
 import { IconButton } from "@/ui/Button";
 import { Chip } from "@/ui/Chip";
@@ -16,42 +17,59 @@ const QUICK = ["downloaded", "favourites"] as const;
 
 /** The search box and the filters, on Search and on the Map. */
 export function FilterBar(): ReactElement {
+  useFiltersInAddress();
+  return (
+    <View style={readingColumn}>
+      <SearchBox />
+      <FilterChips />
+    </View>
+  );
+}
+
+/** Apart from the chips, so that a key draws nothing else before it shows. */
+function SearchBox(): ReactElement {
+  const { t } = useWords();
+  const { palette, fonts } = useTheme();
+  const text = useFilters(({ q }) => q ?? "");
+  return (
+    <View style={[styles.box, { backgroundColor: palette.bar }]}>
+      <View style={styles.glass}>
+        <Icon path={mdiMagnify} color={palette.muted} />
+      </View>
+      <TextInput
+        role="searchbox"
+        aria-label={t("search.placeholder")}
+        placeholder={t("search.placeholder")}
+        placeholderTextColor={palette.muted}
+        value={text}
+        onChangeText={(q) => setFilters({ q })}
+        maxLength={200}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        style={[styles.input, { color: palette.text, fontFamily: fonts.bodyLarge.fontFamily }]}
+      />
+      {text ? (
+        <IconButton
+          icon={mdiClose}
+          label={t("search.clearText")}
+          onPress={() => setFilters({ q: undefined })}
+          style={styles.clear}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+function FilterChips(): ReactElement {
   const words = useWords();
   const { t } = words;
-  const { palette, fonts } = useTheme();
-  const filters = useFilters();
+  const filters = useFilters(useShallow(({ q: _, ...chosen }) => chosen));
   const [isOpen, setOpen] = useState(false);
-  useFiltersInAddress();
   const active = activeFilters(filters, words);
   const isByDistance = filters.sort === "distance";
   return (
-    <View style={readingColumn}>
-      <View style={[styles.box, { backgroundColor: palette.bar }]}>
-        <View style={styles.glass}>
-          <Icon path={mdiMagnify} color={palette.muted} />
-        </View>
-        <TextInput
-          role="searchbox"
-          aria-label={t("search.placeholder")}
-          placeholder={t("search.placeholder")}
-          placeholderTextColor={palette.muted}
-          value={filters.q ?? ""}
-          onChangeText={(q) => setFilters({ q })}
-          maxLength={200}
-          autoCorrect={false}
-          autoCapitalize="none"
-          enterKeyHint="search"
-          style={[styles.input, { color: palette.text, fontFamily: fonts.bodyLarge.fontFamily }]}
-        />
-        {filters.q ? (
-          <IconButton
-            icon={mdiClose}
-            label={t("search.clearText")}
-            onPress={() => setFilters({ q: undefined })}
-            style={styles.clear}
-          />
-        ) : null}
-      </View>
+    <>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
@@ -77,7 +95,7 @@ export function FilterBar(): ReactElement {
         ))}
       </ScrollView>
       {isOpen && <FilterSheet onClose={() => setOpen(false)} />}
-    </View>
+    </>
   );
 }
 

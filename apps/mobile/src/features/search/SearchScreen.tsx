@@ -1,8 +1,8 @@
 import type { CanyonSummary } from "@canyon-topo/core";
 import { mdiImageFilterHdr, mdiMagnify, mdiPlus, mdiWaves } from "@mdi/js";
 import { router } from "expo-router";
-import { type ReactElement, useEffect, useMemo, useRef } from "react";
-import { FlatList, View } from "react-native";
+import { memo, type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { type FlatList, useWindowDimensions, View } from "react-native";
 import { useUser } from "@/api/session";
 import { addCanyon } from "@/features/account/addCanyon";
 import { requireSignIn } from "@/features/account/requireSignIn";
@@ -11,21 +11,50 @@ import { syncCatalogue, useCatalogue } from "@/features/catalogue/catalogue";
 import { DownloadAll } from "@/features/library/DownloadAll";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
+import { List } from "@/ui/List";
 import { ListItem } from "@/ui/ListItem";
 import { readingColumn } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
 import { Empty, Failed, Loading } from "@/ui/states";
 import { CanyonRow } from "./CanyonRow";
 import { FilterBar } from "./FilterBar";
-import { useFilters } from "./filters";
+import { TYPING_PAUSE_MS, useFilters } from "./filters";
 import { useSearchResults } from "./useSearchResults";
 import { recallWhereabouts, useWhereabouts } from "./whereabouts";
 
+/** No row is shorter, and the bars above and below the list take the room of one. */
+const ROW_HEIGHT = 124;
+
 export function SearchScreen(): ReactElement {
-  const results = useSearchResults();
   const hasNothing = useCatalogue(({ canyons, mark }) => canyons.index.size === 0 && !mark);
-  const { near } = useWhereabouts();
   useEffect(recallWhereabouts, []);
+  return (
+    <Screen main>
+      <FilterBar />
+      <CatalogueStatus quiet={hasNothing} />
+      <Results />
+    </Screen>
+  );
+}
+
+function Results(): ReactElement {
+  const results = useSearchResults();
+  const text = useDeferredValue(useFilters(({ q }) => q));
+  const [settledText, setSettledText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledText(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return results.length === 0 ? <NoRows /> : <Rows results={results} isTyping={text !== settledText} />;
+}
+
+type RowsProps = { results: CanyonSummary[]; isTyping: boolean };
+
+/** While someone types, only the rows in sight are drawn. */
+const Rows = memo(function Rows({ results, isTyping }: RowsProps): ReactElement {
+  const { near } = useWhereabouts();
+  const inSight = Math.max(1, Math.ceil(useWindowDimensions().height / ROW_HEIGHT) - 1);
+  const shown = isTyping ? results.slice(0, inSight) : results;
   const list = useRef<FlatList<CanyonSummary>>(null);
   // A new search starts from its best match.
   useEffect(
@@ -33,27 +62,18 @@ export function SearchScreen(): ReactElement {
     [],
   );
   return (
-    <Screen main>
-      <FilterBar />
-      <CatalogueStatus quiet={hasNothing} />
-      {results.length === 0 ? (
-        <NoRows />
-      ) : (
-        // Not a recycling list: that leaves rows out of order for the keyboard and screen readers.
-        <FlatList
-          ref={list}
-          data={results}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <CanyonRow canyon={item} from={near} />}
-          ListHeaderComponent={RecentLink}
-          ListFooterComponent={<DownloadAll canyons={results} />}
-          windowSize={7}
-          keyboardShouldPersistTaps="handled"
-        />
-      )}
-    </Screen>
+    <List
+      ref={list}
+      data={shown}
+      // By place, because changing a row's words costs much less than making another row.
+      keyExtractor={(_, index) => String(index)}
+      renderItem={({ item }) => <CanyonRow canyon={item} from={near} />}
+      ListHeaderComponent={RecentLink}
+      ListFooterComponent={shown.length === results.length ? <DownloadAll canyons={results} /> : null}
+      initialNumToRender={inSight}
+    />
   );
-}
+});
 
 /** Out of the way once the person is searching, and while nobody has reported anything. */
 function RecentLink(): ReactElement | null {

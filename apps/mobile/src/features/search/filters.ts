@@ -12,6 +12,9 @@ export type Filters = Pick<CanyonFilter, keyof typeof addressShape> &
   Partial<Record<(typeof SWITCHES)[number], boolean>>;
 type Address = Record<string, string | string[] | undefined>;
 
+/** After this long without a key, the person has stopped typing. */
+export const TYPING_PAUSE_MS = 500;
+
 /** Shared by Search and the Map. */
 export const useFilters = create<Filters>(() => ({}));
 export const setFilters = (changes: Filters): void => useFilters.setState(changes);
@@ -40,7 +43,6 @@ export function useFiltersInAddress(): void {
   const isFocused = useIsFocused();
   const address = useLocalSearchParams();
   const inAddress = keyOf(readAddress(address));
-  const wanted = useFilters(keyOf);
   const written = useRef(keyOf({}));
 
   useEffect(() => {
@@ -50,12 +52,24 @@ export function useFiltersInAddress(): void {
   }, [inAddress]);
 
   useEffect(() => {
-    if (!isFocused || wanted === inAddress) return;
-    // Not at every key: Safari limits how often a page may change its address.
-    const timer = setTimeout(() => {
-      written.current = wanted;
-      router.setParams(writeAddress(useFilters.getState()));
-    }, 300);
-    return () => clearTimeout(timer);
-  }, [isFocused, wanted, inAddress]);
+    if (!isFocused) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const write = (): void => {
+      const filters = useFilters.getState();
+      if (keyOf(filters) === inAddress) return;
+      written.current = keyOf(filters);
+      router.setParams(writeAddress(filters));
+    };
+    // Not at every key: Safari limits how often a page may change its address, and each change draws the screens again.
+    const writeSoon = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(write, TYPING_PAUSE_MS);
+    };
+    writeSoon();
+    const stop = useFilters.subscribe(writeSoon);
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [isFocused, inAddress]);
 }
