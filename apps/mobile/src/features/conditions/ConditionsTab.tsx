@@ -2,13 +2,14 @@ import type { Canyon, Report } from "@canyon-topo/core";
 import { mdiArrowUp, mdiWaves } from "@mdi/js";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useMemo, useRef } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { type FlatList, StyleSheet, View } from "react-native";
 import { describeFailure, isTemporary } from "@/api/failure";
 import { useBlockedIds } from "@/features/account/blocks";
 import { PendingCard } from "@/features/outbox/PendingCard";
 import { usePending } from "@/features/outbox/usePending";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
+import { List } from "@/ui/List";
 import { Muted, pageContent, Row } from "@/ui/layout";
 import { Empty, Failed, Loading } from "@/ui/states";
 import { FieldError } from "@/ui/TextField";
@@ -55,8 +56,7 @@ export function ConditionsTab({ canyon }: { canyon: Canyon }): ReactElement {
           />
         )}
       </View>
-      <FlatList
-        keyboardShouldPersistTaps="handled"
+      <List
         ref={list}
         data={reports}
         keyExtractor={({ id }) => id}

@@ -1,7 +1,7 @@
 import { mdiNotebookEditOutline, mdiPlus } from "@mdi/js";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useMemo, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { session } from "@/api/session";
 import { addCanyon } from "@/features/account/addCanyon";
 import { requireSignIn } from "@/features/account/requireSignIn";
@@ -9,6 +9,7 @@ import { drafts } from "@/features/editor/draft/drafts";
 import { ConfirmRemoval } from "@/features/editor/sending/ConfirmRemoval";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
+import { List } from "@/ui/List";
 import { readingColumn } from "@/ui/layout";
 import { Notice, StaleNotice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
@@ -17,7 +18,7 @@ import { TopTabs } from "@/ui/TopTabs";
 import { OwnCanyonCard } from "./OwnCanyonCard";
 import { OwnReports } from "./OwnReports";
 import { type Contribution, ownCanyons } from "./ownCanyons";
-import { useContributions } from "./useContributions";
+import { type ContributionsQuery, useContributions } from "./useContributions";
 
 const TABS = ["canyons", "reports"] as const;
 
@@ -25,6 +26,8 @@ export function ContributionsScreen(): ReactElement {
   const { t } = useWords();
   const token = session.use((current) => current.token);
   const tab = useLocalSearchParams().tab === "reports" ? "reports" : "canyons";
+  // Here and not in each tab, which would fetch it again whenever it is opened.
+  const query = useContributions();
   const add = (
     <Button
       mode="filled"
@@ -50,16 +53,16 @@ export function ContributionsScreen(): ReactElement {
           action={<Button mode="text" label={t("editor.locked.signIn")} onPress={requireSignIn} />}
         />
       )}
-      {tab === "canyons" ? <OwnCanyons /> : <OwnReports />}
+      {tab === "canyons" ? <OwnCanyons query={query} /> : <OwnReports query={query} />}
     </Screen>
   );
 }
 
-function OwnCanyons(): ReactElement {
+function OwnCanyons({ query }: { query: ContributionsQuery }): ReactElement {
   const { t } = useWords();
   const userId = session.use(({ user }) => user?.id ?? null);
   const stored = drafts.use();
-  const { data, dataUpdatedAt, error, isFetching, isLoading, refetch } = useContributions();
+  const { data, dataUpdatedAt, error, isFetching, isLoading, refetch } = query;
   const canyons = useMemo(
     () => ownCanyons(data?.canyons ?? [], Object.values(stored), userId),
     [data, stored, userId],
@@ -81,7 +84,7 @@ function OwnCanyons(): ReactElement {
   return (
     <>
       {error && <StaleNotice {...retry} updatedAt={data ? dataUpdatedAt : null} />}
-      <FlatList
+      <List
         data={canyons}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <OwnCanyonCard canyon={item} onDelete={() => setRemoving(item)} />}

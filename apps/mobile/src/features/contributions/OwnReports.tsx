@@ -1,21 +1,21 @@
 import { mdiWaves } from "@mdi/js";
 import type { ReactElement } from "react";
-import { FlatList } from "react-native";
 import { ReportCard } from "@/features/conditions/ReportCard";
 import { outbox } from "@/features/outbox/outbox";
 import { PendingCard } from "@/features/outbox/PendingCard";
 import { usePending } from "@/features/outbox/usePending";
 import { useWords } from "@/i18n/words";
+import { List } from "@/ui/List";
 import { pageContent } from "@/ui/layout";
 import { StaleNotice } from "@/ui/Notice";
 import { Empty, Failed, Loading } from "@/ui/states";
-import { useContributions } from "./useContributions";
+import type { ContributionsQuery } from "./useContributions";
 
 /** What waits on this device, then the person's reports on the server, hidden ones too. */
-export function OwnReports(): ReactElement {
+export function OwnReports({ query }: { query: ContributionsQuery }): ReactElement {
   const { t } = useWords();
   const waiting = outbox.use();
-  const { data, dataUpdatedAt, error, isFetching, isLoading, refetch } = useContributions();
+  const { data, dataUpdatedAt, error, isFetching, isLoading, refetch } = query;
   const entries = [...usePending(), ...(data?.reports ?? []).filter(({ id }) => !waiting[id])];
   const retry = { error, retrying: isFetching, onRetry: refetch };
 
@@ -29,8 +29,7 @@ export function OwnReports(): ReactElement {
   return (
     <>
       {error && <StaleNotice {...retry} updatedAt={data ? dataUpdatedAt : null} />}
-      <FlatList
-        keyboardShouldPersistTaps="handled"
+      <List
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) =>

@@ -6,8 +6,10 @@ import { useUser } from "@/api/session";
 /** Invalidate it after changing one of the user's canyons or reports. */
 export const CONTRIBUTIONS_KEY = ["contributions"];
 
+export type ContributionsQuery = UseQueryResult<Contributions>;
+
 /** The signed-in user's canyons and reports, in any state. */
-export function useContributions(): UseQueryResult<Contributions> {
+export function useContributions(): ContributionsQuery {
   return useQuery({
     queryKey: CONTRIBUTIONS_KEY,
     queryFn: ({ signal }) => request("/me/contributions", contributionsSchema, { signal }),

@@ -1,12 +1,12 @@
 import { mdiCloudDownloadOutline, mdiUpdate } from "@mdi/js";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { FlatList } from "react-native";
 import { CatalogueStatus } from "@/features/catalogue/CatalogueStatus";
 import { type CatalogueState, isWithdrawn, useCatalogue } from "@/features/catalogue/catalogue";
 import { useWords } from "@/i18n/words";
 import { attempt } from "@/ui/attempt";
 import { Button } from "@/ui/Button";
+import { List } from "@/ui/List";
 import { pageContent } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
 import { Confirm } from "@/ui/Sheet";
@@ -49,12 +49,10 @@ export function LibraryScreen(): ReactElement {
           <Button mode="filled" label={t("library.empty.action")} onPress={() => router.navigate("/")} />
         </Empty>
       ) : (
-        <FlatList
+        <List
           data={all}
           keyExtractor={({ canyonId }) => canyonId}
           contentContainerStyle={pageContent}
-          initialNumToRender={6}
-          windowSize={5}
           renderItem={({ item }) => (
             <DownloadCard
               download={item}

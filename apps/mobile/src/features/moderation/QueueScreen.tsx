@@ -8,13 +8,13 @@ import {
 import { mdiShieldCheckOutline, mdiShieldLockOutline } from "@mdi/js";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
-import { FlatList } from "react-native";
 import { Text } from "react-native-paper";
 import { request } from "@/api/request";
 import { useUser } from "@/api/session";
 import { requireSignIn } from "@/features/account/requireSignIn";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
+import { List } from "@/ui/List";
 import { Card, pageContent } from "@/ui/layout";
 import { StaleNotice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
@@ -72,8 +72,7 @@ function Entries({ tab }: { tab: Tab }): ReactElement {
       {error && (
         <StaleNotice error={error} updatedAt={dataUpdatedAt} retrying={isFetching} onRetry={refetch} />
       )}
-      <FlatList
-        keyboardShouldPersistTaps="handled"
+      <List
         data={data.pages.flatMap(({ items }) => items)}
         keyExtractor={(entry, index) =>
           "action" in entry ? String(index) : entry.targetType + entry.targetId

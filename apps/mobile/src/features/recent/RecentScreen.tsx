@@ -8,7 +8,7 @@ import {
 import { mdiCrosshairsGps, mdiWaves } from "@mdi/js";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { request } from "@/api/request";
 import { CatalogueStatus } from "@/features/catalogue/CatalogueStatus";
@@ -19,6 +19,7 @@ import { favourites } from "@/features/search/favourites";
 import { findWhereabouts, recallWhereabouts, useWhereabouts } from "@/features/search/whereabouts";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
+import { List } from "@/ui/List";
 import { Muted, readingColumn } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
 import { Empty, Loading } from "@/ui/states";
@@ -84,7 +85,7 @@ export function RecentScreen(): ReactElement {
           body={t(`recent.${scope}.none`, { distance: measures.distance(NEAR_M) })}
         />
       ) : (
-        <FlatList
+        <List
           data={canyons}
           extraData={reports}
           keyExtractor={({ id }) => id}

@@ -1,14 +1,16 @@
 import { describeObstacles, OBSTACLE_ICONS } from "@canyon-topo/core/topo";
 import { mdiDragHorizontalVariant } from "@mdi/js";
 import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
+import { useShallow } from "zustand/react/shallow";
 import { useWords } from "@/i18n/words";
 import { Icon } from "@/ui/Icon";
+import { List } from "@/ui/List";
 import { readingColumn } from "@/ui/layout";
 import { TOUCH_TARGET, useTheme } from "@/ui/theme";
 import type { DraftObstacle } from "../draft/format";
-import { useEditor, useField } from "../draft/useDraft";
+import { useDraft, useEditor } from "../draft/useDraft";
 import { dragSurface, type Travel, useDrag } from "../fields/useDrag";
 import { useEdgeScroll } from "./useEdgeScroll";
 
@@ -39,10 +41,11 @@ function dragOver(heights: readonly number[], from: number, travel: number): Dra
 
 export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: Props): ReactElement {
   const editor = useEditor();
-  const [obstacles] = useField("obstacles");
+  // Each line watches its own obstacle, so that typing in one draws no other.
+  const ids = useDraft(useShallow(({ content }) => content.obstacles.map(({ id }) => id)));
   const [heights] = useState(() => new Map<string, number>());
   const [drag, setDrag] = useState<Drag | null>(null);
-  const edges = useEdgeScroll<DraftObstacle>();
+  const edges = useEdgeScroll<string>();
 
   const onDrag = useCallback<RowProps["onDrag"]>(
     (id, from, { dy, moveY }, isDropped) => {
@@ -66,34 +69,33 @@ export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: P
     return index < drag.from && index >= drag.to ? 1 : 0;
   }
 
-  const heldHeight = heights.get(obstacles[drag?.from ?? 0]?.id ?? "") ?? ROW_HEIGHT;
+  const heldHeight = heights.get(ids[drag?.from ?? 0] ?? "") ?? ROW_HEIGHT;
 
   return (
     <View ref={edges.frame} collapsable={false} style={styles.fill}>
-      <FlatList
+      <List
         ref={edges.list}
         onScroll={edges.onScroll}
         scrollEventThrottle={16}
-        data={obstacles}
+        data={ids}
         extraData={[drag, selectedId]}
-        keyExtractor={({ id }) => id}
+        keyExtractor={(id) => id}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        keyboardShouldPersistTaps="handled"
         scrollEnabled={!drag}
         removeClippedSubviews={false}
-        initialNumToRender={30}
+        initialNumToRender={8}
         // The row in hand must stay mounted, however far the list scrolls.
-        windowSize={drag ? 2 * obstacles.length : 7}
+        windowSize={drag ? 2 * ids.length : 3}
         contentContainerStyle={[readingColumn, styles.list]}
         renderItem={({ item, index }) => (
           <ObstacleLine
-            obstacle={item}
+            id={item}
             index={index}
             heights={heights}
             shift={index === drag?.from ? drag.shift : placesMoved(index) * heldHeight}
             moved={placesMoved(index)}
-            marked={item.id === selectedId || index === drag?.from}
+            marked={item === selectedId || index === drag?.from}
             onSelect={onSelect}
             onDrag={onDrag}
           />
@@ -104,7 +106,7 @@ export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: P
 }
 
 type RowProps = Pick<Props, "onSelect"> & {
-  obstacle: DraftObstacle;
+  id: string;
   index: number;
   /** Each row writes its own here, by id. */
   heights: Map<string, number>;
@@ -114,7 +116,12 @@ type RowProps = Pick<Props, "onSelect"> & {
   onDrag(id: string, from: number, travel: Travel, isDropped: boolean): void;
 };
 
-const ObstacleLine = memo(function ObstacleLine(props: RowProps): ReactElement {
+const ObstacleLine = memo(function ObstacleLine(props: RowProps): ReactElement | null {
+  const obstacle = useDraft(({ content }) => content.obstacles.find(({ id }) => id === props.id));
+  return obstacle ? <Line {...props} obstacle={obstacle} /> : null;
+});
+
+function Line(props: RowProps & { obstacle: DraftObstacle }): ReactElement {
   const { obstacle, index, heights, shift, moved, marked, onSelect, onDrag } = props;
   const words = useWords();
   const { palette } = useTheme();
@@ -156,7 +163,7 @@ const ObstacleLine = memo(function ObstacleLine(props: RowProps): ReactElement {
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   list: { padding: 16 },
