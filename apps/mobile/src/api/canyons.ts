@@ -1,6 +1,13 @@
 import { type Canyon, canyonSchema } from "@canyon-topo/core";
-import { path, type RequestOptions, request } from "./request";
+import { parseReply, path, type RequestOptions, send } from "./request";
 
-export function fetchCanyon(id: string, options?: RequestOptions): Promise<Canyon> {
-  return request(path`/canyons/${id}`, canyonSchema, options);
+let latest: { tag: string | null; canyon: Canyon } | undefined;
+
+/** Each of a canyon's screens asks again. An unchanged reply is not read again, since long tracks are slow to check. */
+export async function fetchCanyon(id: string, options?: RequestOptions): Promise<Canyon> {
+  const received = await send(path`/canyons/${id}`, options);
+  const tag = received.headers.get("etag");
+  if (!tag || tag !== latest?.tag || id !== latest.canyon.id)
+    latest = { tag, canyon: parseReply(received, canyonSchema) };
+  return latest.canyon;
 }

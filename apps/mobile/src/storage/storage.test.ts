@@ -72,3 +72,15 @@ test("an id is never taken for a path", async () => {
   await createFolder(formatNamed("paths")).write("../escape", { heightM: 1 });
   expect(await files.list("paths")).toEqual(["paths/___escape.json"]);
 });
+
+test("a folder holds its latest record only for as long as the file is unchanged", async () => {
+  const [folder, otherTab] = [0, 1].map(() => createFolder(formatNamed("held"), { holdsLatest: true }));
+  const written = { heightM: 1 };
+  await folder.write("a", written);
+  expect(await folder.read("a")).toBe(written);
+  expect(await folder.read("b")).toBeUndefined();
+  await otherTab.write("a", { heightM: 2 });
+  expect(await folder.read("a")).toEqual({ heightM: 2 });
+  await otherTab.remove("a");
+  expect(await folder.read("a")).toBeUndefined();
+});

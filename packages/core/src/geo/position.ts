@@ -1,5 +1,5 @@
 import CheapRuler from "cheap-ruler";
-import { getBounds, getDistance } from "geolib";
+import { getDistance } from "geolib";
 import * as z from "zod";
 
 export const latLngSchema = z.object({
@@ -19,7 +19,14 @@ export function distanceM(from: LatLng, to: LatLng): number {
 
 export function bboxAround(positions: readonly LatLng[], marginM = 0): Bbox | null {
   if (positions.length === 0) return null;
-  const { minLng, minLat, maxLng, maxLat } = getBounds([...positions]);
+  // Not geolib's getBounds, which tests each figure against a pattern and holds up a map of long tracks.
+  let [minLng, minLat, maxLng, maxLat] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lat, lng } of positions) {
+    minLng = Math.min(minLng, lng);
+    minLat = Math.min(minLat, lat);
+    maxLng = Math.max(maxLng, lng);
+    maxLat = Math.max(maxLat, lat);
+  }
   // A degree of longitude is shortest at the edge nearest the pole, so the margin holds everywhere.
   const ruler = new CheapRuler(Math.min(85, Math.max(Math.abs(minLat), Math.abs(maxLat))), "meters");
   const [west, south, east, north] = ruler.bufferBBox([minLng, minLat, maxLng, maxLat], marginM);

@@ -18,7 +18,7 @@ export const viewedAtFormat: Format<{ at: number }> = {
   schema: z.object({ at: z.number() }),
 };
 
-const copies = createFolder(viewedFormat);
+const copies = createFolder(viewedFormat, { holdsLatest: true });
 const viewedAt = createCollection(viewedAtFormat);
 
 /** The latest canyons that were opened stay readable when the server fails, downloaded or not. */

@@ -36,7 +36,7 @@ export const guideFormat: Format<Canyon> = { name: "guides", version: 1, schema:
 
 /** By canyon id. */
 export const downloads = createCollection(downloadFormat);
-export const guides = createFolder(guideFormat);
+export const guides = createFolder(guideFormat, { holdsLatest: true });
 
 const MAPS = "maps";
 /** Named by content: canyons that share an area share the file, and an open archive is never overwritten. */

@@ -39,7 +39,7 @@ export const navigationFormat: Format<z.infer<typeof navigationSchema>> = {
 export const outingGuideFormat: Format<Canyon> = { name: "outing-guide", version: 1, schema: canyonSchema };
 
 export const navigation = createRecord(navigationFormat, { outing: null, voice: true, keepAwake: true });
-export const outingGuides = createFolder(outingGuideFormat);
+export const outingGuides = createFolder(outingGuideFormat, { holdsLatest: true });
 
 /** Long enough for a night out. An outing that was never ended must not take over the app next weekend. */
 const ABANDONED_MS = 24 * 3_600_000;
