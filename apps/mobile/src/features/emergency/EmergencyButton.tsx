@@ -1,11 +1,11 @@
 import { mdiPhoneAlert } from "@mdi/js";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 
-export function EmergencyButton({
+export const EmergencyButton = memo(function EmergencyButton({
   canyonId,
   style,
 }: {
@@ -22,4 +22,4 @@ export function EmergencyButton({
       style={style}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { Component, type ReactElement, type ReactNode, useState } from "react";
+import { Component, memo, type ReactElement, type ReactNode, useState } from "react";
 import { deferred } from "@/ui/deferred";
 import { CoordinateList } from "./CoordinateList";
 import type { MapViewProps } from "./props";
@@ -8,7 +8,7 @@ import { useOwnPosition } from "./useOwnPosition";
 const LiveMap = deferred(async () => (await import("./LiveMap")).LiveMap);
 
 /** The map, or the list of its places when it cannot be drawn. It fills its parent. */
-export function MapView(props: MapViewProps): ReactElement {
+export const MapView = memo(function MapView(props: MapViewProps): ReactElement {
   const own = useOwnPosition(props.fix);
   const [hasFailed, setFailed] = useState(false);
   const fail = (): void => setFailed(true);
@@ -18,7 +18,7 @@ export function MapView(props: MapViewProps): ReactElement {
       <LiveMap {...props} own={own} onFail={fail} />
     </Boundary>
   );
-}
+});
 
 class Boundary extends Component<{ onError(): void; children: ReactNode }, { hasFailed: boolean }> {
   override state = { hasFailed: false };

@@ -1,7 +1,7 @@
 import { mdiClose } from "@mdi/js";
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -28,7 +28,7 @@ export type BannerProps = {
 };
 
 /** What to do now, across the top of the screen. */
-export function Banner({
+export const Banner = memo(function Banner({
   icon,
   bearingDeg = 0,
   title,
@@ -79,7 +79,7 @@ export function Banner({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

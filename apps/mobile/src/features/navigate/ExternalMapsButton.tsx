@@ -1,6 +1,6 @@
 import type { LatLng } from "@canyon-topo/core";
 import { mdiOpenInNew } from "@mdi/js";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { useWords } from "@/i18n/words";
 import { openExternalMaps } from "@/platform/otherApps";
@@ -14,7 +14,12 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function ExternalMapsButton({ goal, name, mode, style }: Props): ReactElement {
+export const ExternalMapsButton = memo(function ExternalMapsButton({
+  goal,
+  name,
+  mode,
+  style,
+}: Props): ReactElement {
   const label = useWords().t("navigate.externalMaps");
   return (
     <Button
@@ -26,4 +31,4 @@ export function ExternalMapsButton({ goal, name, mode, style }: Props): ReactEle
       style={style}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { mdiLock } from "@mdi/js";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,7 +13,7 @@ import { useTheme } from "@/ui/theme";
 const HOLD_MS = 1200;
 
 /** Leaves the screen in view but deaf to touches and to the back button, until a long press. */
-export function TouchLock({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+export const TouchLock = memo(function TouchLock({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useWords();
   const { palette } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -54,7 +54,7 @@ export function TouchLock({ style }: { style: StyleProp<ViewStyle> }): ReactElem
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glass: { flex: 1, justifyContent: "flex-end" },
