@@ -15,11 +15,13 @@ type Props = {
   /** Left out, only the sheet's own buttons close it. */
   onClose?(): void;
   footer?: ReactNode;
+  /** The content is a list that scrolls by itself, from edge to edge. The sheet then takes all the height it can. */
+  holdsList?: boolean;
   children: ReactNode;
 };
 
 /** At the bottom of a phone, in the middle of a laptop. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, children }: Props): ReactElement {
+export function Sheet({ title, onClose, footer, holdsList, children }: Props): ReactElement {
   const { t } = useWords();
   const { palette, colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -46,6 +48,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
           style={[
             styles.sheet,
             isWide && styles.wideSheet,
+            holdsList && styles.tall,
             { backgroundColor: palette.card, paddingBottom: insets.bottom },
           ]}
         >
@@ -55,7 +58,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
             </Text>
             {onClose && <IconButton icon={mdiClose} label={t("common.close")} onPress={onClose} />}
           </View>
-          <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
+          {holdsList ? children : <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>}
           {footer ? <Row style={styles.footer}>{footer}</Row> : null}
         </View>
       </KeyboardAvoidingView>
@@ -94,6 +97,7 @@ const styles = StyleSheet.create({
   backdrop: { outlineStyle: "solid", outlineWidth: 0 },
   wideStage: { justifyContent: "center" },
   sheet: { width: "100%", maxWidth: 560, flexShrink: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  tall: { flex: 1 },
   wideSheet: { borderRadius: 24, marginBottom: 24 },
   header: {
     flexDirection: "row",

@@ -36,10 +36,8 @@ export function ObstacleField({ obstacles, value, onChange }: Props): ReactEleme
         )}
       </View>
       {isPicking && (
-        <Sheet title={t("reportForm.obstacle.pick")} onClose={() => setPicking(false)}>
-          <View style={styles.topo}>
-            <TopoDrawing embedded obstacles={obstacles} selectedId={value} onSelect={pick} />
-          </View>
+        <Sheet holdsList title={t("reportForm.obstacle.pick")} onClose={() => setPicking(false)}>
+          <TopoDrawing obstacles={obstacles} selectedId={value} onSelect={pick} />
         </Sheet>
       )}
     </View>
@@ -50,5 +48,4 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   row: { flexDirection: "row" },
   button: { flex: 1 },
-  topo: { marginHorizontal: -20 },
 });

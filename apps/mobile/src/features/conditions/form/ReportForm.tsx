@@ -2,8 +2,6 @@ import {
   ANCHOR_STATES,
   type AnchorState,
   earliestVisitDate,
-  MAX_REPORT_LENGTH,
-  MIN_REPORT_LENGTH,
   type Obstacle,
   WATER_LEVELS,
 } from "@canyon-topo/core";
@@ -18,6 +16,8 @@ import {
 } from "@mdi/js";
 import { type ReactElement, useRef, useState } from "react";
 import { type ScrollView, StyleSheet, type TextInput, View } from "react-native";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { session } from "@/api/session";
 import { BanNotice } from "@/features/account/BanNotice";
 import { outbox, queueReport, type Written } from "@/features/outbox/outbox";
@@ -38,9 +38,10 @@ import { Notice } from "@/ui/Notice";
 import { goBack, Screen } from "@/ui/Screen";
 import { TextField } from "@/ui/TextField";
 import { ANCHOR_TONES, describeVisit, LevelBars, WATER_TONES } from "../tags";
-import { blankFields, fieldsOf, readFields } from "./fields";
+import { blankFields, fieldsOf, type Problems, readFields } from "./fields";
 import { ObstacleField } from "./ObstacleField";
 import { PhotosField } from "./PhotosField";
+import { ReportText } from "./ReportText";
 import { useReportDraft } from "./reportDrafts";
 import { Tiles } from "./Tiles";
 
@@ -71,7 +72,10 @@ export function ReportForm({ canyonId, canyonName, obstacles, original }: Props)
       photos: original?.photos ?? [],
     }),
   );
-  const { id, photos, ...fields } = draft;
+  const { id, photos, ...fields } = useStore(
+    draft,
+    useShallow(({ text: _, ...chosen }) => chosen),
+  );
   const [isAdding, setAdding] = useState(false);
   const [isSaving, setSaving] = useState(false);
   const [wasTried, setTried] = useState(false);
@@ -79,16 +83,19 @@ export function ReportForm({ canyonId, canyonName, obstacles, original }: Props)
   const page = useRef<ScrollView>(null);
   const textInput = useRef<TextInput>(null);
   const temperatureInput = useRef<TextInput>(null);
-  const { observation, problems } = readFields(fields, t, { today: today(), original });
+  const read = (): ReturnType<typeof readFields> =>
+    readFields({ ...fields, text: draft.getState().text }, t, { today: today(), original });
+  const { problems } = read();
   const shown = wasTried ? problems : { visitDate: problems.visitDate };
 
-  const showProblem = (): void => {
+  const showProblem = (found: Problems): void => {
     setTried(true);
-    if (problems.visitDate || problems.waterLevel) page.current?.scrollTo({ y: 0 });
-    else (problems.text ? textInput : temperatureInput).current?.focus();
+    if (found.visitDate || found.waterLevel) page.current?.scrollTo({ y: 0 });
+    else (found.text ? textInput : temperatureInput).current?.focus();
   };
   const save = async (): Promise<void> => {
-    if (!observation) return showProblem();
+    const { observation, problems: found } = read();
+    if (!observation) return showProblem(found);
     setSaving(true);
     keepStorage();
     const { token, user } = session.get();
@@ -162,18 +169,11 @@ export function ReportForm({ canyonId, canyonName, obstacles, original }: Props)
           tones={ANCHOR_TONES}
           onPress={(anchorState) => change({ anchorState })}
         />
-        <TextField
+        <ReportText
           ref={textInput}
-          multiline
-          label={t("reportForm.text.label")}
-          value={fields.text}
-          onChangeText={(text) => change({ text })}
-          help={t("reportForm.text.help", {
-            length: fields.text.trim().length,
-            least: MIN_REPORT_LENGTH,
-            most: MAX_REPORT_LENGTH,
-          })}
-          error={shown.text}
+          draft={draft}
+          isChecked={wasTried}
+          onChange={(text) => change({ text })}
         />
         <View>
           <Row>

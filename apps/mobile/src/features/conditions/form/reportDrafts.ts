@@ -1,5 +1,6 @@
 import { useState } from "react";
 import * as z from "zod";
+import { createStore, type StoreApi } from "zustand";
 import { session } from "@/api/session";
 import { outboxPhotos, outgoingPhotoSchema, type ReportPhoto } from "@/features/outbox/outbox";
 import { exclusively } from "@/platform/otherTabs";
@@ -9,7 +10,7 @@ import { type Fields, fieldsSchema } from "./fields";
 
 const draftSchema = fieldsSchema.extend({ id: z.string(), photos: z.array(outgoingPhotoSchema) });
 /** The report's id is kept with the form, so that two tabs which resume it send one report. */
-type ReportDraft = Fields & { id: string; photos: ReportPhoto[] };
+export type ReportDraft = Fields & { id: string; photos: ReportPhoto[] };
 
 export const reportDraftFormat: Format<z.infer<typeof draftSchema>> = {
   name: "report-drafts",
@@ -28,7 +29,8 @@ export function removeReportDraftsOf(writerId: string): void {
 }
 
 type OpenDraft = {
-  draft: ReportDraft;
+  /** A store, so that typing draws the text again and not the whole form. */
+  draft: StoreApi<ReportDraft>;
   isResumed: boolean;
   /** The device refused the latest change. The screen still has it. */
   isUnkept: boolean;
@@ -50,9 +52,10 @@ export function useReportDraft(subjectId: string, start: () => ReportDraft): Ope
     const stored = reportDrafts.read();
     const foundAt = [key, keyOf(subjectId)].find((each) => each in stored) ?? key;
     const left: ReportDraft | undefined = stored[foundAt];
-    return { key, foundAt, isResumed: Boolean(left), draft: left ?? start(), written: new Set<string>() };
+    const draft = createStore(() => left ?? start());
+    return { key, foundAt, isResumed: Boolean(left), draft, written: new Set<string>() };
   });
-  const [draft, setDraft] = useState(open.draft);
+  const { draft } = open;
   const [isResumed, setResumed] = useState(open.isResumed);
   const [isUnkept, setUnkept] = useState(false);
 
@@ -69,10 +72,8 @@ export function useReportDraft(subjectId: string, start: () => ReportDraft): Ope
     await Promise.all(photos.map(write));
   }
   function change(changes: Partial<ReportDraft>): void {
-    // Kept in `open` too, since a photo may finish shrinking long after the render that asked for it.
-    open.draft = { ...open.draft, ...changes };
-    setDraft(open.draft);
-    keep(open.draft).then(
+    draft.setState(changes);
+    keep(draft.getState()).then(
       () => setUnkept(false),
       () => setUnkept(true),
     );
@@ -89,13 +90,12 @@ export function useReportDraft(subjectId: string, start: () => ReportDraft): Ope
       exclusively("outbox-photos", async () => {
         // `change` tries again, and tells of the failure.
         await write(photo).catch(() => {});
-        change({ photos: [...open.draft.photos, photo] });
+        change({ photos: [...draft.getState().photos, photo] });
       }),
     startAgain() {
       forget();
-      open.draft = start();
       open.written.clear();
-      setDraft(open.draft);
+      draft.setState(start(), true);
       setResumed(false);
     },
   };
