@@ -1,10 +1,13 @@
 import { decode } from "html-entities";
 import { lexer, type MarkedToken, type Token, type Tokens } from "marked";
-import { Fragment, type ReactElement, type ReactNode, useMemo } from "react";
+import { Fragment, type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
 import { Text as Span, StyleSheet, View } from "react-native";
 import { Divider, Text } from "react-native-paper";
 import { toWebPage } from "@/ui/links";
 import { useTheme } from "@/ui/theme";
+
+/** More than a screenful, though the blank lines between blocks count too. */
+const FIRST_BLOCKS = 30;
 
 /** A description as native text. Raw HTML stays text, an image gives its caption, and only http(s) links open. */
 export function Markdown({ source }: { source: string }): ReactElement {
@@ -14,10 +17,16 @@ export function Markdown({ source }: { source: string }): ReactElement {
       return each(lexer(source, { gfm: true, breaks: true }), block);
     } catch {
       // Thousands of nested quotes or lists overflow the stack.
-      return <Text variant="bodyLarge">{source}</Text>;
+      return [
+        <Text key="source" variant="bodyLarge">
+          {source}
+        </Text>,
+      ];
     }
   }, [source]);
-  return <View style={styles.blocks}>{content}</View>;
+  // The top shows at once. The rest, and any change, is drawn without holding up a tap or a key.
+  const shown = useDeferredValue(content, content.slice(0, FIRST_BLOCKS));
+  return <View style={styles.blocks}>{shown}</View>;
 }
 
 type Draw = (token: MarkedToken, depth: number) => ReactNode;

@@ -1,6 +1,6 @@
 import { MAX_OBSTACLES, NOTATIONS, parseShorthand } from "@canyon-topo/core";
-import { mdiPlus } from "@mdi/js";
-import { memo, type ReactElement, useMemo } from "react";
+import { mdiEyeOutline, mdiPlus } from "@mdi/js";
+import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { TopoDrawing } from "@/features/topo/TopoDrawing";
 import { useWords } from "@/i18n/words";
@@ -35,16 +35,24 @@ export function useNotebookReading(): Reading {
 
 const StillTopo = memo(TopoDrawing);
 
-type Props = { actions: ListActions<DraftObstacle> /** Draws its own preview. */; drawn: boolean };
+/** Under the box every row is drawn at once, so a longer topo gets a screen to itself. */
+const MOST_DRAWN = 30;
+
+type Props = {
+  actions: ListActions<DraftObstacle>;
+  /** Draws its own preview. */
+  drawn: boolean;
+  onSeeTopo(): void;
+};
 
 /** Shorthand, typed or pasted. What cannot be read stays in the box when the rest is added. */
-export function Notebook({ actions, drawn }: Props): ReactElement {
+export function Notebook({ actions, drawn, onSeeTopo }: Props): ReactElement {
   const { t } = useWords();
   const editor = useEditor();
   const text = useDraft(({ notebook }) => notebook);
   const notation = useDraft((draft) => draft.notation);
   const room = useDraft(({ content }) => MAX_OBSTACLES - content.obstacles.length);
-  const { obstacles, unread } = useNotebookReading();
+  const { obstacles, unread } = useDeferredValue(useNotebookReading());
 
   function add(): void {
     const latest = read(editor.draft());
@@ -89,11 +97,20 @@ export function Notebook({ actions, drawn }: Props): ReactElement {
               onPress={add}
             />
           )}
-          {drawn && obstacles.length <= room && (
-            <View style={styles.preview}>
-              <StillTopo embedded obstacles={obstacles} />
-            </View>
-          )}
+          {drawn &&
+            obstacles.length <= room &&
+            (obstacles.length > MOST_DRAWN ? (
+              <Button
+                mode="text"
+                icon={mdiEyeOutline}
+                label={t("editor.obstacles.seeTopo")}
+                onPress={onSeeTopo}
+              />
+            ) : (
+              <View style={styles.preview}>
+                <StillTopo embedded obstacles={obstacles} />
+              </View>
+            ))}
         </>
       )}
     </Card>
