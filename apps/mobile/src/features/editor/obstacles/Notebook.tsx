@@ -1,5 +1,5 @@
 import { MAX_OBSTACLES, NOTATIONS, parseShorthand } from "@canyon-topo/core";
-import { mdiEyeOutline, mdiPlus } from "@mdi/js";
+import { mdiPlus } from "@mdi/js";
 import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { TopoDrawing } from "@/features/topo/TopoDrawing";
@@ -35,18 +35,10 @@ export function useNotebookReading(): Reading {
 
 const StillTopo = memo(TopoDrawing);
 
-/** Under the box every row is drawn at once, so a longer topo gets a screen to itself. */
-const MOST_DRAWN = 30;
-
-type Props = {
-  actions: ListActions<DraftObstacle>;
-  /** Draws its own preview. */
-  drawn: boolean;
-  onSeeTopo(): void;
-};
+type Props = { actions: ListActions<DraftObstacle> /** Draws its own preview. */; drawn: boolean };
 
 /** Shorthand, typed or pasted. What cannot be read stays in the box when the rest is added. */
-export function Notebook({ actions, drawn, onSeeTopo }: Props): ReactElement {
+export function Notebook({ actions, drawn }: Props): ReactElement {
   const { t } = useWords();
   const editor = useEditor();
   const text = useDraft(({ notebook }) => notebook);
@@ -97,20 +89,11 @@ export function Notebook({ actions, drawn, onSeeTopo }: Props): ReactElement {
               onPress={add}
             />
           )}
-          {drawn &&
-            obstacles.length <= room &&
-            (obstacles.length > MOST_DRAWN ? (
-              <Button
-                mode="text"
-                icon={mdiEyeOutline}
-                label={t("editor.obstacles.seeTopo")}
-                onPress={onSeeTopo}
-              />
-            ) : (
-              <View style={styles.preview}>
-                <StillTopo embedded obstacles={obstacles} />
-              </View>
-            ))}
+          {drawn && obstacles.length <= room && (
+            <View style={styles.preview}>
+              <StillTopo embedded obstacles={obstacles} />
+            </View>
+          )}
         </>
       )}
     </Card>

@@ -65,7 +65,7 @@ export function ObstaclesSection({ selectedId, onSelect }: Props): ReactElement 
   );
   const header = (
     <>
-      <Notebook actions={actions} drawn={!isWide} onSeeTopo={() => setShowsTopo(true)} />
+      <Notebook actions={actions} drawn={!isWide} />
       {count > 0 && (
         <Row style={styles.listTitle}>
           <Heading>{t("editor.obstacles.count", { count })}</Heading>
