@@ -8,7 +8,7 @@ import {
   packageManifestSchema,
 } from "@canyon-topo/core";
 import send from "@fastify/send";
-import { readCanyon } from "../canyons/read";
+import { findCanyonState, readCanyon, visible } from "../canyons/read";
 import { canyonParams } from "../canyons/routes";
 import { RATE_LIMITS } from "../http/rateLimits";
 import { brokenRules, Refusal, refuse } from "../http/refusal";
@@ -83,10 +83,14 @@ export function packageRoutes(
       },
     },
     async (request, reply) => {
-      const canyon = await readCanyon(db.read, request.params.id, await sessions.viewerOf(request));
+      const { id } = request.params;
+      const viewer = await sessions.viewerOf(request);
+      const canyon = visible(await findCanyonState(db.read, id), viewer);
       const name = archiveName(request.params.sha256);
+      const cutAgain = async (): Promise<unknown> =>
+        packages.ask(areaOf(await readCanyon(db.read, id, viewer)), WAIT_FOR_FILE_MS);
       // Another server may have given out this address. Cutting the same area here gives the same file.
-      if (!(await archives.has(name)) && !(await packages.ask(areaOf(canyon), WAIT_FOR_FILE_MS))) {
+      if (!(await archives.has(name)) && !(await cutAgain())) {
         throw new Refusal(503, "unavailable", [{ key: "mapping.cutting" }], RETRY_AFTER_S);
       }
       const etag = `"${request.params.sha256}"`;
