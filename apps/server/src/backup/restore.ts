@@ -7,6 +7,7 @@ import type { Queries } from "../db/engine";
 import { databaseFault } from "../db/faults";
 import { dropEverything, FORMAT, migrate, migrateTo } from "../db/migrate";
 import { signIns, site, TABLES } from "../db/schema";
+import { updateStatistics } from "../db/statistics";
 import { MEGABYTE } from "../http/errors";
 import { type OnProgress, readWithShare } from "../transfer/files";
 import { linesOf } from "../transfer/lines";
@@ -37,7 +38,7 @@ export async function restore(
       await migrate(tx);
       // Phones and servers may have seen later revisions than these, which are about to be given out again.
       await tx.update(site).set({ epoch: randomUUID() });
-      await tx.execute(sql`analyze ${sql.join(TABLES, sql`, `)}`);
+      await updateStatistics(tx);
       return { rows, takenAt };
     });
   } finally {

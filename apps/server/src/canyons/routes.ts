@@ -10,7 +10,7 @@ import {
 import * as z from "zod";
 import { prepare, sendPrepared } from "../http/prepared";
 import { DOCUMENT_BYTES } from "../http/validation";
-import { recordIntervention } from "../moderation/record";
+import { noteCanyonChange } from "../moderation/record";
 import type { Api, Services } from "../services";
 import { createCanyonCache } from "./cache";
 import { deleteCanyon } from "./delete";
@@ -78,7 +78,7 @@ export function canyonRoutes(app: Api, { db, sessions, catalogueHead, events, no
         const canyon = await findCanyonState(tx, id);
         const isRepeat = canyon?.status === "deleted" && mayEdit(canyon, caller);
         if (isRepeat) return;
-        await recordIntervention(tx, "delete", editable(canyon, caller), { editor: caller, at: now() });
+        await noteCanyonChange(tx, "delete", editable(canyon, caller), { editor: caller, at: now() });
         await deleteCanyon(tx, id, now());
       });
       return { version: API_VERSION };

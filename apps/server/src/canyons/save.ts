@@ -15,7 +15,7 @@ import type { Queries } from "../db/engine";
 import { only } from "../db/only";
 import { canyons, type Guide, reports, tracks } from "../db/schema";
 import { brokenRules, refuse } from "../http/refusal";
-import { recordIntervention } from "../moderation/record";
+import { noteCanyonChange } from "../moderation/record";
 import { markChanged } from "./changed";
 import { editable, findCanyon, inOutingOrder, type StoredCanyon, type StoredTrack, toDocument } from "./read";
 import { factsOf } from "./summary";
@@ -121,7 +121,7 @@ async function store(tx: Queries, edit: Edit, input: CanyonInput, before?: Store
   }
   if (before) {
     await unlinkReports(tx, before, content.guide);
-    await recordIntervention(tx, "edit", before, edit);
+    await noteCanyonChange(tx, "edit", before, edit);
   }
   await markChanged(tx, [id]);
   return toDocument({

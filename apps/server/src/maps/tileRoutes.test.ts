@@ -41,6 +41,7 @@ test("tiles hold the basemap with contours, and heights to the metre", async () 
     vector: { url: "/tiles/vector/{z}/{x}/{y}", minZoom: 0, maxZoom: 15 },
     terrain: { url: "/tiles/terrain/{z}/{x}/{y}", minZoom: 9, maxZoom: 12 },
     attribution: "© OpenStreetMap · Protomaps · Cone survey",
+    bounds: [5.9, 45.04, 6.05, 45.14],
   });
 
   for (const absent of [

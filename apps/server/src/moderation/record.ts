@@ -12,7 +12,7 @@ import { openCase } from "./cases";
  * nobody is asked for a reason, so the record holds the canyon's name in its place.
  * An author who mends an unpublished canyon cannot publish it, so it goes back to the queue.
  */
-export async function recordIntervention(
+export async function noteCanyonChange(
   tx: Queries,
   action: "edit" | "delete",
   { id, authorId, hold }: Pick<CanyonState, "id" | "authorId" | "hold">,

@@ -8,6 +8,7 @@ import type { Database } from "../db/database";
 import type { Queries } from "../db/engine";
 import { readSite } from "../db/revision";
 import { canyons, site, tracks, users } from "../db/schema";
+import { updateStatistics } from "../db/statistics";
 import { Refusal } from "../http/refusal";
 import { type Document, documentsIn, type OnBadLine } from "./documents";
 import { type OnProgress, readWithShare } from "./files";
@@ -25,7 +26,10 @@ const HEADROOM = 1_000_000;
  * Adds all the file's canyons or, if a line is bad, none. Those that are already stored as they are stay. However
  * long the file, the servers' own writes wait for a few statements only.
  */
-export function importCanyons(db: Database, job: Import): Promise<{ added: number; unchanged: number }> {
+export async function importCanyons(
+  db: Database,
+  job: Import,
+): Promise<{ added: number; unchanged: number }> {
   let badLines = 0;
   let unchanged = 0;
   const onBadLine: OnBadLine = (line, refusal) => {
@@ -52,11 +56,13 @@ export function importCanyons(db: Database, job: Import): Promise<{ added: numbe
     return staged;
   }
 
-  return db.longWrite(stage, async (tx, staged) => {
+  const added = await db.longWrite(stage, async (tx, staged) => {
     await settleAuthor(tx, staged.author, job.authorEmail);
     await settleRevisions(tx, staged);
-    return { added: staged.ids.length, unchanged };
+    return staged.ids.length;
   });
+  await updateStatistics(db.read);
+  return { added, unchanged };
 }
 
 async function newcomersIn(tx: Queries, batch: Document[], onBadLine: OnBadLine): Promise<Newcomer[]> {

@@ -41,5 +41,7 @@ export const tileSourcesSchema = z.object({
   terrain: tileSetSchema.nullable(),
   /** Credits for the map, as plain text. */
   attribution: z.string(),
+  /** The area of a basemap that is only an extract. */
+  bounds: bboxSchema.optional(),
 });
 export type TileSources = z.infer<typeof tileSourcesSchema>;

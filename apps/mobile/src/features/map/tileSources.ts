@@ -7,7 +7,7 @@ import { createRecord } from "@/storage/record";
 export const tileSourcesFormat: Format<TileSources> = {
   name: "tile-sources",
   version: 1,
-  schema: tileSourcesSchema,
+  schema: tileSourcesSchema.omit({ bounds: true }),
 };
 
 // Stored, because the tiles that were viewed can be found again offline only at the same addresses.
@@ -16,7 +16,7 @@ const stored = createRecord(tileSourcesFormat, { version: 0, vector: null, terra
 export async function fetchTileSources(): Promise<TileSources> {
   const sources = await request("/tiles", tileSourcesSchema, { token: null });
   try {
-    stored.update(sources);
+    stored.update(tileSourcesFormat.schema.parse(sources));
   } catch {
     // A full disk must not keep the map from showing now.
   }

@@ -4,6 +4,7 @@ import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "rea
 import { createStore, type StoreApi } from "zustand";
 import { useCatalogue } from "@/features/catalogue/catalogue";
 import type { MapSurfaceHandle } from "@/platform/mapView.types";
+import { useTileSources } from "./tileSources";
 
 const WHOLE_WORLD: Bbox = [-130, -45, 150, 62];
 const WALKING_ZOOM = 15;
@@ -30,10 +31,11 @@ function guideExtent(): Bbox | null {
 /** `followed` is the position to keep in the middle, if any. */
 export function useCamera(frame: Bbox | null, followed: LatLng | null, size: Size): Camera {
   const surface = useRef<MapSurfaceHandle>(null);
+  const { bounds: covered } = useTileSources();
   const [resting, setResting] = useState(() =>
     followed
       ? { center: followed, zoom: WALKING_ZOOM }
-      : cameraFraming(frame ?? guideExtent() ?? WHOLE_WORLD, size),
+      : cameraFraming(frame ?? guideExtent() ?? covered ?? WHOLE_WORLD, size),
   );
   const [live] = useState(() => createStore(() => resting));
   // Who last placed the camera. A person's choice is not undone by a new layout or a new fix.
@@ -66,6 +68,12 @@ export function useCamera(frame: Bbox | null, followed: LatLng | null, size: Siz
   });
   const frameKey = String(frame);
   useEffect(() => reframe(frameKey, size), [frameKey, size]);
+
+  // On a first visit, the server says what its map covers only after the map has opened.
+  const showCovered = useEffectEvent((box: Bbox) => {
+    if (!frame && placedBy.current === "frame" && !guideExtent()) moveTo(cameraFraming(box, size), "frame");
+  });
+  useEffect(() => void (covered && showCovered(covered)), [covered]);
 
   const follow = useEffectEvent((position: LatLng) => {
     if (placedBy.current !== "person") centreOn(position, placedBy.current === "frame");

@@ -4,6 +4,7 @@ import { type TileEdition, type TileSet, TOP_ZOOM } from "./tileSets";
 import { SOURCE_MAX_AGE_MS } from "./tileStore";
 
 const FIRST_LOOK_MS = 500;
+const WIDEST_EXTRACT_DEGREES = 180;
 
 /** What the default sources would say, for as long as a source has not answered. */
 const PRESUMED_CREDITS: Record<ArchiveKind, string[]> = {
@@ -29,11 +30,13 @@ export function describeSets(sets: TileSet[], warn: (error: unknown) => void): (
     firstLook ??= within(FIRST_LOOK_MS, Promise.all(looks));
     await firstLook;
     const credits = sets.flatMap(({ kind }) => seen.get(kind)?.credits ?? PRESUMED_CREDITS[kind]);
+    const [bounds] = seen.get("vector")?.bounds ?? [];
     return {
       version: API_VERSION,
       vector: describe("vector"),
       terrain: describe("terrain"),
       attribution: [...new Set(credits)].join(" · "),
+      ...(bounds && bounds[2] - bounds[0] < WIDEST_EXTRACT_DEGREES && { bounds }),
     };
   };
 }

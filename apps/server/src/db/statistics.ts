@@ -1,0 +1,8 @@
+import { sql } from "drizzle-orm";
+import type { Queries } from "./engine";
+import { TABLES } from "./schema";
+
+/** For after many rows came at once: until then, the database plans its reads for tables that are empty. */
+export async function updateStatistics(db: Queries): Promise<void> {
+  await db.execute(sql`analyze ${sql.join(TABLES, sql`, `)}`);
+}
