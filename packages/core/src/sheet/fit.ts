@@ -1,8 +1,8 @@
-import { CAPTION_SIZE } from "../topo/captions";
 import type { TopoOptions, TopoRow } from "../topo/layout";
+import { CAPTION_SIZE } from "../topo/pen";
 import { type Galley, type Pages, paginate } from "./columns";
-import type { Part } from "./front";
 import { columnWidth, SMALLEST_TYPE } from "./paper";
+import type { Part } from "./parts";
 
 /** `type` is the size of the topo's words, in pixels. The profile's width and scale shrink with them. */
 type Density = NonNullable<TopoOptions["print"]> & { columns: number; type: number };

@@ -3,9 +3,21 @@ import { type Canyon, PLACES } from "../canyon/schema";
 import { formatPosition } from "../geo/position";
 import type { Translate } from "../messages/translate";
 import { LEGEND_SAMPLE, profileLegend } from "../topo/legend";
-import { textWidth, wrap } from "../topo/wrap";
+import { textWidth } from "../topo/wrap";
 import { descriptionHtml } from "./markdown";
-import { columnWidth, HEADING, LEGEND, LINE_HEIGHT, PAGE } from "./paper";
+import { columnWidth, LEGEND, PAGE } from "./paper";
+import {
+  columnsFor,
+  heightOf,
+  inColumns,
+  join,
+  keepTogether,
+  measureFor,
+  type Part,
+  prose,
+  section,
+  sum,
+} from "./parts";
 import { stackSvg } from "./svg";
 
 /** What the app already says of the canyon on screen, so that paper and screen cannot disagree. */
@@ -22,41 +34,11 @@ export type SheetFacts = {
   safety: string;
 };
 
-/** HTML, with a height that it will not exceed. */
-export type Part = { html: string; height: number };
 export type LongNote = { number: number; text: string };
 
 export const EMERGENCY_NUMBER = "112";
 /** More places than this would leave a hole beside them, so they take the whole width. */
 const MOST_PLACES_IN_A_COLUMN = 8;
-/** Fonts break lines differently. */
-const SLACK = 1.02;
-
-const sum = (heights: readonly number[]): number => heights.reduce((total, height) => total + height, 0);
-export const heightOf = (text: string, width: number, size: number, bold = false): number =>
-  wrap(text, width, { size, bold, printed: true }).length * size * LINE_HEIGHT;
-const join = (parts: readonly Part[]): Part => ({
-  html: parts.map(({ html }) => html).join(""),
-  height: sum(parts.map(({ height }) => height)),
-});
-/** Small type is easier to follow in short lines. */
-const columnsFor = (size: number): number => (size < 11 ? 3 : 2);
-const measureFor = (size: number): number => columnWidth(columnsFor(size));
-/** Columns end unevenly, by about a line. */
-const inColumns = ({ html, height }: Part, columns: number, size: number): Part => ({
-  html: html && `<div class="flow" style="columns:${columns}">${html}</div>`,
-  height: height / columns + (columns > 1 ? size * LINE_HEIGHT : 0),
-});
-/** Tells the browser what `wrap` knows: a figure keeps its unit, and French punctuation its word. */
-const keepTogether = (text: string): string =>
-  text.replace(/(\d) (?=(?:m|ft|km|mi)(?![^\s,.]))|([^\s|>]) (?=[:;!?»](?!\S))/g, "$1$2\u00a0");
-const section = (title: string, { html, height }: Part, aside = ""): Part =>
-  html
-    ? {
-        html: `<h2>${encode(title)}${aside && `<small>${aside}</small>`}</h2>${html}`,
-        height: HEADING + height,
-      }
-    : { html, height: 0 };
 
 /** Everything but the drawing and its legend, with running text at `size`. */
 export function front(
@@ -153,27 +135,6 @@ function placeList(canyon: Canyon, size: number, t: Translate): Part {
       html: `<p class="place">${encode(name)}<b>${position ? formatPosition(position) : t("sheet.unknown")}</b></p>`,
       height: heightOf(name, measureFor(size) - 11 * size, size),
     })),
-  );
-}
-
-/** Measured from its source, where a blank line stands for the margin under a paragraph. */
-function prose(html: string, source: string, size: number): Part {
-  const width = measureFor(size);
-  const lines = source
-    .trim()
-    .replace(/^(#.*\n)\s*\n/gm, "$1")
-    .split(/\r\n?|\n/);
-  const heights = lines.map((line) => {
-    if (line.trim() === "") return 0.4 * size;
-    if (line.startsWith("#")) return heightOf(line, width, 1.05 * size, true);
-    // A table's cells are narrow, and wrap each on its own.
-    if (line.includes("|")) return heightOf(line, width / 2, size);
-    return heightOf(line, /^\s*([-*+>]|\d+[.)]) /.test(line) ? width - size : width, size);
-  });
-  return inColumns(
-    { html: html && `<div class="prose">${html}</div>`, height: sum(heights) * SLACK },
-    columnsFor(size),
-    size,
   );
 }
 

@@ -47,7 +47,7 @@ body { margin: 0 }
 .sheet strong { line-height: 1 }
 .sheet a { color: inherit }
 .sheet .legend { display: grid; grid-template-columns: repeat(${LEGEND.columns}, 1fr); line-height: 10px; break-inside: avoid }
-.sheet .legend span { display: flex; align-items: center; gap: 3px; min-height: ${LEGEND.rowHeight}px }
+.sheet .legend span { display: flex; align-items: center; gap: 3px; padding-right: 4px; min-height: ${LEGEND.rowHeight}px }
 .sheet svg { flex: none; overflow: visible }
 .sheet svg svg { overflow: hidden }
 .sheet .topo { break-inside: avoid }

@@ -5,8 +5,9 @@ import type { Translate } from "../messages/translate";
 import { layoutTopo } from "../topo/layout";
 import { describeObstacles, type ObstacleWords, type Reader } from "../topo/words";
 import { fitSheet } from "./fit";
-import { EMERGENCY_NUMBER, front, heightOf, type LongNote, legend, type SheetFacts } from "./front";
+import { EMERGENCY_NUMBER, front, type LongNote, legend, type SheetFacts } from "./front";
 import { HEADING, PAGE, SMALLEST_TYPE, STYLE } from "./paper";
+import { heightOf } from "./parts";
 import { stackSvg } from "./svg";
 
 /** A longer note would fill a narrow column, so it moves to the running text. */

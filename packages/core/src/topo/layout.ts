@@ -1,8 +1,9 @@
 import type { ObstacleInput } from "../canyon/obstacle";
 import type { Translate } from "../messages/translate";
-import { type Caption, layoutCaption, type Setting } from "./captions";
+import { type Caption, layoutCaption } from "./captions";
 import { placeSteps, type Step } from "./flights";
 import { HATCH_SPACING, type Picture } from "./marks";
+import type { Setting } from "./pen";
 import { drawProfile } from "./profile";
 import { reliefOf } from "./relief";
 import { isDrop, type ObstacleWords } from "./words";
@@ -17,7 +18,8 @@ export type TopoOptions = {
   fontScale?: number;
   /** On paper every note is shown, and the sheet decides how much room the profile gets. */
   print?: Proportions & {
-    setting: Setting /** The obstacles that head a column, by index. They change no row's height. */;
+    setting: Setting;
+    /** The obstacles that head a column, by index. They change no row's height. */
     heads?: readonly number[];
   };
   /** The obstacle whose note is shown, by index, and the room to leave under it. */

@@ -50,7 +50,7 @@ export const topoMessages = defineMessages(
     fromBelay: "depuis un relais",
     handline: "main courante",
     checkPool: "Sondez la vasque",
-    banks: "Les rives sont nommées en regardant vers l’aval",
+    banks: "Rives nommées face à l’aval",
     bankMark: { left: "RG", right: "RD" },
     escape: {
       above: "Échappatoire en haut",

@@ -31,9 +31,13 @@ test("text splits after whole lines, and a link that is cut there gains no space
 
 test("phrases stay whole", () => {
   const width = textWidth("Chain · left bank · no ", font);
-  expect(wrapPhrases(["Chain", "left bank", "no pool"], " · ", width, font)).toEqual([
+  expect(wrapPhrases(["Chain", "left bank", "no pool"], width, font)).toEqual([
     "Chain · left bank",
     "no pool",
+  ]);
+  expect(wrapPhrases(["or downclimb, height unknown"], width, font)).toEqual([
+    "or downclimb,",
+    "height unknown",
   ]);
 });
 

@@ -40,11 +40,13 @@ export function wrap(text: string, width: number, font: Font): string[] {
   });
 }
 
-/** Breaks between phrases where it can, so that "no pool" is never read as "pool". */
-export function wrapPhrases(phrases: readonly string[], joint: string, width: number, font: Font): string[] {
-  return pack(phrases, joint, width, font).flatMap((line) =>
-    textWidth(line, font) <= width ? line : wrap(line, width, font),
-  );
+/** Breaks between phrases where it can, so that "no pool" is never read as "pool", and failing that at a comma. */
+export function wrapPhrases(phrases: readonly string[], width: number, font: Font): string[] {
+  return pack(phrases, " · ", width, font).flatMap((line) => {
+    if (textWidth(line, font) <= width) return line;
+    const clauses = line.replace(/, /g, ",\n").split("\n");
+    return pack(clauses, " ", width, font).flatMap((part) => wrap(part, width, font));
+  });
 }
 
 /** The text that fills the first `count` lines, and the rest of it. */

@@ -32,7 +32,7 @@ export async function printSheet(canyon: Canyon, copy: Copy, onScreen: Words): P
       })),
       timeFigure(canyon, words),
     ],
-    rope: describeRope(canyon, words),
+    rope: [canyon.ropeM && t("overview.rope.name"), describeRope(canyon, words)].filter(Boolean).join(" "),
     warnings: [...(isRestricted ? [access] : []), ...warningsOf(canyon, copy, words)],
     facts: [
       ...(isRestricted ? [] : [access]),
