@@ -6,7 +6,7 @@ export const HEADING = 28;
 export const LINE_HEIGHT = 1.19;
 /** 7 pt. No word that must be read is smaller. */
 export const SMALLEST_TYPE = 28 / 3;
-export const LEGEND = { columns: 7, rowHeight: 20 };
+export const LEGEND = { columns: 7, rowHeight: 21 };
 
 export const columnWidth = (columns: number): number => (PAGE.width - GUTTER * (columns - 1)) / columns;
 

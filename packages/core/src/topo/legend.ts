@@ -1,4 +1,4 @@
-import { mdiAlert } from "@mdi/js";
+import { mdiAlert, mdiTextBoxOutline } from "@mdi/js";
 import { ANCHORS, OBSTACLE_TYPES } from "../canyon/obstacle";
 import type { Translate } from "../messages/translate";
 import { OBSTACLE_ICONS } from "./icons";
@@ -21,6 +21,7 @@ export const topoLegend = (t: Translate): LegendEntry[] => [
     entry(t(`canyon.type.${type}`), [icon(OBSTACLE_ICONS[type], centre, 20, "primary")]),
   ),
   ...profileLegend(t),
+  entry(t("topo.legend.note"), [icon(mdiTextBoxOutline, centre, 16, "primary")]),
 ];
 
 /** Each sign of the profile, drawn by the code that draws it there. */

@@ -38,6 +38,7 @@ export const topoMessages = defineMessages(
       escape: "Escape",
       turn: "Continues below",
       longWalk: "Long walk",
+      note: "Tap for the note",
     },
   },
   {
@@ -84,6 +85,7 @@ export const topoMessages = defineMessages(
       escape: "Échappatoire",
       turn: "Suite en dessous",
       longWalk: "Longue marche",
+      note: "Touchez pour lire la note",
     },
   },
 );

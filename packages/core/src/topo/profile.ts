@@ -95,7 +95,7 @@ function drawLeader(
 
 function drawArrival({ first, arrival, width }: ProfileRow): Shape[] {
   if (!first || arrival === "start") return [];
-  return arrival === "turn" ? drawTurn(3, width, 4) : drawBreak(0, width, 7);
+  return arrival === "turn" ? drawTurn(3, width, 4) : drawBreak(0, width, 5.5);
 }
 
 function drawGround(row: ProfileRow, lip: Point, foot: Point, rim: Point): Shape[] {

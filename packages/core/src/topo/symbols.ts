@@ -89,9 +89,9 @@ export function drawBreak(left: number, right: number, y: number): Shape[] {
   const points: Point[] = [
     [left, y],
     [x - 9, y],
-    [x - 5, y - 4.5],
-    [x, y + 4.5],
-    [x + 5, y - 4.5],
+    [x - 5, y - 3.5],
+    [x, y + 3.5],
+    [x + 5, y - 3.5],
     [x + 9, y],
     [right, y],
   ];

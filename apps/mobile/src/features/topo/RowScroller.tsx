@@ -6,8 +6,8 @@ type Props = {
   rows: readonly { top: number; height: number; element: ReactElement }[];
   header?: ReactNode;
   footer?: ReactNode;
-  /** In a page that scrolls too, the most of the screen's height that it takes. Left out, it fills its parent. */
-  share?: number;
+  /** A short window in a page that scrolls too. Otherwise it fills its parent. */
+  embedded?: boolean;
   /** Brought into view whenever this is a new object. */
   followed?: { index: number };
   onWidth(width: number): void;
@@ -17,12 +17,14 @@ type Props = {
 const STEP = 150;
 /** How far beyond the view rows are drawn, in views: a flick must not outrun them. */
 const REACH = 1.5;
+/** Of the screen's height, which it shares with the box that is typed in. */
+const EMBEDDED_SHARE = 0.32;
 /** About an obstacle's title and details. */
 const GLIMPSE = 70;
 
 /** Draws only the rows near the view. A FlatList could not do so inside another list or a scrolling page. */
-export function RowScroller({ rows, header, footer, share, followed, onWidth }: Props): ReactElement {
-  const tallest = Math.round(useWindowDimensions().height * (share ?? 1));
+export function RowScroller({ rows, header, footer, embedded, followed, onWidth }: Props): ReactElement {
+  const tallest = Math.round(useWindowDimensions().height * (embedded ? EMBEDDED_SHARE : 1));
   const scroller = useRef<ScrollView>(null);
   const view = useRef({ y: 0, height: tallest });
   const [step, setStep] = useState(0);
@@ -64,12 +66,12 @@ export function RowScroller({ rows, header, footer, share, followed, onWidth }: 
       testID="topo-scroller"
       nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
-      style={share ? { maxHeight: tallest } : null}
+      style={embedded ? { maxHeight: tallest } : null}
       contentContainerStyle={readingColumn}
       scrollEventThrottle={16}
       onLayout={({ nativeEvent: { layout } }) => {
         // In a page, the view grows with its rows.
-        if (!share && layout.height > 0) view.current.height = layout.height;
+        if (!embedded && layout.height > 0) view.current.height = layout.height;
       }}
       onScroll={({ nativeEvent: { contentOffset } }) => {
         view.current.y = contentOffset.y;

@@ -29,10 +29,6 @@ type Props = {
   embedded?: boolean;
 };
 
-/** Of the screen's height. A preview has to share it with the box that is typed in. */
-const PREVIEW_SHARE = 0.32;
-const PICKER_SHARE = 0.65;
-
 /** The topo, as wide as its parent. It scrolls, and fills its parent's height unless `embedded`. */
 export function TopoDrawing(props: Props): ReactElement {
   const { obstacles, selectedId, onSelect, reports, header, footer, embedded } = props;
@@ -90,7 +86,7 @@ export function TopoDrawing(props: Props): ReactElement {
       rows={drawn}
       header={header}
       footer={footer}
-      share={embedded ? (onSelect ? PICKER_SHARE : PREVIEW_SHARE) : undefined}
+      embedded={embedded}
       followed={isInForm ? followed : undefined}
       onWidth={setWidth}
     />

@@ -62,7 +62,7 @@ test("a live drawing of 300 obstacles draws those in view, and goes to the one t
 
 test("a form picks an obstacle, and decides which one is outlined", () => {
   const onSelect = jest.fn();
-  show(<TopoDrawing embedded obstacles={obstaclesOf(3)} selectedId="o1" onSelect={onSelect} />);
+  show(<TopoDrawing obstacles={obstaclesOf(3)} selectedId="o1" onSelect={onSelect} />);
   fireEvent.press(row(2));
   expect(onSelect).toHaveBeenCalledWith("o2");
   expect(screen.getByRole("button", { expanded: true })).toBe(row(1));
