@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { MAX_OBSTACLES, obstacleInputSchema } from "../canyon/obstacle";
-import { parseShorthand } from ".";
+import { leftUnread, parseShorthand } from ".";
 
 // Each # becomes a number, and each § a word, found nowhere else in the text.
 const PIECES = [
@@ -89,6 +89,18 @@ test("every number and word ends up in a field, a note or unread", () => {
       }
     }),
     { seed: 3, numRuns: 2000 },
+  );
+});
+
+test("what was left unread adds no obstacle by being read again", () => {
+  const { unread } = parseShorthand("Canyon du Riou\nC8, beau saut de 8 m", "fr");
+  expect(leftUnread(unread, "fr")).toBe("Canyon du Riou\n?? beau saut de 8 m");
+  fc.assert(
+    fc.property(notebook, notation, ({ text }, notation) => {
+      const left = leftUnread(parseShorthand(text, notation).unread, notation);
+      expect(parseShorthand(left, notation).obstacles).toEqual([]);
+    }),
+    { seed: 6, numRuns: 500 },
   );
 });
 

@@ -1,2 +1,3 @@
 export * from "./parse";
+export { SET_ASIDE } from "./setAside";
 export { NOTATIONS, type Notation } from "./vocabulary";

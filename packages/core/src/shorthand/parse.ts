@@ -7,6 +7,7 @@ import { createHeightReader, lengthM } from "./heights";
 import { withoutListMarkers } from "./listMarkers";
 import { missedRappels } from "./mentions";
 import { withSeries } from "./series";
+import { SET_ASIDE, withoutSetAside } from "./setAside";
 import { settle } from "./settle";
 import { withoutTables } from "./tables";
 import { readTerms } from "./terms";
@@ -51,7 +52,8 @@ function quoteUnread(text: string, spans: Span[]): string[] {
 export function parseShorthand(typed: string, notation: Notation): Shorthand {
   if (typed.length > MAX_TEXT_LENGTH) return { obstacles: [], unread: [typed], competing: [] };
   const text = visibleText(typed);
-  const lines = withoutListMarkers(withoutTables(text, tokenize(text), notation)).map((tokens) =>
+  const rows = withoutTables(text, withoutSetAside(text, tokenize(text)), notation);
+  const lines = withoutListMarkers(rows).map((tokens) =>
     inContext(withSeries(readTerms({ tokens, notation }))),
   );
   const { drafts, unread } = readLines(lines.map(splitClauses), notation);
@@ -95,4 +97,14 @@ export function parseShorthand(typed: string, notation: Notation): Shorthand {
   );
   for (const span of missedRappels(lines, heads, rappelsM)) unread.push(span);
   return { obstacles, competing, unread: quoteUnread(text, unread) };
+}
+
+/**
+ * The text that is left once the obstacles are taken. Out of its line, the "saut de 8 m" of "C8, saut de 8 m" would
+ * read as a jump, so such text is set aside until the author says that it is one.
+ */
+export function leftUnread(unread: readonly string[], notation: Notation): string {
+  const keptUnread = (text: string): string =>
+    parseShorthand(text, notation).obstacles.length > 0 ? `${SET_ASIDE} ${text}` : text;
+  return unread.map(keptUnread).join("\n");
 }

@@ -1,3 +1,4 @@
+import { asPlainWord } from "./setAside";
 import type { Token } from "./tokenizer";
 import type { Notation } from "./vocabulary";
 
@@ -43,11 +44,6 @@ function tableOf(cells: readonly Cell[], notation: Notation): Table | undefined 
     columns: titles.map((title) => (title === height ? "height" : columnOf(title))),
     unit: /\b(ft|feet|pieds)\b/.test(height) ? "ft" : inMetres ? "m" : undefined,
   };
-}
-
-/** One word that stands for them all, and that means nothing. */
-function asPlainWord(tokens: readonly Token[]): Token {
-  return { ...(tokens[0] as Token), kind: "word", key: "", end: (tokens.at(-1) as Token).end };
 }
 
 function readCell({ tokens }: Cell, column: Column, unit: Table["unit"]): Token[] {

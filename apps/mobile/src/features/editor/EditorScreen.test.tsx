@@ -7,7 +7,7 @@ import { settings } from "@/storage/settings";
 import { canyonDocument } from "@/testing/canyons";
 import { answerRequests, refusal } from "@/testing/network";
 import { renderOnPhone } from "@/testing/render";
-import { drafts } from "./draft/drafts";
+import { discardDraft, drafts } from "./draft/drafts";
 import { EditorScreen } from "./EditorScreen";
 
 jest.mock("expo-router", () => ({
@@ -36,6 +36,18 @@ test("a stranger is not given the form", async () => {
   open("stranger");
   await screen.findByText("Only its author or a moderator can edit this canyon", {}, { timeout: 30_000 });
   expect(screen.queryByLabelText("Name")).toBeNull();
+});
+
+test("a French notebook is recognised, and what it leaves unread is not offered as an obstacle", async () => {
+  open(canyon.authorId);
+  await press("Obstacles");
+  fireEvent.changeText(screen.getByLabelText("Notebook"), "C12 RG\nC8, beau saut de 8 m");
+  await press("Switch");
+  await press("Add 2 obstacles");
+  expect(screen.getByLabelText("Notebook")).toHaveDisplayValue("?? beau saut de 8 m");
+  await press("Clear");
+  expect(screen.getByLabelText("Notebook")).toHaveDisplayValue("");
+  await act(() => discardDraft({ canyonId: canyon.id, ownerId: canyon.authorId }));
 });
 
 test("editing in feet changes only what is typed, and the work outlives the canyon's deletion", async () => {

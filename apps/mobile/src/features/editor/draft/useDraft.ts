@@ -23,7 +23,8 @@ export function useField<Name extends keyof Content>(
   return [useDraft(({ content }) => content[name]), (value) => editor.set({ [name]: value })];
 }
 
-const TYPING_PAUSE_MS = 200;
+/** Longer than the gap between most people's keys. */
+const TYPING_PAUSE_MS = 500;
 
 /** The same as `useDraft`, but only once typing pauses: for previews that are slow to draw. */
 export function useSettledDraft(): Draft {

@@ -1,4 +1,4 @@
-import { MAX_OBSTACLES, NOTATIONS, parseShorthand } from "@canyon-topo/core";
+import { leftUnread, MAX_OBSTACLES, NOTATIONS, parseShorthand } from "@canyon-topo/core";
 import { mdiPlus } from "@mdi/js";
 import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,6 +13,7 @@ import { TextField } from "@/ui/TextField";
 import type { Draft, DraftObstacle } from "../draft/format";
 import { useDraft, useEditor, useSettledDraft } from "../draft/useDraft";
 import type { ListActions } from "../draft/useListOf";
+import { UnreadNotice } from "./UnreadNotice";
 
 type Reading = { obstacles: DraftObstacle[]; unread: string[] };
 
@@ -50,7 +51,7 @@ export function Notebook({ actions, drawn }: Props): ReactElement {
     const latest = read(editor.draft());
     if (latest.obstacles.length > room) return;
     actions.insert(latest.obstacles.map((obstacle) => ({ ...obstacle, id: newId() })));
-    editor.edit({ notebook: latest.unread.join("\n") });
+    editor.edit({ notebook: leftUnread(latest.unread, notation) });
   }
 
   return (
@@ -74,9 +75,7 @@ export function Notebook({ actions, drawn }: Props): ReactElement {
         value={text}
         onChangeText={(notebook) => editor.edit({ notebook })}
       />
-      {text !== "" && unread.length > 0 && (
-        <Notice title={t("editor.notebook.unread")} text={unread.join("\n")} />
-      )}
+      {text !== "" && unread.length > 0 && <UnreadNotice unread={unread} readCount={obstacles.length} />}
       {text !== "" && obstacles.length > 0 && (
         <>
           {obstacles.length > room ? (

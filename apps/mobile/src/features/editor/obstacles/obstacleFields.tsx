@@ -14,7 +14,7 @@ import type { ReactElement } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useWords } from "@/i18n/words";
 import { Chip, Choices } from "@/ui/Chip";
-import { Row } from "@/ui/layout";
+import { Muted, Row } from "@/ui/layout";
 import { TextField } from "@/ui/TextField";
 import { newObstacle } from "../draft/content";
 import type { DraftObstacle } from "../draft/format";
@@ -59,6 +59,13 @@ export function TypeField({ id, change }: Props): ReactElement {
   );
 }
 
+/** The note holds the words that the competing heights came from. */
+function AsWritten({ id }: Pick<Props, "id">): ReactElement | null {
+  const { note } = useFields(id, "note");
+  const { t } = useWords();
+  return note ? <Muted>{t("editor.obstacle.asWritten", { text: note })}</Muted> : null;
+}
+
 export function Measures({ id, change }: Props): ReactElement {
   const obstacle = useFields(id, "heightM", "competingM", "distanceFromPrevM");
   const { t, measures } = useWords();
@@ -75,6 +82,7 @@ export function Measures({ id, change }: Props): ReactElement {
           onPress={(height) => setHeight(height === "unknown" ? null : height)}
         />
       )}
+      {obstacle.competingM && <AsWritten id={id} />}
       <Row style={formStyles.line}>
         <TypedField
           path={`obstacles/${id}/heightM`}

@@ -1,11 +1,11 @@
 import { canyonBbox, type LatLng } from "@canyon-topo/core";
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { MapView } from "@/features/map/MapView";
 import type { MapViewProps } from "@/features/map/props";
 import { Page, Row } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
-import { useSettledDraft } from "../draft/useDraft";
+import { useDraft, useSettledDraft } from "../draft/useDraft";
 import { formStyles, Panes, useIsWide } from "../Panes";
 
 /** Work done on the map itself, such as placing a point. */
@@ -61,19 +61,23 @@ export function MapPanes({ job, children }: { job: MapJob | null; children: Reac
 }
 
 function DraftMap({ job }: { job: MapJob | null }): ReactElement {
-  const { content, tracks: ownTracks } = useSettledDraft();
-  const { departureParking, start, end, arrivalParking, pois } = content;
+  const isAtWork = job !== null;
+  const settled = useSettledDraft().content;
+  // A tap shows at once, while a position that is being typed waits for a pause.
+  const { departureParking, start, end, arrivalParking, pois } = useDraft(({ content }) =>
+    isAtWork ? content : settled,
+  );
+  const ownTracks = useDraft((draft) => draft.tracks);
   const tracks = job?.tracks ?? ownTracks;
   const canyon = useMemo(() => {
     const placed = pois.flatMap(({ position, ...poi }) => (position ? { ...poi, position } : []));
     return { departureParking, start, end, arrivalParking, pois: placed, tracks };
   }, [departureParking, start, end, arrivalParking, pois, tracks]);
-  const isAtWork = job !== null;
   // The camera stays where the author put it while they work on the map.
-  const whole = useMemo(
-    () => (isAtWork ? undefined : canyonBbox(canyon, FRAME_MARGIN_M)),
-    [isAtWork, canyon],
-  );
+  const [framed, setFramed] = useState({ canyon, isAtWork });
+  if (isAtWork !== framed.isAtWork || (!isAtWork && canyon !== framed.canyon))
+    setFramed({ canyon, isAtWork });
+  const whole = useMemo(() => canyonBbox(framed.canyon, FRAME_MARGIN_M), [framed.canyon]);
   return <MapView canyon={canyon} marks={job?.marks} frame={job?.frame ?? whole} onPress={job?.onPress} />;
 }
 

@@ -25,7 +25,6 @@ export function CutControls({ cutting, outing, onChange }: Props): ReactElement 
   const { t, measures } = useWords();
   const { recording, cuts, taken, waypoints, takenWaypoints } = cutting;
   const [first, second] = cuts;
-  const last = recording.points.length - 1;
   const values = { ...outing, ...outing.places };
   const waypointIds = waypoints.map(({ id }) => id);
   const waypointName = (id: string): string => {
@@ -54,14 +53,14 @@ export function CutControls({ cutting, outing, onChange }: Props): ReactElement 
           label={t("editor.day.startCut")}
           colors={["approach", "descent"]}
           value={first}
-          last={last}
+          alongM={recording.alongM}
           onChange={(at) => onChange({ cuts: [Math.min(at, second - 1), second] })}
         />
         <CutSlider
           label={t("editor.day.endCut")}
           colors={["descent", "return"]}
           value={second}
-          last={last}
+          alongM={recording.alongM}
           onChange={(at) => onChange({ cuts: [first, Math.max(at, first + 1)] })}
         />
       </View>

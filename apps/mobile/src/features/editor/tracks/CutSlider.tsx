@@ -12,29 +12,32 @@ type Props = {
   label: string;
   /** The legs before and after the cut. */
   colors: [Segment, Segment];
-  /** An index into the recording, from 0 to `last`. */
+  /** An index into the recording, whose points lie this far along it. */
   value: number;
-  last: number;
+  alongM: readonly number[];
   onChange(value: number): void;
 };
 
 const THUMB = 22;
-/** Presses of a button from one end of the recording to the other, when it has that many points. */
-const STEPS = 400;
+/** What a button moves the cut by, or one point where they are further apart. */
+const STEP_M = 10;
 
 /** Dragged for a rough place. The buttons give an exact one, and serve a keyboard or a screen reader. */
-export function CutSlider({ label, colors, value, last, onChange }: Props): ReactElement {
+export function CutSlider({ label, colors, value, alongM, onChange }: Props): ReactElement {
   const { t } = useWords();
   const { palette } = useTheme();
   const [width, setWidth] = useState(1);
   const grabbedAt = useRef<number | null>(null);
-  const moveTo = (at: number): void => onChange(Math.min(Math.max(Math.round(at), 0), last));
+  // By distance, since a cleaned gorge has far fewer points to the metre than a path.
+  const last = alongM.length - 1;
+  const [hereM = 0, totalM = 0] = [alongM[value], alongM[last]];
+  const pointAt = (metres: number): number =>
+    metres >= totalM ? last : alongM.findIndex((along) => along >= metres);
   const drag = useDrag(({ dx }, isDropped) => {
-    grabbedAt.current ??= value;
-    moveTo(grabbedAt.current + (dx / width) * last);
+    grabbedAt.current ??= hereM;
+    onChange(pointAt(grabbedAt.current + (dx / width) * totalM));
     if (isDropped) grabbedAt.current = null;
   });
-  const step = Math.ceil(last / STEPS);
   return (
     <View role="group" aria-label={label}>
       <FieldLabel>{label}</FieldLabel>
@@ -42,7 +45,7 @@ export function CutSlider({ label, colors, value, last, onChange }: Props): Reac
         <IconButton
           icon={mdiChevronLeft}
           label={t("editor.day.earlier")}
-          onPress={() => moveTo(value - step)}
+          onPress={() => onChange(Math.max(0, Math.min(value - 1, pointAt(hereM - STEP_M))))}
         />
         <View
           {...drag}
@@ -50,14 +53,14 @@ export function CutSlider({ label, colors, value, last, onChange }: Props): Reac
           onLayout={({ nativeEvent }) => setWidth(Math.max(nativeEvent.layout.width - THUMB, 1))}
           style={[styles.row, styles.rail, dragSurface]}
         >
-          <View style={[styles.part, { flex: value, backgroundColor: palette.leg[colors[0]] }]} />
+          <View style={[styles.part, { flex: hereM, backgroundColor: palette.leg[colors[0]] }]} />
           <View style={[styles.thumb, { backgroundColor: palette.text }]} />
-          <View style={[styles.part, { flex: last - value, backgroundColor: palette.leg[colors[1]] }]} />
+          <View style={[styles.part, { flex: totalM - hereM, backgroundColor: palette.leg[colors[1]] }]} />
         </View>
         <IconButton
           icon={mdiChevronRight}
           label={t("editor.day.later")}
-          onPress={() => moveTo(value + step)}
+          onPress={() => onChange(Math.min(last, Math.max(value + 1, pointAt(hereM + STEP_M))))}
         />
       </View>
     </View>
