@@ -1,5 +1,4 @@
 import { skipping } from "./context";
-import type { Name } from "./names";
 import type { Length, Term } from "./terms";
 import type { Link } from "./vocabulary";
 
@@ -32,10 +31,6 @@ export function startsProse(term: Term): boolean {
   return !PLAIN_KINDS.includes(term.kind);
 }
 
-export function isMeasuredRappel(term: Term): term is Name {
-  return term.kind === "name" && term.type === "rappel" && term.figure !== undefined;
-}
-
 /** The terms at the end of a clause that belong to the obstacle after it: "MC 5m", "2x", "grande". */
 function prefixLength(terms: readonly Term[]): number {
   const kinds = terms.slice(-4).map(({ kind }) => kind);
@@ -65,7 +60,8 @@ function startsObstacle(term: Term, clause: Clause, lineHasObstacle: boolean): b
   const previous = skipping(["describing"], clause.terms, clause.terms.length - 1, -1);
   if (!previous || clause.aside) return false;
   // "vue sur la C30", "pas de S5" and "après C12" speak of an obstacle without adding one.
-  const inSentence = clause.prose && previous.kind === "filler" && !previous.mark;
+  const hasBegun = clause.prose || (term.kind === "name" && clause.terms.some(({ kind }) => kind === "name"));
+  const inSentence = hasBegun && previous.kind === "filler" && !previous.mark;
   const refers = previous.kind === "word" && previous.refers;
   if (inSentence || refers || previous.kind === "negation" || previous.kind === "level") return false;
   if (term.kind === "foreign") return true;
@@ -84,6 +80,9 @@ export function splitClauses(terms: readonly Term[]): Clause[] {
 
   terms.forEach((term, at) => {
     if (term.kind === "link") {
+      // "ou MC + C8" is one way down.
+      const isWayDown = clause.lead === "or" || clause.lead === "slash";
+      if (isWayDown && term.link === "then" && clause.terms[0]?.kind === "handline" && !clause.prose) return;
       const aside = term.link === "open" ? at < lastClose : clause.aside && term.link !== "close";
       if (clause.terms.length > 0) {
         clause = { lead: term.link, link: term, aside, prose: false, terms: [] };

@@ -34,6 +34,10 @@ export function figureOf(terms: readonly Term[], at: number): Name["figure"] {
   return term?.kind === "name" ? (term.figure ?? lengthBefore(terms, at)) : undefined;
 }
 
+export function mayBeHeight(term: Term | undefined): term is Length {
+  return term?.kind === "length" && (term.unit === "m" || term.unit === "ft");
+}
+
 const isWater = (term: Term): boolean =>
   term.kind === "pool" ||
   term.kind === "hazard" ||
@@ -44,12 +48,21 @@ const isWater = (term: Term): boolean =>
 export function inContext(read: readonly Term[]): Term[] {
   // "Cascade du Diable (45 m)" names a rappel, which "Cascade du Diable : C45" leaves to the code.
   const hasOneName = read.filter(({ kind }) => kind === "name").length === 1;
-  const hasLength = read.some((term) => term.kind === "length" && term.unit);
+  const hasLength = read.some(mayBeHeight);
   const title = hasOneName && hasLength && skipping(["describing", "filler"], read, 0);
   let inWater = false;
   const terms = read.map((term, at): Term => {
-    if (term.kind === "name" && term.needsNumber && !figureOf(read, at) && term !== title)
-      return asWord(term);
+    if (term.kind === "name" && !figureOf(read, at)) {
+      const next = wordAfter(read, at);
+      const isSummary = next?.kind === "word" && next.refers;
+      if (isSummary || (term.needsNumber && term !== title))
+        return {
+          kind: "word",
+          start: term.start,
+          end: term.end,
+          ...(term.type === "rappel" && { fall: true }),
+        };
+    }
     inWater = isWater(term) || (inWater && term.kind !== "name");
     if (term.kind === "count") return asWord(term);
     if (term.kind !== "escape" || !term.needsSide) return term;

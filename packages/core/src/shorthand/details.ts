@@ -1,4 +1,4 @@
-import { type Clause, isMeasuredRappel, startsProse } from "./clauses";
+import { type Clause, startsProse } from "./clauses";
 import { lengthBefore, skipping, wordAfter } from "./context";
 import { type Draft, lastWay } from "./draft";
 import { addLength, copiesAt } from "./lengths";
@@ -93,8 +93,9 @@ export function readDetails(draft: Draft, clause: Clause, head?: Name): void {
       const figure = term.figure ? undefined : lengthBefore(terms, at);
       way = { name: term, lengths: figure ? [{ figure, weight: "sure" }] : [], unlikely: [] };
       draft.ways.push(way);
-    } else if (isMeasuredRappel(term)) {
-      if (term.figure && !term.ranked) way.lengths.push({ figure: term.figure, weight: "mention" });
+    } else if (term.kind === "name" && term.figure) {
+      if (term.type !== "rappel") way.unlikely.push(term.figure);
+      else if (!term.ranked) way.lengths.push({ figure: term.figure, weight: "mention" });
     } else if (term.kind === "times") {
       quoted = ![at - 1, at + 1].some(
         (side) => terms[side]?.kind === "length" && copiesAt(terms, side, way.name),

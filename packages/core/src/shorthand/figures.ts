@@ -45,6 +45,15 @@ function withFraction(figure: Figure, [unit, part, after]: readonly Token[]): Fi
   return { ...figure, end, values: [whole + fraction], doubtful: figure.unit === "km" };
 }
 
+/** "1/4 mile". In metres or feet the same marks give two heights. */
+function shareAt(line: Line, at: number): Figure | undefined {
+  const [over, bar, under, name] = line.tokens.slice(at, at + 4);
+  const unit = bar?.key === "/" && unitAt(line, at + 3);
+  const value = Number(over?.key) / Number(under?.key);
+  if (!over || !name || (unit !== "mi" && unit !== "km") || !(value < 1)) return undefined;
+  return { start: over.start, end: name.end, values: [value], unit, doubtful: false };
+}
+
 function singleFigureAt(line: Line, at: number): Figure | undefined {
   const { tokens } = line;
   const [number, next] = [tokens[at], tokens[at + 1]];
@@ -82,7 +91,7 @@ const MAX_STAGES = 9;
 
 /** The number at a token, or a sum of stages. Nothing when it counts minutes, centimetres or the like. */
 export function figureAt(line: Line, at: number): Figure | undefined {
-  const first = singleFigureAt(line, at);
+  const first = shareAt(line, at) ?? singleFigureAt(line, at);
   if (!first) return undefined;
   const stages = [first];
   let after = indexAfter(line, at, first);

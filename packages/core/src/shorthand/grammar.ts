@@ -2,7 +2,7 @@ import { type Clause, isOnward, loneLength } from "./clauses";
 import { readDetails } from "./details";
 import { createDraft, createWay, type Draft, hasHeight, lastWay } from "./draft";
 import type { Figure } from "./figures";
-import { findHead, type Head, mayBeSameDrop, namesDrop, spanOf } from "./heads";
+import { dividesFall, findHead, type Head, mayBeSameDrop, namesDrop, spanOf } from "./heads";
 import type { Span } from "./tokenizer";
 import type { Notation } from "./vocabulary";
 
@@ -101,6 +101,13 @@ function findHeads(clauses: readonly Clause[]): ReturnType<typeof findHead>[] {
   const heads = clauses.map((clause, at) =>
     findHead(clause, { previous: clauses[at - 1], next: clauses[at + 1] }),
   );
+  // What could not be read may be the drop that a jump in words is about.
+  heads.forEach((head, at) => {
+    const isWordedJump =
+      typeof head === "object" && !head.name.code && ["jump", "slide"].includes(head.name.type);
+    if (isWordedJump && heads[at - 1] === "unreadable" && clauses[at]?.lead === "comma")
+      heads[at] = "unreadable";
+  });
   const named = heads.flatMap((head, at) => (typeof head === "object" ? [at] : []));
   const [first = 0, second = 0] = named;
   if (named.length === 2 && mayBeSameDrop(clauses[first] as Clause, clauses[second] as Clause))
@@ -134,7 +141,7 @@ function readLine(state: State, clauses: readonly Clause[]): void {
       const morePitches = clauses[at + 1]?.lead === "then" && isObstacle[at + 1];
       if (
         joins &&
-        lead === "equals" &&
+        dividesFall(clauses[at - 1], clause) &&
         isRappel &&
         morePitches &&
         current.ways.length === 1 &&

@@ -117,3 +117,12 @@ export function mayBeSameDrop(first: Clause, second: Clause): boolean {
   const areAlike = fall.metres > 0 && way.metres * 2 >= fall.metres;
   return fall.name.type === "rappel" && second.lead === "comma" && !way.name.code && !!isWayDown && areAlike;
 }
+
+/** "C70 = C30 + …", or "C70 : C30 + …" where the second is the smaller. */
+export function dividesFall(before: Clause | undefined, clause: Clause): boolean {
+  if (clause.lead === "equals") return true;
+  const [fall, mark] = before?.terms.slice(-2) ?? [];
+  if (fall?.kind !== "name" || fall.ranked || mark?.kind !== "filler" || !mark.mark) return false;
+  const [pitch] = clause.terms;
+  return pitch?.kind === "name" && (pitch.figure?.values[0] ?? Number.NaN) < (fall.figure?.values[0] ?? 0);
+}

@@ -2,7 +2,6 @@ import { METRES_PER } from "../entry/number";
 import type { Way } from "./draft";
 import type { Figure } from "./figures";
 import { GREATEST_HEIGHT_M } from "./heads";
-import type { Name } from "./names";
 import type { Span } from "./tokenizer";
 import type { Notation } from "./vocabulary";
 
@@ -30,9 +29,9 @@ export function lengthM(figure: Figure | undefined): number | null {
 }
 
 /** The height that a remark gives a rappel, or 0. A small number after an R is taken for its rank. */
-export function rappelHeightM({ type, ranked }: Name, { values, unit }: Figure): number {
+export function rappelHeightM({ values, unit }: Figure, ranked: boolean): number {
   const value = values.at(-1) ?? 0;
-  return type !== "rappel" || (ranked && !unit && value <= SMALL_RANK) ? 0 : toMetres(value, unit);
+  return ranked && !unit && value <= SMALL_RANK ? 0 : toMetres(value, unit);
 }
 
 const numberOf = ({ name }: Way): number => name.figure?.values[0] ?? 0;

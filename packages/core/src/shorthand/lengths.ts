@@ -26,8 +26,11 @@ function measuresOther(terms: readonly Term[], at: number, head: Name | undefine
   // "R1: 80ft rappel" names one obstacle twice.
   const repeatsHead = next?.kind === "name" && next.type === way.name.type && !next.figure && !hasHeight(way);
   const namesOther = next?.kind === "name" && next !== head && !repeatsHead;
-  const isHandline = !head && next?.kind === "handline";
-  return isHandline || next?.kind === "subject" || next?.kind === "level" || namesOther;
+  // "35 m de corde" measures the rope, while "35 m depuis le relais" measures the drop.
+  const joiner = terms[at + 1];
+  const isOf = joiner?.kind !== "filler" || joiner.measures === true;
+  const isThing = next?.kind === "subject" || (!head && next?.kind === "handline");
+  return (isOf && isThing) || next?.kind === "level" || namesOther;
 }
 
 function weigh(terms: readonly Term[], at: number, clause: Clause): Way["lengths"][number]["weight"] {

@@ -203,6 +203,9 @@ const NOTEBOOK = {
     fr 2 rappels de 10 et 25 m => rappel 10 | rappel 25
     fr C45 (15+30)¶C80 fractionnable 30+50 => rappel 45 «15+30» | rappel 80 «fractionnable 30+50»
     fr C45 (15+32) => rappel ? {45 47} «C45, 15+32»
+    fr C70 : R30 puis R40 => rappel 30 «C70» | rappel 40 belay
+    fr C25, compter 30 m avec la MC => rappel ? {25 30} «C25, compter 30 m avec la MC»
+    en R1 10m¶1/4 mile walk¶R2 6m => rappel 10 | walk ? «1/4 mile» | +402.3 rappel 6
     fr C15+30 => rappel ? {30 45} «C15+30»
     fr C12 + 200m + C25 + 2 spits => rappel 12 | +200 rappel 25 double_bolt
     fr R1 en 2 longueurs de 30 m => rappel ? {30 60} «en 2 longueurs de 30 m»
@@ -219,6 +222,13 @@ const NOTEBOOK = {
     fr C1=12m C2=30m => rappel 12 | rappel 30
     en Jump 5m (6m rappel from tree) => rappel 6 /jump 5 «6m rappel from tree»
     en 5m downclimb or short rappel => rappel ? {5} /downclimb 5 «short»
+    fr toboggan en S de 9 m => slide ? {9} «en S de 9 m»
+    fr S4, on enchaîne sur 2 rappels de 40m => jump 4 «on enchaîne sur 2 rappels de 40m» | unread «2 rappels de 40m»
+    fr S7 ou MC + C8 RG => rappel 8 /jump 7 left handline
+    fr C32 (35 depuis le relais) => rappel ? {32 35} «C32, 35 depuis le relais»
+    fr S3, on arrive à la cascade du Diable (42 m) => jump ? {3} «S3, on arrive à la cascade du Diable, 42 m» | unread «cascade du Diable (42 m)»
+    fr rappel le plus long : 38 m => unread «rappel le plus long : 38 m»
+    en C8, 8m jump => unread «C8, 8m jump»
     en Abseil or jump 8m => rappel ? {8} /jump 8`,
   exits: `
     en R1 20m, exit right¶R2 8m¶Exit on the left by a gully => rappel 20 escape-right | rappel 8 escape-left <by a gully>

@@ -51,7 +51,17 @@ function seriesAt(terms: readonly Term[], at: number): { terms: Term[]; end: num
   const isSure =
     unit && figures.every(({ doubtful }) => !doubtful) && between.every((term) => figures.includes(term));
   if (!standsAlone || !isSure || (figures.length !== 1 && figures.length !== copies))
-    return { terms: [{ kind: "foreign", start: count.start, end: (terms[end - 1] as Term).end }], end };
+    return {
+      terms: [
+        {
+          kind: "foreign",
+          falls: plural.type === "rappel",
+          start: count.start,
+          end: (terms[end - 1] as Term).end,
+        },
+      ],
+      end,
+    };
 
   const named = (figure: Figure): Name => ({
     ...plural,
@@ -102,7 +112,9 @@ export function withSeries(terms: readonly Term[]): Term[] {
     if (series) read.push(...series.terms);
     else if (term.kind !== "name" || !term.plural) read.push(asStages(terms, at));
     // Several rappels must never sink into a note.
-    else read.push({ kind: term.type === "rappel" ? "foreign" : "word", start: term.start, end: term.end });
+    else if (term.type === "rappel")
+      read.push({ kind: "foreign", falls: true, start: term.start, end: term.end });
+    else read.push({ kind: "word", start: term.start, end: term.end });
     at = series?.end ?? at + 1;
   }
   return read;

@@ -32,7 +32,12 @@ function cellsOf(text: string, tokens: readonly Token[]): Cell[] {
 function tableOf(cells: readonly Cell[], notation: Notation): Table | undefined {
   if (cells.length < 2 || cells.some(({ tokens }) => tokens.some(({ kind }) => kind === "number")))
     return undefined;
-  const titles = cells.map(({ tokens }) => tokens.map(({ key }) => key).join(" "));
+  const titles = cells.map(({ tokens }) =>
+    tokens
+      .map(({ key }) => key)
+      .join(" ")
+      .replace(/ \.$/, ""),
+  );
   const heights = titles.filter((title) => title && TITLES.height.test(title));
   // "Drop" may head the ranks as well as the heights.
   const height = heights.find((title) => title !== "drop") ?? heights[0];

@@ -29,12 +29,12 @@ export type Meaning =
   | { kind: "escape"; needsSide?: true }
   | { kind: "count"; count: number }
   | { kind: "handline" | "option" | "about" | "times" }
-  /** With `refers`, an obstacle named after it is being spoken of, and not added. */
-  | { kind: "word"; refers?: true }
+  /** With `refers`, an obstacle named beside it is being spoken of, and not added. A `fall` names one loosely. */
+  | { kind: "word"; refers?: true; fall?: true }
   /** Beside a name, it goes to the note without making a sentence of the rest. */
   | { kind: "describing"; ordinal?: true }
-  /** What may be an obstacle but has no sure reading, such as "S5" in English. */
-  | { kind: "foreign" }
+  /** What may be an obstacle but has no sure reading, such as "S5" in English. With `falls`, several rappels. */
+  | { kind: "foreign"; falls?: boolean }
   /** A little word, or a `mark` that only joins. One that `measures` may lead from a name to its height. */
   | { kind: "filler"; mark?: true; measures?: true }
   /** Something other than the drop, which a length beside it measures. `onward` makes that a distance. */
@@ -72,10 +72,10 @@ const CODES: Record<Notation, Entries> = {
 
 const SHARED: Entries = [
   ["r", { ...code("rappel"), ranked: true }],
-  ["rappel|rap|abseil|ab|pitch", { ...named("rappel"), ranked: true }],
+  ["rappel|rapel|rap|abseil|ab|pitch", { ...named("rappel"), ranked: true }],
   ["cascade|casc|waterfall|falls|drop", { ...named("rappel"), ranked: true, needsNumber: true }],
   ["saut|jump", named("jump")],
-  ["toboggan|tobogan|slide", named("slide")],
+  ["toboggan|tobogan|slide|waterslide", named("slide")],
   ["désescalade|downclimb|down climb|down-climb|climb down|scramble down", named("downclimb")],
   ["nage|bief|swim|swimmer", named("swim")],
   ["marche|marche en rivière|walk|hike|walking|wade|wading|boulder hopping|rock hopping", named("walk")],
@@ -89,9 +89,9 @@ const SHARED: Entries = [
   ["cinq|five", count(5)],
   [
     "petit|petite|petits|petites|grand|grande|grands|grandes|gros|grosse|long|longue|court|courte|étroit|" +
-      "beau|bel|belle|beaux|belles|joli|jolie|jolis|jolies|superbe|magnifique|sympa|facile|délicat|délicate|" +
-      "finale|principale|guidé|arrosé|arrosée|sec|sèche|incliné|inclinée|" +
-      "small|little|big|large|short|narrow|nice|fun|great|lovely|beautiful|easy|awkward|tricky|cold|" +
+      "beau|bel|belle|beaux|belles|joli|jolie|jolis|jolies|glissant|glissante|technique|superbe|magnifique|sympa|facile|délicat|délicate|" +
+      "finale|terminale|principale|guidé|arrosé|arrosée|sec|sèche|incliné|inclinée|" +
+      "small|little|big|large|short|narrow|nice|fun|great|spectacular|stunning|steep|lovely|beautiful|easy|awkward|tricky|cold|" +
       "main|compulsory|guided|wet|dry|sloping|overhanging|free hanging|free-hanging",
     { kind: "describing" },
   ],
@@ -179,14 +179,14 @@ const SHARED: Entries = [
   ["du|la|le|l'|un|une|en|sur|avec|depuis|a|the|on|off|from|with|n°", { kind: "filler" }],
   ["chacun|chacune|each", { kind: "foreign" }],
   [
-    "plus grand|plus grande|plus haut|plus haute|plus long|max|longest|highest|tallest|biggest",
+    "plus grand|plus grande|plus haut|plus haute|plus long|max|count|longest|highest|tallest|biggest",
     { kind: "word", refers: true },
   ],
   [":|#", { kind: "filler", mark: true }],
   // Phrases that hold a word from above without its meaning.
   [
     "pothole escape|keeper escape|rappel de corde|pas de vasque profonde|" +
-      "rappel max|cascade max|marche d'approche|marche de retour|marche retour|walk in|walk out|hike in|hike out",
+      "rappel max|cascade max|marche d'approche|marche de retour|marche retour|drop a car|drop in|walk in|walk out|hike in|hike out",
     { kind: "word" },
   ],
 
