@@ -81,7 +81,10 @@ function PlaceField({ place, onAim }: { place: Place; onAim(aim: Aim): void }): 
 export function PlaceQueries({ onSwap }: { onSwap?(): void }): ReactElement[] {
   const { t } = useWords();
   const editor = useEditor();
-  return placeQueries(useSettledDraft().content).map(({ place, message, swapped }) => (
+  const { content } = useSettledDraft();
+  // A query about places that have since changed could swap one that is right.
+  const isCurrent = useDraft((draft) => PLACES.every((place) => draft.content[place] === content[place]));
+  return (isCurrent ? placeQueries(content) : []).map(({ place, message, swapped }) => (
     <Notice
       key={place}
       title={t(`canyon.place.${place}`)}
