@@ -171,7 +171,7 @@ export const editorMessages = defineMessages(
       title: "One recording of the whole day",
       help: "From car park to car park. It is cut into the three legs, and gives the places, the times and the drop.",
       choose: "Choose the recording",
-      rough: "These cuts are a rough guess, since the file does not show your pace. Check both on the map.",
+      rough: "Rough guess: check both cuts.",
       startCut: "The descent starts",
       endCut: "The descent ends",
       earlier: "Earlier",
@@ -472,8 +472,7 @@ export const editorMessages = defineMessages(
       title: "Un enregistrement de toute la sortie",
       help: "De parking à parking. Il est découpé en trois traces, et donne les lieux, les horaires et le dénivelé.",
       choose: "Choisir l’enregistrement",
-      rough:
-        "Découpe approximative : le fichier n’indique pas votre allure. Vérifiez le début et la fin sur la carte.",
+      rough: "Découpe approximative, à vérifier.",
       startCut: "Début de la descente",
       endCut: "Fin de la descente",
       earlier: "Plus tôt",
