@@ -11,6 +11,11 @@ const obstaclesOf = (count) =>
 const layOut = (element, layout) => fireEvent(element, "layout", { nativeEvent: { layout } });
 const row = (number) => screen.getByRole("button", { name: new RegExp(`^${number}\\. `) });
 
+const scrollLike = (scrollTo) =>
+  fireEvent.scroll(screen.getByTestId("topo-scroller"), {
+    nativeEvent: { contentOffset: scrollTo.mock.calls[0][0] },
+  });
+
 function show(element) {
   renderOnPhone(element);
   layOut(screen.getByTestId("topo-top"), { width: 360, height: 40 });
@@ -50,14 +55,20 @@ test("a live drawing of 300 obstacles draws those in view, and goes to the one t
 
   act(() => edit(obstacles.with(199, { ...obstacles[199], heightM: 33 })));
   await waitFor(() => expect(scrollTo).toHaveBeenCalledTimes(1));
-  fireEvent.scroll(screen.getByTestId("topo-scroller"), {
-    nativeEvent: { contentOffset: scrollTo.mock.calls[0][0] },
-  });
+  scrollLike(scrollTo);
   expect(row(200).props.accessibilityLabel).toMatch(/Rappel 33\sm/);
   expect(drawn().length).toBeLessThan(25);
 
   act(() => edit(obstacles.slice(0, 2)));
   expect(drawn()).toHaveLength(2);
+});
+
+test("a topo that opens on a chosen obstacle far down scrolls to it", async () => {
+  const scrollTo = jest.spyOn(ScrollView.prototype, "scrollTo").mockClear();
+  show(<TopoDrawing obstacles={obstaclesOf(64)} selectedId="o60" />);
+  await waitFor(() => expect(scrollTo).toHaveBeenCalled());
+  scrollLike(scrollTo);
+  expect(screen.getByRole("button", { expanded: true })).toBe(row(60));
 });
 
 test("a form picks an obstacle, and decides which one is outlined", () => {
