@@ -2,10 +2,7 @@ import { and, eq, isNull, lt } from "drizzle-orm";
 import type { Queries } from "../db/engine";
 import { signIns } from "../db/schema";
 import { tooSoon } from "../http/refusal";
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../units";
 
 export const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;

@@ -5,6 +5,7 @@ import type { CatalogueHead } from "../catalogue/head";
 import type { Config } from "../config";
 import type { Database } from "../db/database";
 import { readSite } from "../db/revision";
+import { DAY_MS } from "../units";
 import { type Account, findUser, withRole } from "./users";
 
 export const SESSION_DAYS = 180;
@@ -54,7 +55,7 @@ export function createSessions({ db, config, catalogueHead, now }: Basics): Sess
         .setProtectedHeader({ alg: "HS256", typ: "JWT" })
         .setSubject(userId)
         .setIssuedAt(now())
-        .setExpirationTime(new Date(now().getTime() + SESSION_DAYS * 86_400_000))
+        .setExpirationTime(new Date(now().getTime() + SESSION_DAYS * DAY_MS))
         .sign((await currentKeys()).tokenKey),
     async viewerOf({ headers }) {
       const token = headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];

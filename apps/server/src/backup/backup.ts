@@ -8,6 +8,7 @@ import type { Queries } from "../db/engine";
 import { knownFormat } from "../db/migrate";
 import { TABLES } from "../db/schema";
 import { type OnProgress, writeWhole } from "../transfer/files";
+import { MEGABYTE } from "../units";
 import { BACKUP_FORMAT, type Header } from "./format";
 
 /** Fewer for the tables in which one row can reach a megabyte. */
@@ -38,7 +39,7 @@ export async function backUp(db: Database, path: string, onProgress: OnProgress)
   }
 
   // Photos are most of the bytes, and a higher level gains next to nothing on them.
-  const gzip = createGzip({ level: 1, chunkSize: 1024 * 1024 });
+  const gzip = createGzip({ level: 1, chunkSize: MEGABYTE });
   await writeWhole(path, (file) => db.snapshot((state) => pipeline(lines(state), gzip, file)));
   return count;
 }

@@ -4,10 +4,11 @@ import type { FastifyBaseLogger } from "fastify";
 import type { Database } from "../db/database";
 import { checkRoom } from "../db/disk";
 import { PARTIAL } from "../transfer/files";
+import { HOUR_MS } from "../units";
 import { backUp } from "./backup";
 
 const KEPT = 7;
-export const LOOK_EVERY_MS = 60 * 60_000;
+export const LOOK_EVERY_MS = HOUR_MS;
 
 const DAILY_NAME = /^\d{4}-\d\d-\d\d\.backup$/;
 

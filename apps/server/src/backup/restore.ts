@@ -8,9 +8,9 @@ import { databaseFault } from "../db/faults";
 import { dropEverything, FORMAT, migrate, migrateTo } from "../db/migrate";
 import { signIns, site, TABLES } from "../db/schema";
 import { updateStatistics } from "../db/statistics";
-import { MEGABYTE } from "../http/errors";
 import { type OnProgress, readWithShare } from "../transfer/files";
 import { linesOf } from "../transfer/lines";
+import { MEGABYTE } from "../units";
 import { BACKUP_FORMAT, type Header, headerSchema } from "./format";
 
 /** Well above the largest row that the API can make. */

@@ -1,11 +1,12 @@
 import { setImmediate as endOfTurn } from "node:timers/promises";
 import { and, eq, gt, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 import type { CatalogueHead } from "../catalogue/head";
 import type { Queries } from "../db/engine";
 import { canyons } from "../db/schema";
-import { MEGABYTE } from "../http/errors";
 import { type Prepared, prepareBytes, sizeOfPrepared } from "../http/prepared";
+import { MEGABYTE } from "../units";
 import { prepareDocumentQuery } from "./documentJson";
 
 const CAPACITY = 64 * MEGABYTE;
@@ -28,7 +29,7 @@ export function createCanyonCache(
   );
   /** Every entry is as of this head or later. */
   let reached: CatalogueHead = { epoch: "", version: 0 };
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
   let filling: Batch | null = null;
 
   async function dropChanged(head: CatalogueHead): Promise<void> {
@@ -80,11 +81,7 @@ export function createCanyonCache(
   }
 
   return async (id, head) => {
-    if (head !== reached) {
-      const caughtUp = queue.then(() => dropChanged(head));
-      queue = caughtUp.catch(() => {});
-      await caughtUp;
-    }
+    if (head !== reached) await inTurn(dropChanged, head);
     return entries.get(id) ?? loadWithOthers(id);
   };
 }

@@ -4,10 +4,10 @@ import { gpxFileName, readGpxTrackInSteps, writeGpx } from "@canyon-topo/core/gp
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
 import { only } from "../db/only";
-import { MEGABYTE } from "../http/errors";
 import { brokenRules, refuse } from "../http/refusal";
 import { translatorFor } from "../messages";
 import type { Api, Services } from "../services";
+import { MEGABYTE } from "../units";
 import { editable, findCanyonState, readCanyon } from "./read";
 import { canyonParams } from "./routes";
 import { replaceTrack } from "./save";

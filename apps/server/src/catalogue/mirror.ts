@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { type CatalogueIndex, createCatalogueIndex } from "@canyon-topo/core";
+import pLimit from "p-limit";
 import type { Queries } from "../db/engine";
 import { changesAfter, partChanges } from "./changes";
 import type { CatalogueHead } from "./head";
@@ -12,7 +13,7 @@ export function createMirror(db: Queries): (head: CatalogueHead) => Promise<Cata
   let index = createCatalogueIndex();
   let reached: CatalogueHead = { epoch: "", version: 0 };
   let readTo = 0;
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function catchUp(head: CatalogueHead): Promise<CatalogueIndex> {
     if (head === reached) return index;
@@ -36,9 +37,5 @@ export function createMirror(db: Queries): (head: CatalogueHead) => Promise<Cata
     return index;
   }
 
-  return (head) => {
-    const caughtUp = queue.then(() => catchUp(head));
-    queue = caughtUp.catch(() => {});
-    return caughtUp;
-  };
+  return (head) => inTurn(catchUp, head);
 }

@@ -7,10 +7,10 @@ import {
 } from "@canyon-topo/core";
 import { LRUCache } from "lru-cache";
 import * as z from "zod";
-import { MEGABYTE } from "../http/errors";
 import { pageOf, readCursor } from "../http/paging";
 import { type Prepared, prepare, sendPrepared, sizeOfPrepared } from "../http/prepared";
 import type { Api, Services } from "../services";
+import { MEGABYTE } from "../units";
 import { changesAfter, partChanges } from "./changes";
 import type { CatalogueHead } from "./head";
 import { type Listed, prepareList } from "./listed";

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 import packageJson from "../../../../package.json";
-import { rootCause } from "../http/logging";
+import { rootCause } from "../rootCause";
 import { dataCommands } from "./data";
 import { importRoadsCommand } from "./importRoads";
 import { serveCommand } from "./serve";

@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { sql } from "drizzle-orm";
 import type { Config } from "../config";
-import { rootCause } from "../http/logging";
+import { rootCause } from "../rootCause";
 import { DatabaseDown, type Engine, type Queries, type Transact } from "./engine";
 import { knownFormat, migrate, wasEverMigrated } from "./migrate";
 import { openPostgres } from "./postgres";

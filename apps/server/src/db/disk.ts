@@ -2,9 +2,10 @@ import fs from "node:fs";
 import { open, readdir } from "node:fs/promises";
 import { join } from "node:path";
 import pLimit from "p-limit";
+import { MEGABYTE } from "../units";
 
 /** PostgreSQL cannot go on once its log fails to grow. Writes stop short of that, so that reads continue. */
-const RESERVE_BYTES = 100 * 1024 * 1024;
+const RESERVE_BYTES = 100 * MEGABYTE;
 
 export function checkRoom(folder: string): void {
   const { bavail, bsize } = fs.statfsSync(folder);

@@ -2,9 +2,8 @@ import type { ErrorReply } from "@canyon-topo/core";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { databaseFault } from "../db/faults";
 import { translatorFor } from "../messages";
+import { MEGABYTE } from "../units";
 import { Refusal, refuse, tell } from "./refusal";
-
-export const MEGABYTE = 1024 * 1024;
 
 export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, sentences, retryAfterS } = error instanceof Refusal ? error : explain(error, request);

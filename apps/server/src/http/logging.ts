@@ -1,5 +1,6 @@
 import { type FastifyReply, type FastifyRequest, type FastifyServerOptions, LogController } from "fastify";
 import type { Config } from "../config";
+import { rootCause } from "../rootCause";
 
 export type LogStream = { write(line: string): void };
 
@@ -7,7 +8,7 @@ export type LogStream = { write(line: string): void };
 class RouteLog extends LogController {
   override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const routine = request.method === "GET" && reply.statusCode < 400;
-    if (routine && !["debug", "trace"].includes(request.log.level)) return;
+    if (routine && request.log.level !== "debug") return;
     request.log[routine ? "debug" : "info"](
       {
         method: request.method,
@@ -32,12 +33,6 @@ export function logOptions(
     },
     logController: new RouteLog({ disableRequestLogging: true }),
   };
-}
-
-/** The innermost cause. The errors that wrap it quote the statement with its values. */
-export function rootCause(error: Error): Error & { code?: string } {
-  const inner = error instanceof AggregateError ? error.errors[0] : error.cause;
-  return inner instanceof Error ? rootCause(inner) : error;
 }
 
 function describeError(error: Error): { type: string; code?: string; message: string; stack: string } {

@@ -1,9 +1,8 @@
 import rateLimit from "@fastify/rate-limit";
 import type { FastifyInstance } from "fastify";
 import type { Config } from "../config";
+import { MINUTE_MS } from "../units";
 import { tooSoon } from "./refusal";
-
-const MINUTE_MS = 60_000;
 
 /**
  * For one network address on one route, sized for a club of fifty behind one router. A route takes one as

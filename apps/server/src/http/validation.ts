@@ -1,7 +1,7 @@
 import { describeFieldIssue } from "@canyon-topo/core";
 import type { FastifyInstance } from "fastify";
 import type * as z from "zod";
-import { MEGABYTE } from "./errors";
+import { MEGABYTE } from "../units";
 import { Refusal, refuse } from "./refusal";
 
 const MAX_PROBLEMS = 20;

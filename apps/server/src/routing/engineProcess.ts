@@ -1,6 +1,5 @@
 import { fork } from "node:child_process";
-import { createRequire } from "node:module";
-import { pathToFileURL } from "node:url";
+import { workerEntry } from "../resources";
 import type { EngineMessage } from "./engine.worker";
 
 export type Answer = Extract<EngineMessage, { reply: unknown } | { refusal: string }>;
@@ -15,17 +14,13 @@ export type EngineProcess = {
   end(): Promise<void>;
 };
 
-/** The build puts the worker beside the bundle. From source, it needs a TypeScript loader. */
-function workerEntry(): { file: URL; execArgv: string[] } {
-  if (!import.meta.url.endsWith(".ts"))
-    return { file: new URL("engine.worker.js", import.meta.url), execArgv: [] };
-  const loader = pathToFileURL(createRequire(import.meta.url).resolve("tsx"));
-  return { file: new URL("engine.worker.ts", import.meta.url), execArgv: ["--import", loader.href] };
-}
-
 export function startEngineProcess(roadsDir: string, onStart: (pid?: number) => void): EngineProcess {
-  const { file, execArgv } = workerEntry();
-  const child = fork(file, [roadsDir], { execArgv, env: {}, stdio: ["ignore", "ignore", "ignore", "ipc"] });
+  const { filename, execArgv } = workerEntry("routing/engine.worker");
+  const child = fork(filename, [roadsDir], {
+    execArgv,
+    env: {},
+    stdio: ["ignore", "ignore", "ignore", "ipc"],
+  });
   onStart(child.pid);
   let death: Error | undefined;
   let listener: { resolve(message: EngineMessage): void; reject(error: Error): void } | undefined;

@@ -1,7 +1,7 @@
 import { type CanyonInput, canyonInputSchema, idSchema } from "@canyon-topo/core";
-import { MEGABYTE } from "../http/errors";
 import { Refusal, refuse } from "../http/refusal";
 import { DOCUMENT_BYTES, malformed } from "../http/validation";
+import { MEGABYTE } from "../units";
 import { linesOf } from "./lines";
 
 export type Document = { line: number; id: string; input: CanyonInput };

@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000;
+import { DAY_MS } from "../units";
 
 // Open-Meteo's free use allows 600 calls a minute, 5,000 an hour, 10,000 a day and 300,000 a month.
 const CALLS_A_DAY = 9000;

@@ -1,11 +1,12 @@
 import type { LatLng, Rain } from "@canyon-topo/core";
 import { LRUCache } from "lru-cache";
+import { HOUR_MS } from "../units";
 import { singleFlight } from "../waiting/singleFlight";
 import { within } from "../waiting/within";
 import { BURST, createAllowance } from "./allowance";
 
 /** The source's models run hourly at best. */
-const FRESH_MS = 3_600_000;
+const FRESH_MS = HOUR_MS;
 /** About 2 km, which is the grid of its finest models. */
 const CELLS_PER_DEGREE = 50;
 const REST_AFTER_FAILURE_MS = 60_000;

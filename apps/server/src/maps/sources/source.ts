@@ -1,4 +1,4 @@
-import { rootCause } from "../../http/logging";
+import { rootCause } from "../../rootCause";
 import { singleFlight } from "../../waiting/singleFlight";
 import { type Archive, editionOf, HEAD_BYTES, openArchive, type SourceName } from "./archive";
 import type { RangeReader } from "./ranges";

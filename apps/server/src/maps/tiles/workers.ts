@@ -1,9 +1,8 @@
-import { createRequire } from "node:module";
 import { availableParallelism } from "node:os";
-import { pathToFileURL } from "node:url";
 import { Piscina } from "piscina";
 // With glibc, sharp needs loading here too, or its libraries are unloaded when a worker ends.
 import "sharp";
+import { workerEntry } from "../../resources";
 import type { VectorJob } from "./tiles.worker";
 
 /** Tiles are drawn off the event loop, and at a low priority, so that they delay no other request. */
@@ -13,22 +12,9 @@ export type TileWorkers = {
   close(): Promise<void>;
 };
 
-/** The build puts the worker beside the bundle. From source, each thread needs its own TypeScript loader. */
-function workerEntry(): { filename: string; execArgv: string[] } {
-  if (!import.meta.url.endsWith(".ts")) {
-    return { filename: new URL("tiles.worker.js", import.meta.url).href, execArgv: [] };
-  }
-  const loader = pathToFileURL(createRequire(import.meta.url).resolve("tsx/package.json"));
-  const register = `import { register } from "${new URL("dist/esm/api/index.mjs", loader)}"; register();`;
-  return {
-    filename: new URL("tiles.worker.ts", import.meta.url).href,
-    execArgv: ["--import", `data:text/javascript,${encodeURIComponent(register)}`],
-  };
-}
-
 export function createTileWorkers(stopped: AbortSignal): TileWorkers {
   const pool = new Piscina({
-    ...workerEntry(),
+    ...workerEntry("maps/tiles/tiles.worker"),
     minThreads: 0,
     maxThreads: Math.min(Math.max(availableParallelism() - 1, 1), 3),
     idleTimeout: 60_000,
