@@ -1,8 +1,9 @@
 import { createReadStream } from "node:fs";
-import { open, readdir, readFile, rename, stat } from "node:fs/promises";
+import { readdir, readFile, rename, stat, writeFile } from "node:fs/promises";
 import { join, relative } from "node:path";
 import { crc32 } from "node:zlib";
 import * as z from "zod";
+import { syncFolder, syncTree } from "../db/disk";
 
 /** Raise it with any Valhalla whose tiles the previous one cannot read. */
 const GRAPH_FORMAT = 1;
@@ -54,25 +55,15 @@ export async function verifiedTileDir(roadsDir: string): Promise<string> {
   return tileDir;
 }
 
-async function flush(path: string, content?: string): Promise<void> {
-  const file = await open(path, content ? "w" : "r");
-  try {
-    if (content) await file.writeFile(content);
-    await file.sync();
-  } finally {
-    await file.close();
-  }
-}
-
 /** A power cut at any point leaves the old graph or the new one. */
 export async function putInService(roadsDir: string, tileDir: string): Promise<void> {
   const manifest: Manifest = { format: GRAPH_FORMAT, folder: relative(roadsDir, tileDir), tiles: {} };
   const names = await readdir(tileDir, { recursive: true });
   for (const tile of names.filter((name) => name.endsWith(".gph"))) {
     manifest.tiles[tile] = await checksum(join(tileDir, tile));
-    await flush(join(tileDir, tile));
   }
-  await flush(join(tileDir, MANIFEST), JSON.stringify(manifest));
+  await writeFile(join(tileDir, MANIFEST), JSON.stringify(manifest));
+  await syncTree(tileDir);
   await rename(join(tileDir, MANIFEST), join(roadsDir, MANIFEST));
-  await flush(roadsDir);
+  syncFolder(roadsDir);
 }
