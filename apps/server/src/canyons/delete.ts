@@ -5,8 +5,7 @@ import { only } from "../db/only";
 import { canyons, reports, tracks } from "../db/schema";
 import { dropCases } from "../moderation/cases";
 import { markChanged } from "./changed";
-import { NO_CONDITIONS } from "./save";
-import { factsOf } from "./summary";
+import { factsOf, NO_CONDITIONS } from "./summary";
 
 /** Leaves only the canyon's id and, if it has reports, the name by which their authors still know them. */
 export async function deleteCanyon(tx: Queries, id: string, at: Date): Promise<void> {

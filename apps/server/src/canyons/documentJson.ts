@@ -1,8 +1,9 @@
-import type { Segment } from "@canyon-topo/core";
+import { inOutingOrder, type Segment } from "@canyon-topo/core";
 import { eq, type SQL, sql } from "drizzle-orm";
 import type { Queries } from "../db/engine";
 import { canyons, tracks, users } from "../db/schema";
-import { documentColumns, documentWithoutTracks, inOutingOrder, trackNames } from "./read";
+import { documentWithoutTracks, trackNames } from "./document";
+import { documentColumns } from "./read";
 
 type DocumentJson = { id: string; revision: number; json: string };
 

@@ -1,24 +1,11 @@
-import {
-  type Canyon,
-  type CanyonStatus,
-  canyonFigures,
-  mayEdit,
-  SEGMENTS,
-  type Segment,
-  type Track,
-  type TrackInput,
-} from "@canyon-topo/core";
+import { type Canyon, type CanyonStatus, inOutingOrder, mayEdit } from "@canyon-topo/core";
 import { eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import type { Viewer } from "../accounts/users";
 import type { Queries } from "../db/engine";
 import { canyons, tracks, users } from "../db/schema";
 import { refuse } from "../http/refusal";
+import { type StoredCanyon, type StoredTrack, toDocument } from "./document";
 
-export type StoredTrack = TrackInput & { lengthM: number };
-export type StoredCanyon = Omit<typeof canyons.$inferSelect, "facts" | "catalogueRevision"> & {
-  authorNickname: string | null;
-  tracks: StoredTrack[];
-};
 /** Enough of a canyon to say who may see it. */
 export type CanyonState = Pick<
   StoredCanyon,
@@ -58,10 +45,6 @@ export async function findCanyonState(db: Queries, canyonId: string): Promise<Ca
   return state;
 }
 
-export function inOutingOrder<Leg extends Pick<Track, "segment">>(legs: readonly Leg[]): Leg[] {
-  return SEGMENTS.flatMap((segment) => legs.filter((leg) => leg.segment === segment));
-}
-
 type Live<Found> = Found & { status: CanyonStatus };
 
 /** Refuses a canyon that is missing, deleted, or not this viewer's to see. */
@@ -80,41 +63,4 @@ export function editable<Found extends CanyonState>(canyon: Found | undefined, v
 /** The document of a canyon that this viewer may see. */
 export async function readCanyon(db: Queries, id: string, viewer: Viewer): Promise<Canyon> {
   return toDocument(visible(await findCanyon(db, id), viewer));
-}
-
-export function toDocument(canyon: StoredCanyon): Canyon {
-  const legs = canyon.tracks.map((track) => ({ ...trackNames(canyon.id, track.segment), ...track }));
-  return { ...documentWithoutTracks(canyon), tracks: legs };
-}
-
-/** With `Object.assign`, which V8 runs several times faster than a spread that adds members. */
-export function documentWithoutTracks(canyon: Omit<StoredCanyon, "tracks">): Omit<Canyon, "tracks"> {
-  const { id: canyonId, guide } = canyon;
-  const identity = {
-    id: canyonId,
-    version: canyon.version,
-    status: canyon.status as CanyonStatus,
-    authorId: canyon.authorId,
-    authorNickname: canyon.authorNickname,
-    updatedAt: canyon.updatedAt.toISOString(),
-    moderationReason: canyon.hold?.reason ?? null,
-  };
-  return Object.assign(Object.assign(identity, canyonFigures(guide), canyon.conditions), guide, {
-    obstacles: guide.obstacles.map((obstacle, index) =>
-      Object.assign({ canyonId, order: index + 1 }, obstacle),
-    ),
-    pois: guide.pois.map((poi) => Object.assign({ canyonId }, poi)),
-  });
-}
-
-export function trackNames(
-  canyonId: string,
-  segment: Segment,
-): Pick<Track, "id" | "canyonId" | "gpxUrl" | "segment"> {
-  return {
-    id: `${canyonId}:${segment}`,
-    canyonId,
-    gpxUrl: `/canyons/${canyonId}/tracks/${segment}.gpx`,
-    segment,
-  };
 }

@@ -1,29 +1,19 @@
-import { randomUUID } from "node:crypto";
-import { isDeepStrictEqual } from "node:util";
-import {
-  type Canyon,
-  type CanyonInput,
-  draftProblems,
-  mayEdit,
-  publishProblems,
-  type TrackInput,
-  trackLengthM,
-} from "@canyon-topo/core";
+import { type Canyon, type CanyonInput, mayEdit, type TrackInput } from "@canyon-topo/core";
 import { and, eq, inArray } from "drizzle-orm";
 import type { Account } from "../accounts/users";
 import type { Queries } from "../db/engine";
 import { only } from "../db/only";
 import { canyons, type Guide, reports, tracks } from "../db/schema";
-import { brokenRules, refuse } from "../http/refusal";
+import { refuse } from "../http/refusal";
 import { noteCanyonChange } from "../moderation/record";
 import { markChanged } from "./changed";
-import { editable, findCanyon, inOutingOrder, type StoredCanyon, type StoredTrack, toDocument } from "./read";
-import { factsOf } from "./summary";
+import { changesNothing, checkedContent, checkRepeat } from "./content";
+import { type StoredCanyon, toDocument } from "./document";
+import { editable, findCanyon } from "./read";
+import { NO_CONDITIONS } from "./summary";
 
 /** Who changes which canyon, and when. */
-export type Edit = { id: string; editor: Pick<Account, "id" | "role" | "nickname">; at: Date };
-
-export const NO_CONDITIONS = { latestReportDate: null, latestWaterLevel: null, latestWarning: null };
+type Edit = { id: string; editor: Pick<Account, "id" | "role" | "nickname">; at: Date };
 
 export async function createCanyon(tx: Queries, edit: Edit, input: CanyonInput): Promise<Canyon> {
   const stored = await findCanyon(tx, edit.id);
@@ -31,12 +21,6 @@ export async function createCanyon(tx: Queries, edit: Edit, input: CanyonInput):
   checkRepeat(input, stored);
   if (!mayEdit(stored, edit.editor)) throw refuse("id_taken", "guide.idTaken");
   return toDocument(stored);
-}
-
-/** Refuses a new canyon whose id is in use, unless it is the very one that is stored. */
-export function checkRepeat(input: CanyonInput, stored: StoredCanyon): void {
-  if (stored.status === "deleted") throw refuse("gone", "guide.deleted");
-  if (!changesNothing(input, stored)) throw refuse("id_taken", "guide.idTaken");
 }
 
 export async function updateCanyon(
@@ -59,48 +43,6 @@ export async function replaceTrack(tx: Queries, edit: Edit, track: TrackInput): 
   const others = stored.tracks.filter(({ segment }) => segment !== track.segment);
   const input = { ...stored.guide, status: stored.status, tracks: [...others, track] };
   return changesNothing(input, stored) ? toDocument(stored) : store(tx, edit, input, stored);
-}
-
-const sameJson = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
-const lineOf = ({ segment, points, breaks }: TrackInput): unknown => [segment, breaks, points];
-
-function guideOf(
-  { status: _, tracks: __, ...guide }: CanyonInput,
-  idAt: (list: "obstacles" | "pois", index: number) => string,
-): Guide {
-  return {
-    ...guide,
-    obstacles: guide.obstacles.map(({ id, ...obstacle }, index) => ({
-      id: id ?? idAt("obstacles", index),
-      ...obstacle,
-    })),
-    pois: guide.pois.map(({ id, ...poi }, index) => ({ id: id ?? idAt("pois", index), ...poi })),
-  };
-}
-
-/** A part that is sent without an id is taken for the one stored at its place. */
-function changesNothing(input: CanyonInput, stored: StoredCanyon): boolean {
-  const guide = guideOf(input, (list, index) => stored.guide[list][index]?.id ?? "");
-  return (
-    input.status === stored.status &&
-    // Through JSON, as the stored one went: that turns -0 into 0.
-    isDeepStrictEqual(JSON.parse(JSON.stringify(guide)), stored.guide) &&
-    (!input.tracks || sameJson(inOutingOrder(input.tracks).map(lineOf), stored.tracks.map(lineOf)))
-  );
-}
-
-type Content = Pick<typeof canyons.$inferSelect, "status" | "guide" | "facts"> & { legs: StoredTrack[] };
-
-/** What to store for a document, unless it breaks a rule. `keptLegs` stand when it leaves its tracks out. */
-export function checkedContent(input: CanyonInput, keptLegs: StoredTrack[] = []): Content {
-  const guide = guideOf(input, () => randomUUID());
-  const legs = input.tracks ? inOutingOrder(input.tracks).map(measured) : keptLegs;
-  const problems = (input.status === "published" ? publishProblems : draftProblems)({
-    ...guide,
-    tracks: legs,
-  });
-  if (problems.length > 0) throw brokenRules(problems.map(({ message }) => message));
-  return { status: input.status, guide, facts: factsOf(guide), legs };
 }
 
 async function store(tx: Queries, edit: Edit, input: CanyonInput, before?: StoredCanyon): Promise<Canyon> {
@@ -129,10 +71,6 @@ async function store(tx: Queries, edit: Edit, input: CanyonInput, before?: Store
     authorNickname: before ? before.authorNickname : editor.nickname,
     tracks: legs,
   });
-}
-
-function measured({ segment, points, breaks }: TrackInput): StoredTrack {
-  return { segment, points, breaks, lengthM: Math.round(trackLengthM({ points, breaks }) * 10) / 10 };
 }
 
 /** A report outlives the obstacle that it was about. */

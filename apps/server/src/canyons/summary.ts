@@ -11,6 +11,8 @@ import { canyons, type Guide } from "../db/schema";
 
 type Row = typeof canyons.$inferSelect;
 
+export const NO_CONDITIONS = { latestReportDate: null, latestWaterLevel: null, latestWarning: null };
+
 const factsSchema = summarySchema.omit({
   id: true,
   version: true,

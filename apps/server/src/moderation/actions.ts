@@ -2,7 +2,8 @@ import { ACTIONS_ON, type ActionInput, publishProblems, type Target } from "@can
 import { eq } from "drizzle-orm";
 import { type Account, findUser, withRole } from "../accounts/users";
 import { markChanged } from "../canyons/changed";
-import { findCanyon, type StoredCanyon, visible } from "../canyons/read";
+import type { StoredCanyon } from "../canyons/document";
+import { findCanyon, visible } from "../canyons/read";
 import type { Config } from "../config";
 import type { Queries } from "../db/engine";
 import { nextRevision } from "../db/revision";

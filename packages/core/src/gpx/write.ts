@@ -4,7 +4,7 @@ import { PLACES, type Place } from "../canyon/schema";
 import type { Translate } from "../messages/translate";
 import { foldedWords } from "../search/fold";
 import { trackParts } from "../track/length";
-import { SEGMENTS, type Segment, type TrackLine, type TrackPoint } from "../track/schema";
+import { inOutingOrder, type Segment, type TrackLine, type TrackPoint } from "../track/schema";
 
 /** A canyon is a whole outing as it is. For one track, give its name and that track alone. */
 export type GpxOuting = Partial<Places> & {
@@ -52,7 +52,6 @@ function point(name: string, { lat, lng, ele }: TrackPoint, details = ""): strin
 export function writeGpx(outing: GpxOuting, t: Translate): string {
   const waypoint = (position: TrackPoint, name: string, kind: Place | PoiKind): string =>
     point("wpt", position, element("name", name) + element("sym", SYMBOLS[kind]));
-  const legs = SEGMENTS.flatMap((segment) => outing.tracks.filter((track) => track.segment === segment));
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Canyoning Topo Guide" xmlns="http://www.topografix.com/GPX/1/1">',
@@ -64,7 +63,7 @@ export function writeGpx(outing: GpxOuting, t: Translate): string {
     ...(outing.pois ?? []).map(({ position, name, kind }) =>
       waypoint(position, name || t(`canyon.poi.${kind}`), kind),
     ),
-    ...legs.flatMap((leg) => [
+    ...inOutingOrder(outing.tracks).flatMap((leg) => [
       // The leg comes first because a watch shows only the start of a name.
       `<trk>${element("name", `${t(`canyon.segment.${leg.segment}`)} - ${outing.name}`)}`,
       ...trackParts(leg).map(

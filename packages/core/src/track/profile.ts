@@ -1,5 +1,5 @@
 import { stepM } from "./length";
-import { SEGMENTS, type Segment, type TrackLine, type TrackPoint } from "./schema";
+import { inOutingOrder, type Segment, type TrackLine, type TrackPoint } from "./schema";
 
 export type ProfilePoint = Required<TrackPoint> & { alongM: number };
 
@@ -66,16 +66,15 @@ function measure(
 
 export function elevationProfile(tracks: readonly (TrackLine & { segment: Segment })[]): Profile {
   let [totalM, lowM, highM] = [0, Number.POSITIVE_INFINITY, Number.NEGATIVE_INFINITY];
-  const legs = SEGMENTS.flatMap((segment): LegProfile[] => {
-    const track = tracks.find((each) => each.segment === segment);
-    if (!track) return [];
+  const legs = inOutingOrder(tracks).map((track): LegProfile => {
+    const { segment } = track;
     const { runs, endM, knownShare } = measure(track, totalM);
     totalM = endM;
     const heights = runs.flat().map(({ ele }) => ele);
     // Apps that know no height often write 0 for every point.
-    if (heights.every((height) => height === 0)) return [{ segment, runs: [], change: null }];
+    if (heights.every((height) => height === 0)) return { segment, runs: [], change: null };
     for (const height of heights) [lowM, highM] = [Math.min(lowM, height), Math.max(highM, height)];
-    return [{ segment, runs, change: knownShare >= 0.9 ? heightChange(heights) : null }];
+    return { segment, runs, change: knownShare >= 0.9 ? heightChange(heights) : null };
   });
   return { legs, totalM, heights: lowM <= highM && totalM > 0 ? { lowM, highM } : null };
 }

@@ -6,6 +6,10 @@ export const SEGMENTS = ["approach", "descent", "return"] as const;
 export const segmentSchema = z.enum(SEGMENTS);
 export type Segment = z.infer<typeof segmentSchema>;
 
+export function inOutingOrder<Leg extends { segment: Segment }>(legs: readonly Leg[]): Leg[] {
+  return SEGMENTS.flatMap((segment) => legs.filter((leg) => leg.segment === segment));
+}
+
 export const MIN_TRACK_POINTS = 2;
 export const MAX_TRACK_POINTS = 20_000;
 export const MAX_ELEVATION_M = 100_000;
