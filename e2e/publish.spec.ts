@@ -36,7 +36,7 @@ test("acceptance 2: a canyon with an obstacle, four points and a descent track i
   await uploadLeg(page, "Descent", { name: "day.kml", mimeType: "text/xml", buffer: Buffer.from("<kml/>") });
   await expect(shown(page, "day.kml: This is a KML file")).toBeVisible();
   await uploadLeg(page, "Descent", gpxFile(line(places.end, places.start)));
-  await expect(shown(page, /starts \d+ m from the start point but ends near it/)).toBeVisible();
+  await expect(shown(page, /starts [\d,]+ m from the start point but ends near it/)).toBeVisible();
   await drawn(page, "descent").not.toEqual([]);
   await button(page, "Reverse the track").click();
 

@@ -56,7 +56,7 @@ test("a published canyon cannot be edited into one that could not be published",
   const canyon = await server.addCanyon(as);
   expect((await put(canyon, { obstacles: [] })).status).toBe(422);
   const moved = await put(canyon, { start: { lat: 44.2, lng: 7.105 }, tracks: undefined });
-  expect(moved.body.message).toMatch(/descent track starts \d+ m from the start point/);
+  expect(moved.body.message).toMatch(/descent track starts [\d,]+ m from the start point/);
   expect((await read(canyon)).body).toEqual(canyon);
 });
 

@@ -12,15 +12,18 @@ export const canyonMessages = defineMessages(
     },
     trackFar: {
       approach:
-        "The approach track starts {{distance}} m from the departure car park; the limit is {{limit}} m",
-      descent: "The descent track starts {{distance}} m from the start point; the limit is {{limit}} m",
-      return: "The return track starts {{distance}} m from the end point; the limit is {{limit}} m",
+        "The approach track starts {{distance, number}} m from the departure car park; the limit is {{limit}} m",
+      descent:
+        "The descent track starts {{distance, number}} m from the start point; the limit is {{limit}} m",
+      return: "The return track starts {{distance, number}} m from the end point; the limit is {{limit}} m",
     },
     trackBackwards: {
       approach:
-        "The approach track starts {{distance}} m from the departure car park but ends near it: reverse it",
-      descent: "The descent track starts {{distance}} m from the start point but ends near it: reverse it",
-      return: "The return track starts {{distance}} m from the end point but ends near it: reverse it",
+        "The approach track starts {{distance, number}} m from the departure car park but ends near it: reverse it",
+      descent:
+        "The descent track starts {{distance, number}} m from the start point but ends near it: reverse it",
+      return:
+        "The return track starts {{distance, number}} m from the end point but ends near it: reverse it",
     },
     status: { draft: "Draft", published: "Published", unpublished: "Unpublished" },
     place: {
@@ -80,19 +83,19 @@ export const canyonMessages = defineMessages(
     },
     trackFar: {
       approach:
-        "La trace d’approche commence à {{distance}} m du parking de départ ; la limite est de {{limit}} m",
+        "La trace d’approche commence à {{distance, number}} m du parking de départ ; la limite est de {{limit}} m",
       descent:
-        "La trace de descente commence à {{distance}} m du point de départ ; la limite est de {{limit}} m",
+        "La trace de descente commence à {{distance, number}} m du point de départ ; la limite est de {{limit}} m",
       return:
-        "La trace de retour commence à {{distance}} m du point de sortie ; la limite est de {{limit}} m",
+        "La trace de retour commence à {{distance, number}} m du point de sortie ; la limite est de {{limit}} m",
     },
     trackBackwards: {
       approach:
-        "La trace d’approche commence à {{distance}} m du parking de départ mais s’y termine : inversez-la",
+        "La trace d’approche commence à {{distance, number}} m du parking de départ mais s’y termine : inversez-la",
       descent:
-        "La trace de descente commence à {{distance}} m du point de départ mais s’y termine : inversez-la",
+        "La trace de descente commence à {{distance, number}} m du point de départ mais s’y termine : inversez-la",
       return:
-        "La trace de retour commence à {{distance}} m du point de sortie mais s’y termine : inversez-la",
+        "La trace de retour commence à {{distance, number}} m du point de sortie mais s’y termine : inversez-la",
     },
     status: { draft: "Brouillon", published: "Publié", unpublished: "Dépublié" },
     place: {

@@ -80,7 +80,7 @@ describe("publishing", () => {
   test("moving a place checks its track again", () => {
     const moved = canyonInput({ start: { lat: 44.12, lng: 7.105 } });
     expect(sentences(draftProblems(moved))).toEqual([
-      "The descent track starts 1114 m from the start point; the limit is 500 m",
+      "The descent track starts 1,114 m from the start point; the limit is 500 m",
     ]);
   });
 

@@ -70,12 +70,15 @@ function singleFigureAt(line: Line, at: number): Figure | undefined {
   // "10,12" may be two numbers, and the "1O" of "C1O" a slip for ten.
   const listed = !read.ok || (!unit && /,\d\d/.test(number.key));
   const slip = !unit && next?.glued === true && next.kind === "word" && /^[oil]+$|^om$/.test(next.key);
+  // "60m rope" may be the rope's length, unlike "20m rope 50m".
+  const after = unit && meaningAt(line, unitIndex + 1);
+  const ofGear = after?.kind === "subject" && after.gear === true && tokens[unitIndex + 2]?.kind !== "number";
   const figure = {
     start: number.start,
     end: (unit || slip ? (tokens[unitIndex] as Token) : number).end,
     values: !read.ok || slip ? [] : listed ? number.key.split(",").map(Number) : [read.value],
     unit,
-    doubtful: listed || slip || (joined === true && next.key === "+"),
+    doubtful: listed || slip || ofGear || (joined === true && next.key === "+"),
   };
   return unit ? withFraction(figure, tokens.slice(unitIndex, unitIndex + 3)) : figure;
 }

@@ -58,10 +58,12 @@ function judgeNumbers(ways: readonly Way[], notation: Notation): Map<Way, "rank"
     const outgrown = stated.some(({ figure, between }) =>
       between ? counting : (figure.values[0] ?? 0) > number,
     );
+    // A drop of 2 m has no "corde 50m" or "relais à 20m".
+    const outOfScale = number <= SMALL_RANK && way.unlikely.length > 0;
     if (plainRank || outgrown) {
       verdicts.set(way, "rank");
       last = number;
-    } else if (usesRanks || stated.length > 0) verdicts.set(way, "either");
+    } else if (usesRanks || stated.length > 0 || outOfScale) verdicts.set(way, "either");
   }
 
   // Any other letter is ranked only when it counts from one and gives each its length: "C1 25m, C2 12m".

@@ -115,7 +115,15 @@ const NOTEBOOK = {
     en R1 tree 5m back, 25m => rappel 25 natural «tree 5m back»
     en R1 200ft, needs 400ft of rope => rappel 61 «needs 400ft of rope»
     en R1: 2-stage rappel, 120ft => rappel 36.6 «2-stage rappel»
+    en R1 60m rope needed => rappel ? {60} «60m rope needed»
+    en R1 20m rope 50m => rappel 20 «rope 50m»
+    en R1 20m, rope pull is hard => rappel 20 «rope pull is hard»
+    fr R2 40m sangle à changer => rappel ? {40} «40m sangle à changer»
+    fr R2 relais à 20m => rappel ? {2} «R2 relais à 20m»
+    fr R17 corde 40m => rappel 17 «corde 40m»
     en R1 rope 60m => rappel ? {60} «rope 60m»`,
+  arrows: `
+    fr C25 RD ➜ C10 ➡️ S3 ⟶ T4 => rappel 25 right | rappel 10 | jump 3 | slide 4`,
   distances: `
     fr C12 - 200m - C25¶1,2 km¶C8¶50m C4 => rappel 12 | +200 rappel 25 | +1200 rappel 8 | +50 rappel 4
     fr R17¶200 m¶R12 => rappel 17 | +200 rappel 12

@@ -44,7 +44,7 @@ export function visibleText(text: string): string {
 
 function keyOf(text: string, kind: Token["kind"]): string {
   if (kind === "word") return fold(text);
-  if (/^[-=]+>$|^[→⇒]$/.test(text)) return "->";
+  if (/^[-=]+>$|^[→⇒↓⇓⇨⟶⟹⬇⮕\u2794\u2799-\u27be]$/.test(text)) return "->";
   return /^[\p{Pd}−]$/u.test(text) ? "-" : (SAME_MARK[text] ?? text);
 }
 

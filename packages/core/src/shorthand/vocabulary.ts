@@ -38,7 +38,7 @@ export type Meaning =
   /** A little word, or a `mark` that only joins. One that `measures` may lead from a name to its height. */
   | { kind: "filler"; mark?: true; measures?: true }
   /** Something other than the drop, which a length beside it measures. `onward` makes that a distance. */
-  | { kind: "subject"; trailing?: true; onward?: true; isAnchor?: true; water?: true }
+  | { kind: "subject"; trailing?: true; onward?: true; isAnchor?: true; water?: true; gear?: true }
   /** `absent` denies that a thing is there, while the others warn against it. */
   | { kind: "negation"; absent?: true };
 
@@ -154,11 +154,8 @@ const SHARED: Entries = [
   ["avant|en haut|au-dessus|en amont|above|before|at the top", { kind: "level", level: "above" }],
   ["après|en bas|au pied|en dessous|en aval|below|after|at the bottom", { kind: "level", level: "below" }],
 
-  [
-    "corde|cordes|rope|ropes|sangle|webbing|belay|rebelay|déviation|dévia|" +
-      "alt|altitude|elevation|walk around|walk off",
-    { kind: "subject" },
-  ],
+  ["corde|cordes|rope|ropes|sangle|webbing", { kind: "subject", gear: true }],
+  ["belay|rebelay|déviation|dévia|alt|altitude|elevation|walk around|walk off", { kind: "subject" }],
   ["vasque|marmite|pool|pothole", { kind: "subject", water: true }],
   ["de corde|of rope|de profondeur|deep|back|away|upstream", { kind: "subject", trailing: true }],
   ["plus loin|further|further on|later|downstream", { kind: "subject", trailing: true, onward: true }],

@@ -1,6 +1,6 @@
 import { distanceM, type LatLng, PLACES, type Place, placeQueries, type Segment } from "@canyon-topo/core";
 import { mdiCar, mdiVectorPolyline } from "@mdi/js";
-import { type ReactElement, useState } from "react";
+import { Fragment, type ReactElement, useState } from "react";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Chip } from "@/ui/Chip";
@@ -39,12 +39,14 @@ export function PlacesSection(): ReactElement {
   };
   return (
     <MapPanes job={job}>
-      <PlaceQueries />
       <LikeNamed />
       <Card style={formStyles.card}>
         <Muted>{t("editor.places.help")}</Muted>
         {PLACES.map((place) => (
-          <PlaceField key={place} place={place} onAim={setAim} />
+          <Fragment key={place}>
+            <PlaceField place={place} onAim={setAim} />
+            <PlaceQueries places={[place]} />
+          </Fragment>
         ))}
       </Card>
       <PoiList onAim={setAim} onRemove={() => setAim(null)} />
@@ -77,14 +79,17 @@ function PlaceField({ place, onAim }: { place: Place; onAim(aim: Aim): void }): 
   );
 }
 
+type QueryProps = { places?: readonly Place[]; onSwap?(): void };
+
 /** Points so far from the others that they are probably mistyped. */
-export function PlaceQueries({ onSwap }: { onSwap?(): void }): ReactElement[] {
+export function PlaceQueries({ places = PLACES, onSwap }: QueryProps): ReactElement[] {
   const { t } = useWords();
   const editor = useEditor();
   const { content } = useSettledDraft();
   // A query about places that have since changed could swap one that is right.
   const isCurrent = useDraft((draft) => PLACES.every((place) => draft.content[place] === content[place]));
-  return (isCurrent ? placeQueries(content) : []).map(({ place, message, swapped }) => (
+  const queries = isCurrent ? placeQueries(content).filter(({ place }) => places.includes(place)) : [];
+  return queries.map(({ place, message, swapped }) => (
     <Notice
       key={place}
       title={t(`canyon.place.${place}`)}
