@@ -13,7 +13,7 @@ export type Folder<Value> = {
 type Options = {
   /**
    * Holds on to the last record that was read or written, and gives it again while its file is unchanged.
-   * For a canyon, whose tracks take long to check and which one screen after another asks for.
+   * For a canyon, whose tracks take long to read and which one screen after another asks for.
    */
   holdsLatest?: boolean;
 };

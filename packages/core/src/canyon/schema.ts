@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { dateSchema, noRepeated, optionalText, refusal, text, unknownable } from "../contract/fields";
 import { latLngSchema } from "../geo/position";
+import { quickPointsSchema } from "../track/quickPoints";
 import { SEGMENTS, trackInputSchema, trackSchema } from "../track/schema";
 import { conditionsSchema } from "./conditions";
 import { MAX_NOTE_LENGTH, MAX_OBSTACLES, obstacleInputSchema, obstacleSchema } from "./obstacle";
@@ -97,3 +98,8 @@ export const canyonSchema = z.object({
   tracks: z.array(trackSchema),
 });
 export type Canyon = z.infer<typeof canyonSchema>;
+
+/** The same, for a device that reads the server's reply or its own copy: long tracks are checked far sooner. */
+export const receivedCanyonSchema = canyonSchema.extend({
+  tracks: z.array(trackSchema.extend({ points: quickPointsSchema })),
+});

@@ -1,4 +1,4 @@
-import { canyonSchema } from "@canyon-topo/core";
+import { receivedCanyonSchema } from "@canyon-topo/core";
 import * as z from "zod";
 import { viewedReports } from "@/features/conditions/storedReports";
 import { createCollection } from "@/storage/collection";
@@ -7,7 +7,7 @@ import type { Format } from "@/storage/format";
 
 const MOST_KEPT = 30;
 
-const copySchema = z.object({ canyon: canyonSchema, fetchedAt: z.number() });
+const copySchema = z.object({ canyon: receivedCanyonSchema, fetchedAt: z.number() });
 /** A canyon as the server gave it at one time. */
 export type CanyonCopy = z.infer<typeof copySchema>;
 

@@ -1,4 +1,4 @@
-import { bboxSchema, type Canyon, canyonSchema, packageFileSchema } from "@canyon-topo/core";
+import { bboxSchema, type Canyon, packageFileSchema, receivedCanyonSchema } from "@canyon-topo/core";
 import * as z from "zod";
 import { packagedReports, type ReportsCopy } from "@/features/conditions/storedReports";
 import { savedRain } from "@/features/weather/storedRain";
@@ -32,7 +32,7 @@ const downloadSchema = z.object({
 export type Download = z.infer<typeof downloadSchema>;
 
 export const downloadFormat: Format<Download> = { name: "downloads", version: 1, schema: downloadSchema };
-export const guideFormat: Format<Canyon> = { name: "guides", version: 1, schema: canyonSchema };
+export const guideFormat: Format<Canyon> = { name: "guides", version: 1, schema: receivedCanyonSchema };
 
 /** By canyon id. */
 export const downloads = createCollection(downloadFormat);

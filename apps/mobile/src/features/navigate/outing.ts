@@ -1,4 +1,4 @@
-import { type Canyon, canyonSchema, latLngSchema, SEGMENTS } from "@canyon-topo/core";
+import { type Canyon, latLngSchema, receivedCanyonSchema, SEGMENTS } from "@canyon-topo/core";
 import * as z from "zod";
 import { stopLockedFixes } from "@/platform/lockedFixes";
 import { createFolder } from "@/storage/folder";
@@ -36,7 +36,11 @@ export const navigationFormat: Format<z.infer<typeof navigationSchema>> = {
   version: 1,
   schema: navigationSchema,
 };
-export const outingGuideFormat: Format<Canyon> = { name: "outing-guide", version: 1, schema: canyonSchema };
+export const outingGuideFormat: Format<Canyon> = {
+  name: "outing-guide",
+  version: 1,
+  schema: receivedCanyonSchema,
+};
 
 export const navigation = createRecord(navigationFormat, { outing: null, voice: true, keepAwake: true });
 export const outingGuides = createFolder(outingGuideFormat, { holdsLatest: true });
