@@ -85,6 +85,7 @@ export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: P
         scrollEnabled={!drag}
         removeClippedSubviews={false}
         initialNumToRender={8}
+        maxToRenderPerBatch={4}
         // The row in hand must stay mounted, however far the list scrolls.
         windowSize={drag ? 2 * ids.length : 3}
         contentContainerStyle={[readingColumn, styles.list]}
@@ -137,7 +138,7 @@ function Line(props: RowProps & { obstacle: DraftObstacle }): ReactElement {
   const competing = obstacle.competingM?.map(words.measures.height).join(" / ");
   const box = {
     backgroundColor: marked ? palette.selected : palette.card,
-    transform: [{ translateY: shift }],
+    transform: shift ? [{ translateY: shift }] : [],
   };
   return (
     <View
