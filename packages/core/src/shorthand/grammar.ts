@@ -1,8 +1,10 @@
 import { type Clause, isOnward, loneLength } from "./clauses";
+import { mayBeHeight, skipping } from "./context";
 import { readDetails } from "./details";
 import { createDraft, createWay, type Draft, hasHeight, lastWay } from "./draft";
 import type { Figure } from "./figures";
-import { dividesFall, findHead, type Head, mayBeSameDrop, namesDrop, spanOf } from "./heads";
+import { findHead, type Head, namesDrop, spanOf } from "./heads";
+import { lastPitchOf, mayBeSameDrop, partingSlashes } from "./sameDrop";
 import type { Span } from "./tokenizer";
 import type { Notation } from "./vocabulary";
 
@@ -97,6 +99,17 @@ function readLoneLength(state: State, clause: Clause, length: Figure, obstacleFo
   }
 }
 
+/** A line that opens with a length may give the height that the line before lacks: "35 m plein vide". */
+function noteNextLine(draft: Draft, { terms }: Clause): void {
+  const length = skipping(["filler", "about"], terms, 0);
+  const way = lastWay(draft);
+  const measuresDrop = !terms.some(
+    ({ kind }) => kind === "subject" || kind === "name" || kind === "handline",
+  );
+  if (mayBeHeight(length) && measuresDrop && way.name.type === "rappel" && !hasHeight(way))
+    draft.followedBy = length;
+}
+
 function findHeads(clauses: readonly Clause[]): ReturnType<typeof findHead>[] {
   const heads = clauses.map((clause, at) =>
     findHead(clause, { previous: clauses[at - 1], next: clauses[at + 1] }),
@@ -110,6 +123,9 @@ function findHeads(clauses: readonly Clause[]): ReturnType<typeof findHead>[] {
   });
   const named = heads.flatMap((head, at) => (typeof head === "object" ? [at] : []));
   const [first = 0, second = 0] = named;
+  // In "20 ft or downclimb" it is one way down a drop that the line does not name.
+  if (first > 0 && clauses[first]?.lead === "or" && (heads[first] as Head).name.type !== "rappel")
+    heads[first] = "unreadable";
   if (named.length === 2 && mayBeSameDrop(clauses[first] as Clause, clauses[second] as Clause))
     // A second rappel competes for the height, while a jump is neither added nor hidden in a note.
     heads[second] = (heads[second] as Head).name.type === "rappel" ? undefined : "unreadable";
@@ -120,7 +136,9 @@ function readLine(state: State, clauses: readonly Clause[]): void {
   const heads = findHeads(clauses);
   const isObstacle = heads.map((head) => typeof head === "object");
   const [firstObstacle, lastObstacle] = [isObstacle.indexOf(true), isObstacle.lastIndexOf(true)];
-  let inPitches = false;
+  const parting = partingSlashes(clauses, heads);
+  let lastPitch = -1;
+  if (state.current && clauses[0] && !isObstacle[0]) noteNextLine(state.current, clauses[0]);
 
   clauses.forEach((clause, at) => {
     const { lead, terms } = clause;
@@ -138,18 +156,12 @@ function readLine(state: State, clauses: readonly Clause[]): void {
     else if (head) {
       const joins = current && at > firstObstacle && state.ahead.length === 0 && !state.distance;
       const isRappel = head.name.type === "rappel";
-      const morePitches = clauses[at + 1]?.lead === "then" && isObstacle[at + 1];
-      if (
-        joins &&
-        dividesFall(clauses[at - 1], clause) &&
-        isRappel &&
-        morePitches &&
-        current.ways.length === 1 &&
-        !current.fall &&
-        !head.distance
-      ) {
+      const isFall = joins && current.ways.length === 1 && !current.fall;
+      const pitchesEnd = isFall && at > lastPitch && lastPitchOf(current.ways[0].name, clauses, heads, at);
+      const isOtherWay = lead === "or" || (lead === "slash" && !parting.has(clause));
+      if (isFall && pitchesEnd) {
         replaceByPitch(current, clause, head);
-        inPitches = true;
+        lastPitch = pitchesEnd;
       } else if (
         joins &&
         (lead === "space" || lead === "comma") &&
@@ -160,9 +172,8 @@ function readLine(state: State, clauses: readonly Clause[]): void {
       ) {
         current.ways[0].name = head.name;
         addDetails(current, clause, head);
-      } else if (!(joins && (lead === "slash" || lead === "or") && addWay(current, clause, head))) {
-        inPitches &&= lead === "then" && isRappel;
-        addObstacle(state, clause, head).fields.fromBelay = inPitches;
+      } else if (!(joins && isOtherWay && addWay(current, clause, head))) {
+        addObstacle(state, clause, head).fields.fromBelay = at <= lastPitch;
       }
     } else if (length) readLoneLength(state, clause, length, at < lastObstacle);
     else if (at < firstObstacle || (isHandline && (lead === "line" || isObstacle[at + 1])))

@@ -38,6 +38,8 @@ function isPlausible({ type, figure, ranked }: Name): boolean {
   return value > 0 && metres <= (GREATEST_HEIGHT_M[type] ?? Number.POSITIVE_INFINITY);
 }
 
+const OWN_SUBJECTS = ["name", "anchor", "handline", "escape"];
+
 /** A jump or slide is added only when nothing suggests that the words are a remark, or a warning against it. */
 function judgeJump(
   name: Name,
@@ -50,7 +52,11 @@ function judgeJump(
     term?.kind === "negation"
       ? !term.absent
       : term?.kind === "hazard" && term.hazard === "no_jump" && name.type === "jump";
-  const forbidden = terms.some((term) => term.kind === "negation" || warns(term)) || warns(next?.terms[0]);
+  // "S8 (vasque engravée)" warns against the jump, and "S8, C12 dangereuse" against something else.
+  const remark = next?.terms.some(({ kind }) => OWN_SUBJECTS.includes(kind))
+    ? next.terms.slice(0, 1)
+    : next?.terms;
+  const forbidden = terms.some((term) => term.kind === "negation" || warns(term)) || remark?.some(warns);
   if (forbidden)
     return lead === "line" || lead === "then" || (name.code && !isAlternative) ? "unreadable" : "remark";
   if (isAlternative) return previous?.prose ? "remark" : "head";
@@ -97,32 +103,4 @@ export function findHead(clause: Clause, neighbours: Neighbours): Head | "unread
   if (!first.unit || first.doubtful) return "unreadable";
   // "200m C25" is a distance and a height, while "25m R1" is a height and a rank.
   return { name, distance: !name.ranked || lengths.length > 1 ? first : undefined };
-}
-
-/** The first name in a clause, with its height or 0. */
-function dropIn({ terms }: Clause): { name: Name; metres: number } {
-  const name = terms.find((term) => term.kind === "name") as Name;
-  const length = terms.find((term): term is Length => term.kind === "length" && term.unit !== undefined);
-  const figure = name.ranked ? length : (name.figure ?? length);
-  return { name, metres: (figure?.values[0] ?? 0) * METRES_PER[figure?.unit ?? "m"] };
-}
-
-/** "C8, beau saut de 8 m" and "cascade de 25 m, rappel de 30 m" may each be one drop or two. */
-export function mayBeSameDrop(first: Clause, second: Clause): boolean {
-  const [fall, way] = [dropIn(first), dropIn(second)];
-  const isWayDown =
-    way.name.type === "rappel"
-      ? fall.name.needsNumber && !way.name.needsNumber
-      : way.name.type === "jump" || way.name.type === "slide";
-  const areAlike = fall.metres > 0 && way.metres * 2 >= fall.metres;
-  return fall.name.type === "rappel" && second.lead === "comma" && !way.name.code && !!isWayDown && areAlike;
-}
-
-/** "C70 = C30 + …", or "C70 : C30 + …" where the second is the smaller. */
-export function dividesFall(before: Clause | undefined, clause: Clause): boolean {
-  if (clause.lead === "equals") return true;
-  const [fall, mark] = before?.terms.slice(-2) ?? [];
-  if (fall?.kind !== "name" || fall.ranked || mark?.kind !== "filler" || !mark.mark) return false;
-  const [pitch] = clause.terms;
-  return pitch?.kind === "name" && (pitch.figure?.values[0] ?? Number.NaN) < (fall.figure?.values[0] ?? 0);
 }

@@ -16,7 +16,7 @@ export type Height = {
 };
 
 /** A rank this small needs no explaining in an English list, even one that starts part-way. */
-const SMALL_RANK = 9;
+export const SMALL_RANK = 9;
 
 function toMetres(value: number, unit: Figure["unit"]): number {
   const isMetric = !unit || unit === "m" || unit === "km";
@@ -44,7 +44,14 @@ function judgeNumbers(ways: readonly Way[], notation: Notation): Map<Way, "rank"
   const rs = ways.filter(({ name }) => name.ranked);
   const numbers = rs.map(numberOf);
   const steps = numbers.filter((number, at) => number - 1 === numbers[at - 1]).length;
-  const counting = numbers[0] === 1 || (steps > 0 && steps * 2 >= rs.length - 1);
+  // "R2, R4, R6": a list may leave out the rappels that can be downclimbed.
+  const skips =
+    rs.length > 2 &&
+    numbers.slice(1).every((number, at) => [1, 2].includes(number - (numbers[at] as number)));
+  const counting =
+    numbers[0] === 1 ||
+    (steps > 0 && steps * 2 >= rs.length - 1) ||
+    (skips && (numbers[0] ?? 0) <= SMALL_RANK);
   const usesRanks = notation === "en" || counting || rs.some(statesLength);
 
   let last = 0;
@@ -66,15 +73,17 @@ function judgeNumbers(ways: readonly Way[], notation: Notation): Map<Way, "rank"
     } else if (usesRanks || stated.length > 0 || outOfScale) verdicts.set(way, "either");
   }
 
-  // Any other letter is ranked only when it counts from one and gives each its length: "C1 25m, C2 12m".
+  // Any other letter is ranked only when it counts from one: surely in "C1 25m, C2 12m", and perhaps in "C1, C2".
   const counts: Record<string, number> = {};
   for (const way of ways) {
     const { type, figure } = way.name;
     if (verdicts.has(way) || !figure || figure.unit || numberOf(way) !== (counts[type] ?? 0) + 1) continue;
-    if (!way.lengths.some(({ figure, weight, between }) => figure.unit && weight !== "mention" && !between))
-      continue;
+    const hasLength = way.lengths.some(
+      ({ figure, weight, between }) => figure.unit && weight !== "mention" && !between,
+    );
+    if (!hasLength && type !== "rappel") continue;
     counts[type] = numberOf(way);
-    verdicts.set(way, "rank");
+    verdicts.set(way, hasLength ? "rank" : "either");
   }
   return verdicts;
 }
@@ -82,11 +91,11 @@ function judgeNumbers(ways: readonly Way[], notation: Notation): Map<Way, "rank"
 /** Gives the height of any of a text's ways. They are judged together, since a list numbers all its rappels or none. */
 export function createHeightReader(ways: readonly Way[], notation: Notation): (way: Way) => Height {
   const verdicts = judgeNumbers(ways, notation);
-  const usesFeet =
-    notation === "en" &&
+  const uses = (unit: Figure["unit"]): boolean =>
     ways.some(
-      ({ name, lengths }) => name.figure?.unit === "ft" || lengths.some(({ figure }) => figure.unit === "ft"),
+      ({ name, lengths }) => name.figure?.unit === unit || lengths.some(({ figure }) => figure.unit === unit),
     );
+  const [usesFeet, usesMetres] = [uses("ft"), uses("m")];
 
   return (way) => {
     const { name, lengths } = way;
@@ -100,10 +109,14 @@ export function createHeightReader(ways: readonly Way[], notation: Notation): (w
     const greatest = GREATEST_HEIGHT_M[name.type];
     if (greatest === undefined) return { heightM: null, candidatesM: [], leftOver: every };
 
-    // Where other heights are in feet, one without a unit may be too. In "10-12m" both ends share the unit.
+    // In English a height without a unit may be in feet: if others are, or for a rappel, if none is in metres.
+    const mayBeFeet = notation === "en" && (usesFeet || (name.type === "rappel" && !usesMetres));
+    // In "10-12m" both ends share the unit.
     const sharedUnit = every.find(({ unit }) => unit)?.unit;
     const readings = ({ values, unit = sharedUnit }: Figure): number[] =>
-      values.flatMap((value) => (!unit && usesFeet ? [toMetres(value, "ft"), value] : toMetres(value, unit)));
+      values.flatMap((value) =>
+        !unit && mayBeFeet ? [toMetres(value, "ft"), value] : toMetres(value, unit),
+      );
     // In "C45 (15+30)" the stages only say how the height divides, unless they add up to more.
     const stated = [...own, ...weighing("sure")];
     const firm = stated.some(({ staged }) => !staged) ? stated.filter(({ staged }) => !staged) : stated;

@@ -14,7 +14,8 @@ export function withoutListMarkers(lines: readonly Token[][]): Token[][] {
   function numberAt(tokens: readonly Token[], at: number, startsLine: boolean): number {
     const [number, mark, next] = [tokens[at], tokens[at + 1], tokens[at + 2]];
     if (!number || !mark || !LIST_NUMBER.test(number.key)) return 0;
-    const counts = Number(number.key) === count + 1;
+    const counts =
+      Number(number.key) === count + 1 || (startsLine && /^[#°]$/.test(tokens[at - 1]?.key ?? ""));
     // "10-12m" is a range.
     const marked =
       AFTER_NUMBER.test(mark.key) && next !== undefined && !(next.glued && next.kind === "number");

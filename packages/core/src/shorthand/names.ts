@@ -78,7 +78,8 @@ export function nameAt(line: Line, name: Name, after: number): Name {
   if (isDrop && figure.unit && next?.kind === "subject" && next.trailing) figure.doubtful = true;
   // The "a" of "R2a" is part of the rank.
   const suffix = tokens[at + 1];
-  const lettered = ranked && suffix?.glued && /^[abc]$/.test(suffix.key) && tokens[at + 2]?.glued !== true;
+  const runsOn = tokens[at + 2]?.glued && tokens[at + 2]?.kind !== "mark";
+  const lettered = ranked && suffix?.glued && /^[abc]$/.test(suffix.key) && !runsOn;
   const sure = figure.unit !== undefined || figure.doubtful || !Number.isInteger(value);
   return {
     ...name,

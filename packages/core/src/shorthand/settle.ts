@@ -1,6 +1,6 @@
 import { type Anchor, type Bank, MAX_HEIGHT_M } from "../canyon/obstacle";
 import { type Draft, quote, type Way } from "./draft";
-import { type Height, lengthM } from "./heights";
+import { type Height, lengthM, SMALL_RANK } from "./heights";
 import type { Span } from "./tokenizer";
 
 export type Settled = {
@@ -39,14 +39,25 @@ function bankOf({ banks }: Draft, main: Way, note: Span[][]): Bank | undefined {
   return agreed(own, ({ bank }) => bank, note);
 }
 
+/** From here up, a length on a line of its own is far more often a walk than a rappel. */
+const USUAL_DISTANCE_M = 100;
+
+/** Above a line that says "34 m", the 7 of "R7" may be a rank. */
+function unlessRank(height: Height, { name }: Way, nextLineM: number): Height {
+  const { heightM } = height;
+  if (!name.ranked || heightM === null || nextLineM <= heightM || nextLineM >= USUAL_DISTANCE_M)
+    return height;
+  return heightM > SMALL_RANK ? height : { ...height, heightM: null, candidatesM: [heightM] };
+}
+
 /** Turns all that was said of an obstacle into its fields. */
 export function settle(text: string, draft: Draft, heightOf: (way: Way) => Height): Settled {
   const { ways, followedBy } = draft;
   // What can be rappelled has the type rappel, so that the rope rule counts it.
   const main = ways.find(({ name }) => name.type === "rappel") ?? ways[0];
   const note = [draft.note, ...ways.map((way) => heightOf(way).leftOver)];
-  const { heightM, candidatesM, illegible = false } = heightOf(main);
   const nextLineM = lengthM(followedBy) ?? 0;
+  const { heightM, candidatesM, illegible = false } = unlessRank(heightOf(main), main, nextLineM);
   const claimsNextLine = heightM === null && nextLineM > 0 && nextLineM <= MAX_HEIGHT_M;
   if (claimsNextLine && followedBy) note.push([followedBy]);
 

@@ -46,6 +46,14 @@ function termAt(line: Line, at: number): Term {
   // A dash that touches both its neighbours makes a range or a compound word, and parts nothing.
   const joins = token.key === "-" && token.glued && next?.glued && !meaningAt(line, at + 1);
   if (joins && tokens[at + 2]?.kind !== "number") return { kind: "filler", mark: true, start, end };
+  // "déviation à -5 m" counts down from the anchor.
+  if (
+    token.key === "-" &&
+    next?.glued &&
+    next.kind === "number" &&
+    /^(a|at)$/.test(tokens[at - 1]?.key ?? "")
+  )
+    return { kind: "filler", mark: true, start, end };
   // "C30+" is a height of at least 30 m.
   if (token.key === "+" && token.glued && !next) return { ...term, kind: "word" };
   return term.kind === "name" ? nameAt(line, term, after) : term;

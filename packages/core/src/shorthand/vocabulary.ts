@@ -29,8 +29,11 @@ export type Meaning =
   | { kind: "escape"; needsSide?: true }
   | { kind: "count"; count: number }
   | { kind: "handline" | "option" | "about" | "times" }
-  /** With `refers`, an obstacle named beside it is being spoken of, and not added. A `fall` names one loosely. */
-  | { kind: "word"; refers?: true; fall?: true }
+  /**
+   * With `refers`, an obstacle named beside it is being spoken of, and not added. A `fall` names one loosely.
+   * One that `divides` announces a fall's pitches.
+   */
+  | { kind: "word"; refers?: true; fall?: true; divides?: true }
   /** Beside a name, it goes to the note without making a sentence of the rest. */
   | { kind: "describing"; ordinal?: true }
   /** What may be an obstacle but has no sure reading, such as "S5" in English. With `falls`, several rappels. */
@@ -67,6 +70,7 @@ const CODES: Record<Notation, Entries> = {
     ["dc", code("downclimb")],
     ["sw", code("swim")],
     ["an", { kind: "filler" }],
+    ["plus|continues", link("then")],
   ],
 };
 
@@ -127,7 +131,7 @@ const SHARED: Entries = [
     { kind: "anchor", anchor: "unknown", quoted: true, countable: true },
   ],
   ["no anchor|sans amarrage|pas d'amarrage|non équipé|non équipée", { kind: "anchor", anchor: "none" }],
-  ["mc|main courante|main-courante|hl|handline|hand line|traverse line", { kind: "handline" }],
+  ["mc|mcr|main courante|main-courante|hl|handline|hand line|traverse line", { kind: "handline" }],
 
   ["vasque profonde|deep pool", { kind: "pool", pool: "deep" }],
   ["vasque peu profonde|shallow pool", { kind: "pool", pool: "shallow" }],
@@ -141,7 +145,7 @@ const SHARED: Entries = [
     hazard("sharp_edge"),
   ],
   [
-    "ne pas sauter|ne sautez pas|pas de saut|saut interdit|saut impossible|no jump|no jumping|do not jump|don't jump",
+    "ne pas sauter|ne plus sauter|ne sautez pas|pas de saut|saut interdit|saut impossible|no jump|no jumping|do not jump|don't jump",
     hazard("no_jump"),
   ],
   ["ne pas descendre|ne descendez pas|do not descend|don't descend", hazard("do_not_descend")],
@@ -163,7 +167,9 @@ const SHARED: Entries = [
   ["pas|non|sans|aucun|aucune|no|not|without", { kind: "negation", absent: true }],
   [
     "jamais|plus de|plus d'|interdit|interdite|impossible|déconseillé|dangereux|éviter|absent|absente|" +
-      "manquant|manquante|arraché|hs|ensablé|never|don't|avoid|forbidden|unsafe|dangerous|missing|gone|broken",
+      "manquant|manquante|arraché|hs|ensablé|ensablée|engravé|engravée|comblé|comblée|bouché|bouchée|obstrué|obstruée|" +
+      "plus possible|déconseillée|dangereuse|mortel|mortelle|proscrire|proscrit|" +
+      "never|don't|avoid|forbidden|unsafe|dangerous|missing|gone|broken|no longer|not recommended|blocked|silted|fatal",
     { kind: "negation" },
   ],
   ["possible|sautable|optional|option|?", { kind: "option" }],
@@ -179,6 +185,7 @@ const SHARED: Entries = [
     "plus grand|plus grande|plus haut|plus haute|plus long|max|count|longest|highest|tallest|biggest",
     { kind: "word", refers: true },
   ],
+  ["fractionné|fractionnée|fractionné en|fractionnée en|split|split into", { kind: "word", divides: true }],
   [":|#", { kind: "filler", mark: true }],
   // Phrases that hold a word from above without its meaning.
   [
