@@ -5,10 +5,11 @@ import { join } from "node:path";
 import { canyonBody } from "@canyon-topo/core/testing/canyons";
 import { expect, onTestFinished, test } from "vitest";
 import { runCommand, serveInChild } from "../apps/server/src/testing/command";
-import { BUILT, scratchFolder } from "./testing/built";
+import { folderForTest } from "../apps/server/src/testing/folders";
+import { BUILT } from "./testing/built";
 
 test("a full disk is a clear error, and loses nothing", async ({ skip }) => {
-  const disk = await scratchFolder();
+  const disk = await folderForTest();
   const mounted = spawnSync("mount", ["-t", "tmpfs", "-o", "size=220m", "tmpfs", disk]).status === 0;
   skip(!mounted, "Mounting a small disk needs root on Linux");
   onTestFinished(() => void execFileSync("umount", ["--lazy", disk]));

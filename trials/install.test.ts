@@ -7,10 +7,11 @@ import { chromium } from "@playwright/test";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { writeOsmPbf } from "../apps/server/src/routing/importing/osmPbf";
 import { runCommand, serveInChild } from "../apps/server/src/testing/command";
+import { folderForTest } from "../apps/server/src/testing/folders";
 import { photoOf, plainImage, reportBody } from "../apps/server/src/testing/reports";
 import { findBrowser } from "../scripts/find-browser";
 import { sampleIsland } from "../tools/sample-island";
-import { ROOT, scratchFolder } from "./testing/built";
+import { ROOT } from "./testing/built";
 
 const TOOLING =
   /^(expo|react|metro|vitest|jest|playwright|typescript|tsx|esbuild|drizzle-kit|fast-check)(-|$)/;
@@ -41,7 +42,7 @@ const SOURCES = {
 test.each(Object.keys(SOURCES))(
   "installed from %s, it serves the app and does the main job",
   async (source) => {
-    const folder = await scratchFolder();
+    const folder = await folderForTest();
     const bin = await SOURCES[source](folder);
     const packages = readdirSync(folder, { recursive: true })
       .filter((path) => /node_modules\/(@[^/]+\/)?[^/]+\/package\.json$/.test(path))

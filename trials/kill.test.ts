@@ -4,15 +4,16 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { canyonBody, line, places } from "@canyon-topo/core/testing/canyons";
 import { expect, test } from "vitest";
 import { runCommand, serveInChild } from "../apps/server/src/testing/command";
+import { folderForTest } from "../apps/server/src/testing/folders";
 import { reportBody } from "../apps/server/src/testing/reports";
 import { seededRandom } from "../bench/measure";
-import { BUILT, scratchFolder } from "./testing/built";
+import { BUILT } from "./testing/built";
 
 const ROUNDS = 50;
 const tracks = [{ segment: "descent", points: line(places.start, places.end, 500) }];
 
 test(`${ROUNDS} kills during writes lose nothing that was acknowledged, and need no repair`, async () => {
-  const store = { dataDir: await scratchFolder() };
+  const store = { dataDir: await folderForTest() };
   const random = seededRandom(9);
   /** Each canyon's last acknowledged version. */
   const versions = new Map();

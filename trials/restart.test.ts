@@ -1,9 +1,9 @@
 import { exec } from "node:child_process";
 import { promisify } from "node:util";
 import { canyonBody } from "@canyon-topo/core/testing/canyons";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
 import { serveInChild } from "../apps/server/src/testing/command";
-import { emptyStore } from "../apps/server/src/testing/database";
+import { storeForTest } from "../apps/server/src/testing/database";
 import { reportBody } from "../apps/server/src/testing/reports";
 import { BUILT } from "./testing/built";
 
@@ -11,8 +11,7 @@ const pgCtl = (args) => promisify(exec)(`${process.env.TEST_PG_CTL} ${args}`);
 
 test("PostgreSQL restarted under load gives 503s, and two servers recover with every acknowledged write", async () => {
   expect(process.env.TEST_PG_CTL, "Run this with npm run trial").toBeDefined();
-  const store = await emptyStore();
-  onTestFinished(store.remove);
+  const store = await storeForTest();
   const servers = await Promise.all([1, 2].map(() => serveInChild(store, BUILT)));
   const token = await servers[0].signIn();
   const path = `/canyons/${crypto.randomUUID()}`;

@@ -1,10 +1,10 @@
-import { mkdtemp, readFile, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { canyonInputSchema, distanceM, publishProblems } from "@canyon-topo/core";
 import { expect, test } from "vitest";
 import { tilesIn } from "../../apps/server/src/maps/grid";
 import { featuresOf, readArchive } from "../../apps/server/src/maps/testing/read";
+import { folderForTest } from "../../apps/server/src/testing/folders";
 import { sampleIsland } from ".";
 import { generateIsland } from "./generate";
 
@@ -70,9 +70,8 @@ test("the basemap holds what an outdoor map shows, under Protomaps' names", asyn
   expect([...kinds]).toEqual(expect.arrayContaining(wanted.split(/\s+/)));
 });
 
-test("the same island comes out every time", async ({ onTestFinished }) => {
-  const folder = await mkdtemp(join(tmpdir(), "sample-island-"));
-  onTestFinished(() => rm(folder, { recursive: true }));
+test("the same island comes out every time", async () => {
+  const folder = await folderForTest();
   await generateIsland(folder);
   for (const name of ["basemap", "terrain"]) {
     const again = await readFile(join(folder, `${name}.pmtiles`));

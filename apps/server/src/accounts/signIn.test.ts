@@ -4,7 +4,7 @@ import { createServer } from "node:net";
 import { afterAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { signIns } from "../db/schema";
 import { startMailbox } from "../testing/mailbox";
-import { MODERATOR, serverForFile, startServer } from "../testing/server";
+import { MODERATOR, serverForFile, serverForTest } from "../testing/server";
 import { SESSION_DAYS } from "./sessions";
 
 const mailbox = await startMailbox();
@@ -178,11 +178,11 @@ test("a mail server that stalls holds up nothing else", async () => {
   const sockets = [];
   const silent = createServer((socket) => sockets.push(socket));
   await once(silent.listen(0, "127.0.0.1"), "listening");
-  const stalled = await startServer({
+  onTestFinished(() => silent.close());
+  const stalled = await serverForTest({
     beside: server,
     settings: { SMTP_URL: `smtp://127.0.0.1:${silent.address().port}` },
   });
-  onTestFinished(() => stalled.close().finally(() => silent.close()));
   vi.spyOn(console, "log").mockImplementation(() => {});
   let answered = 0;
   const waiting = Array.from({ length: 12 }, (_, n) =>

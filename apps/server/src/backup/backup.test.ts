@@ -3,31 +3,23 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { gunzipSync, gzipSync } from "node:zlib";
-import { afterAll, describe, expect, onTestFinished, test } from "vitest";
-import { openDatabase } from "../db/database";
+import { describe, expect, test } from "vitest";
 import { readSite } from "../db/revision";
 import { blocks, photos, TABLES, users } from "../db/schema";
-import { emptyStore, removeFolder, temporaryFolder } from "../testing/database";
+import { databaseForTest, emptyStore } from "../testing/database";
+import { folderForFile, folderForTest } from "../testing/folders";
 import { expectFrozenReplies } from "../testing/frozen";
-import { serverForFile, startServer } from "../testing/server";
+import { serverForFile, serverForTest } from "../testing/server";
 import { backUp } from "./backup";
 import { BACKUP_FORMAT } from "./format";
 import { restore } from "./restore";
 
-const folder = await temporaryFolder();
-afterAll(() => removeFolder(folder));
+const folder = await folderForFile();
 const newPath = () => join(folder, randomUUID());
 const quiet = () => {};
 
 // Each was taken from the frozen database in format 1, and is never edited.
 const frozenBackup = (format) => fileURLToPath(new URL(`frozen/${format}.backup`, import.meta.url));
-
-async function emptyDatabase(options) {
-  const store = await emptyStore(options);
-  const db = await openDatabase(store);
-  onTestFinished(() => db.close().finally(store.remove));
-  return db;
-}
 
 /** Read through Drizzle, and so not by the means that a backup uses. */
 async function allRows(db) {
@@ -42,8 +34,7 @@ async function allRows(db) {
 test.each(Array.from({ length: BACKUP_FORMAT }, (_, index) => index + 1))(
   "a backup in format %i restores whole, even under a running server, and its tokens still work",
   async (format) => {
-    const server = await startServer();
-    onTestFinished(server.close);
+    const server = await serverForTest();
     await server.ok("GET", "/canyons");
     expect((await server.call("GET", "/me", { as: { token: "early" } })).status).toBe(401);
     await restore(server.db, frozenBackup(format), quiet);
@@ -74,7 +65,7 @@ describe("a database with a row in every table", async () => {
     const original = await allRows(server.db);
     let from = server.db;
     for (const options of [{}, { embedded: true }]) {
-      const [path, to] = [newPath(), await emptyDatabase(options)];
+      const [path, { db: to }] = [newPath(), await databaseForTest(options)];
       expect(await backUp(from, path, quiet)).toBe(original.flat().length);
       expect(statSync(path).mode & 0o777).toBe(0o600);
       await restore(to, path, quiet);
@@ -91,8 +82,7 @@ describe("a database with a row in every table", async () => {
   });
 
   test("keeps its last backup when the next one fails", async () => {
-    const path = join(await temporaryFolder(), "last");
-    onTestFinished(() => removeFolder(join(path, "..")));
+    const path = join(await folderForTest(), "last");
     writeFileSync(path, "earlier");
     const fillDisk = () => {
       throw Object.assign(new Error(), { code: "ENOSPC" });

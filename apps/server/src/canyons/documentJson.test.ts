@@ -1,11 +1,11 @@
 import { join } from "node:path";
 import { line, places } from "@canyon-topo/core/testing/canyons";
 import { ne } from "drizzle-orm";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { backUp } from "../backup/backup";
 import { restore } from "../backup/restore";
 import { canyons } from "../db/schema";
-import { MODERATOR, serverForFile, startServer } from "../testing/server";
+import { MODERATOR, serverForFile, serverForTest } from "../testing/server";
 import { toDocument } from "./document";
 import { prepareDocumentQuery } from "./documentJson";
 import { findCanyons } from "./read";
@@ -49,8 +49,7 @@ test("the JSON that is pieced together is the document of every canyon, also aft
   await server.ok("DELETE", "/me", { as: leaver });
   await expectSameDocuments(server.db, 5);
 
-  const restored = await startServer();
-  onTestFinished(restored.close);
+  const restored = await serverForTest();
   const backup = join(server.store.dataDir, "guide.backup");
   await backUp(server.db, backup, () => {});
   await restore(restored.db, backup, () => {});

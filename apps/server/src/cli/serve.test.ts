@@ -4,24 +4,23 @@ import { readdirSync } from "node:fs";
 import { request } from "node:http";
 import { join } from "node:path";
 import { canyonBody } from "@canyon-topo/core/testing/canyons";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { expect, test, vi } from "vitest";
 import { runCommand, serveInChild } from "../testing/command";
-import { emptyStore } from "../testing/database";
-
-async function newStore(options) {
-  const store = await emptyStore(options);
-  onTestFinished(store.remove);
-  return store;
-}
+import { storeForTest } from "../testing/database";
 
 test("without SMTP_URL it starts only in development, and says so in a line", async () => {
-  const { code, stderr } = await runCommand(["serve", "--port", "0", "--data", (await newStore()).dataDir])
-    .ended;
+  const { code, stderr } = await runCommand([
+    "serve",
+    "--port",
+    "0",
+    "--data",
+    (await storeForTest()).dataDir,
+  ]).ended;
   expect([code, stderr]).toEqual([1, expect.stringMatching(/^canyon-topo: SMTP_URL is not set.*\n$/)]);
 });
 
 test("SIGTERM lets a request in flight finish", async () => {
-  const { url, child, ended } = await serveInChild(await newStore());
+  const { url, child, ended } = await serveInChild(await storeForTest());
   const headers = { "content-type": "application/json", expect: "100-continue" };
   const slow = request(`${url}/auth/verify`, { method: "POST", headers });
   await once(slow, "continue");
@@ -34,7 +33,7 @@ test("SIGTERM lets a request in flight finish", async () => {
 });
 
 test("the embedded database refuses a second process, and survives a kill with every acknowledged write", async () => {
-  const store = await newStore({ embedded: true });
+  const store = await storeForTest({ embedded: true });
   const first = await serveInChild(store);
   for (const args of [
     ["serve", "--dev", "--port", "0"],

@@ -2,10 +2,10 @@ import { spawnSync } from "node:child_process";
 import fs from "node:fs";
 import { join } from "node:path";
 import { sql } from "drizzle-orm";
-import { afterEach, expect, onTestFinished, test, vi } from "vitest";
+import { afterEach, expect, test, vi } from "vitest";
 import { runCommand } from "../testing/command";
-import { emptyStore } from "../testing/database";
-import { startServer } from "../testing/server";
+import { databaseForTest, emptyStore, storeForTest } from "../testing/database";
+import { serverForTest } from "../testing/server";
 import { openDatabase } from "./database";
 import { CHECKPOINT_EVERY_MS, VACUUM_EVERY_MS } from "./embedded";
 import { nextRevision, readSite } from "./revision";
@@ -16,9 +16,7 @@ afterEach(() => {
 });
 
 async function open() {
-  const store = await emptyStore({ embedded: true });
-  const db = await openDatabase(store);
-  onTestFinished(() => db.close().finally(store.remove));
+  const { db, store } = await databaseForTest({ embedded: true });
   return { db, folder: join(store.dataDir, "database") };
 }
 
@@ -67,16 +65,14 @@ test("it checkpoints and vacuums by itself", async () => {
 });
 
 test("a folder from another PostgreSQL is refused before it is opened", async () => {
-  const store = await emptyStore({ embedded: true });
-  onTestFinished(store.remove);
+  const store = await storeForTest({ embedded: true });
   fs.writeFileSync(join(store.dataDir, "database/PG_VERSION"), "99\n");
   // Twice, to see that a refusal lets go of the lock.
   for (const _ of [1, 2]) await expect(openDatabase(store)).rejects.toThrow("is for PostgreSQL 99");
 });
 
 test("a full disk refuses writes with the cause, and reading goes on", async () => {
-  const server = await startServer({ store: await emptyStore({ embedded: true }) });
-  onTestFinished(server.close);
+  const server = await serverForTest({ store: await emptyStore({ embedded: true }) });
   const as = await server.signIn();
   const { id } = await server.addCanyon(as);
   const full = vi.spyOn(fs, "statfsSync").mockReturnValue({ bavail: 1000, bsize: 4096 });
@@ -90,8 +86,7 @@ test("a full disk refuses writes with the cause, and reading goes on", async () 
 });
 
 test("a commit whose log cannot be written is never acknowledged, and the next start recovers", async () => {
-  const store = await emptyStore({ embedded: true });
-  onTestFinished(store.remove);
+  const store = await storeForTest({ embedded: true });
   const script = `
     import fs from "node:fs";
     import { openDatabase } from "${new URL("database.ts", import.meta.url)}";
@@ -121,8 +116,7 @@ test("a commit whose log cannot be written is never acknowledged, and the next s
 });
 
 test("a folder that does not start is named, and left as it is", async () => {
-  const store = await emptyStore({ embedded: true });
-  onTestFinished(store.remove);
+  const store = await storeForTest({ embedded: true });
   const control = join(store.dataDir, "database/global/pg_control");
   fs.writeFileSync(control, "damaged");
   const { code, stderr } = await runCommand(["export", `${control}.jsonl`, "--data", store.dataDir]).ended;

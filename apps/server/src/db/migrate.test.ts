@@ -1,11 +1,11 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { generateDrizzleJson, generateMigration } from "drizzle-kit/api";
 import { is, sql, Table } from "drizzle-orm";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { MIGRATIONS_DIR } from "../resources";
-import { emptyStore } from "../testing/database";
+import { storeForTest } from "../testing/database";
 import { expectFrozenReplies, frozenStore } from "../testing/frozen";
-import { startServer } from "../testing/server";
+import { serverForTest } from "../testing/server";
 import { openDatabase } from "./database";
 import { FORMAT, migrate } from "./migrate";
 import * as schema from "./schema";
@@ -13,8 +13,7 @@ import * as schema from "./schema";
 const formats = Array.from({ length: FORMAT }, (_, index) => index + 1);
 
 test.each(formats)("a database in format %i opens whole", async (format) => {
-  const server = await startServer({ store: await frozenStore(format) });
-  onTestFinished(server.close);
+  const server = await serverForTest({ store: await frozenStore(format) });
   await expectFrozenReplies(server, format);
   if (format < FORMAT) return;
   for (const table of schema.TABLES) expect(await server.db.read.$count(table)).toBeGreaterThan(0);
@@ -25,8 +24,7 @@ test("no table is left off the list that a backup follows", () => {
 });
 
 test("a database from a newer version is refused, and left as it is", async () => {
-  const store = await emptyStore();
-  onTestFinished(store.remove);
+  const store = await storeForTest();
   const db = await openDatabase(store);
   await db.write(async (tx) => {
     await tx.execute(sql`insert into formats values (999)`);

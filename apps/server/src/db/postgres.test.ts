@@ -1,17 +1,11 @@
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
-import { emptyStore, POSTGRES_URL } from "../testing/database";
+import { POSTGRES_URL, storeForTest } from "../testing/database";
 import { reportBody } from "../testing/reports";
-import { startServer } from "../testing/server";
+import { serverForTest } from "../testing/server";
 import { openDatabase } from "./database";
 import { readSite } from "./revision";
-
-async function started(options) {
-  const server = await startServer(options);
-  onTestFinished(server.close);
-  return server;
-}
 
 /** A relay to the database, which can be cut. */
 async function relayTo(databaseUrl) {
@@ -47,16 +41,16 @@ async function relayTo(databaseUrl) {
 
 describe.skipIf(!POSTGRES_URL)("on PostgreSQL", () => {
   test("servers that start at once migrate once and share one key", async () => {
-    const store = await emptyStore();
+    const store = await storeForTest();
     const databases = await Promise.all([1, 2, 3, 4].map(() => openDatabase(store)));
-    onTestFinished(() => Promise.all(databases.map((db) => db.close())).finally(store.remove));
+    onTestFinished(() => Promise.all(databases.map((db) => db.close())));
     const sites = await Promise.all(databases.map((db) => readSite(db.read)));
     expect(new Set(sites.map(({ signingKey }) => signingKey)).size).toBe(1);
   });
 
   test("a poller misses none of 1,000 reports from eight writers on four servers", async () => {
-    const first = await started();
-    const servers = [first, ...(await Promise.all([1, 2, 3].map(() => started({ beside: first }))))];
+    const first = await serverForTest();
+    const servers = [first, ...(await Promise.all([1, 2, 3].map(() => serverForTest({ beside: first }))))];
     const canyon = await first.addCanyon(await first.signIn());
     const posted = [];
     let writing = true;
@@ -86,9 +80,9 @@ describe.skipIf(!POSTGRES_URL)("on PostgreSQL", () => {
   }, 300_000);
 
   test("a lost database gives 503s, and the server recovers by itself", async () => {
-    const direct = await started();
+    const direct = await serverForTest();
     const relay = await relayTo(direct.store.databaseUrl);
-    const server = await started({ beside: direct, settings: { DATABASE_URL: relay.url } });
+    const server = await serverForTest({ beside: direct, settings: { DATABASE_URL: relay.url } });
     const as = await server.signIn();
     const canyon = await server.addCanyon(as);
     const path = `/canyons/${canyon.id}`;

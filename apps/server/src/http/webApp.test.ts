@@ -1,12 +1,11 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { brotliCompressSync, brotliDecompressSync } from "node:zlib";
-import { afterAll, expect, test } from "vitest";
-import { removeFolder, temporaryFolder } from "../testing/database";
+import { expect, test } from "vitest";
+import { folderForFile } from "../testing/folders";
 import { serverForFile } from "../testing/server";
 
-const root = await temporaryFolder();
-afterAll(() => removeFolder(root));
+const root = await folderForFile();
 const files = {
   "secret.txt": "outside",
   "web/index.html": "<p>app</p>",

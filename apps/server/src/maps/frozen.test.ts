@@ -2,16 +2,17 @@ import { hash } from "node:crypto";
 import { cp } from "node:fs/promises";
 import { gunzipSync } from "node:zlib";
 import { expect, test } from "vitest";
+import { folderForTest } from "../testing/folders";
 import { archiveName } from "./cutting/cut";
 import { tilesIn } from "./grid";
 import { featuresOf, readArchive } from "./testing/read";
-import { tempFolder, testMaps } from "./testing/sources";
+import { testMaps } from "./testing/sources";
 import { decodeHeights } from "./tiles/terrarium";
 
 const AREA = [5.98, 45.084, 5.981, 45.085];
 
 test("a version 1 cache serves its package and its tiles whole, with its sources gone", async () => {
-  const cacheDir = await tempFolder();
+  const cacheDir = await folderForTest();
   await cp(new URL("frozen/cache-v1", import.meta.url), cacheDir, { recursive: true });
   const maps = await testMaps({ basemap: "gone-basemap.pmtiles", terrain: "gone-terrain.pmtiles", cacheDir });
 

@@ -2,11 +2,12 @@ import { hash } from "node:crypto";
 import { readdir } from "node:fs/promises";
 import { join } from "node:path";
 import { canyonBbox, packageManifestSchema } from "@canyon-topo/core";
-import { expect, onTestFinished, test } from "vitest";
-import { startServer } from "../testing/server";
+import { expect, test } from "vitest";
+import { folderForTest } from "../testing/folders";
+import { serverForTest } from "../testing/server";
 import { whenCut } from "./testing/download";
 import { afterReads, rangeHost } from "./testing/rangeHost";
-import { basemapBytes, tempFolder } from "./testing/sources";
+import { basemapBytes } from "./testing/sources";
 
 const start = { lat: 45.09, lng: 5.975 };
 const end = { lat: 45.088, lng: 5.979 };
@@ -18,15 +19,9 @@ const ON_THE_CONE = {
   tracks: [{ segment: "descent", points: [start, end] }],
 };
 
-async function serverWith(options) {
-  const server = await startServer(options);
-  onTestFinished(() => server.close());
-  return server;
-}
-
 async function published({ fault = () => undefined, changes = {} } = {}) {
   const host = Object.assign(await rangeHost(await basemapBytes()), { fault });
-  const server = await serverWith({ settings: { BASEMAP: host.url } });
+  const server = await serverForTest({ settings: { BASEMAP: host.url } });
   const author = await server.signIn();
   const canyon = await server.addCanyon(author, { ...ON_THE_CONE, ...changes });
   return { host, server, author, canyon, url: `/canyons/${canyon.id}/package` };
@@ -72,8 +67,8 @@ test("an edit keeps the files unless it moves the canyon", async () => {
 test("a second server with its own cache serves a file that the first one named", async () => {
   const { host, server, url } = await published();
   const [file] = (await whenCut(server, url)).body.files;
-  const beside = { ...server, store: { ...server.store, dataDir: await tempFolder() } };
-  const second = await serverWith({ settings: { BASEMAP: host.url }, beside });
+  const beside = { ...server, store: { ...server.store, dataDir: await folderForTest() } };
+  const second = await serverForTest({ settings: { BASEMAP: host.url }, beside });
   expect(hash("sha256", (await whenCut(second, file.url)).bytes)).toBe(file.sha256);
 });
 
@@ -101,7 +96,7 @@ test("a draft's package is its author's alone, and needs a place", async () => {
 });
 
 test("with both sources off a package has no files", async () => {
-  const server = await serverWith({});
+  const server = await serverForTest();
   const { id } = await server.addCanyon(await server.signIn());
   expect(await server.ok("GET", `/canyons/${id}/package`)).toMatchObject({ sizeBytes: 0, files: [] });
 });

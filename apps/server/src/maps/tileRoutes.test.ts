@@ -1,7 +1,7 @@
 import { gunzipSync } from "node:zlib";
 import { tileSourcesSchema } from "@canyon-topo/core";
-import { expect, onTestFinished, test } from "vitest";
-import { startServer } from "../testing/server";
+import { expect, test } from "vitest";
+import { serverForTest } from "../testing/server";
 import { rangeHost } from "./testing/rangeHost";
 import { featuresOf } from "./testing/read";
 import { basemapBytes, coneHeight, TIP, terrainBytes } from "./testing/sources";
@@ -9,15 +9,9 @@ import { decodeHeights } from "./tiles/terrarium";
 
 const VECTOR = "/tiles/vector/15/16928/11776";
 
-async function serverWith(settings) {
-  const server = await startServer({ settings });
-  onTestFinished(() => server.close());
-  return server;
-}
-
 test("tiles hold the basemap with contours, and heights to the metre", async () => {
   const [basemap, terrain] = [await rangeHost(await basemapBytes()), await rangeHost(await terrainBytes())];
-  const { call, ok } = await serverWith({ BASEMAP: basemap.url, TERRAIN: terrain.url });
+  const { call, ok } = await serverForTest({ settings: { BASEMAP: basemap.url, TERRAIN: terrain.url } });
 
   const vector = await call("GET", VECTOR, { headers: { "accept-encoding": "br, gzip" } });
   expect(vector.headers).toMatchObject({
@@ -60,7 +54,7 @@ test("tiles hold the basemap with contours, and heights to the metre", async () 
 
 test("a source that fails is a 503, logged once and without its URL; one that stalls holds up nothing else", async () => {
   const host = await rangeHost(await basemapBytes());
-  const { call, ok, logs } = await serverWith({ BASEMAP: host.url });
+  const { call, ok, logs } = await serverForTest({ settings: { BASEMAP: host.url } });
   host.fault = () => "error";
   for (const _attempt of [1, 2]) {
     expect(await call("GET", VECTOR)).toMatchObject({
@@ -81,7 +75,7 @@ test("a source that fails is a 503, logged once and without its URL; one that st
 });
 
 test("with both sources off there are no tiles, and every glyph range still answers", async () => {
-  const { call, ok } = await serverWith({});
+  const { call, ok } = await serverForTest();
   expect(await ok("GET", "/tiles")).toEqual({ version: 1, vector: null, terrain: null, attribution: "" });
   expect((await call("GET", VECTOR)).status).toBe(204);
 

@@ -1,21 +1,19 @@
 import { hash, randomUUID } from "node:crypto";
 import { cpSync, existsSync, readFileSync } from "node:fs";
-import { mkdtemp, rename, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { rename } from "node:fs/promises";
 import { join } from "node:path";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import pg from "pg";
+import { onTestFinished } from "vitest";
 import { openDatabase } from "../db/database";
 import * as schema from "../db/schema";
 import { MIGRATIONS_DIR } from "../resources";
+import { removeFolder, temporaryFolder } from "./folders";
 
 /** Set, the tests run on this PostgreSQL, each in a database of its own. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-export const temporaryFolder = () => mkdtemp(join(tmpdir(), "canyon-topo-test-"));
-export const removeFolder = (folder) => rm(folder, { recursive: true, force: true, maxRetries: 3 });
-
-export async function onPostgres(statement, url = POSTGRES_URL) {
+async function onPostgres(statement, url = POSTGRES_URL) {
   const client = new pg.Client(url);
   await client.connect();
   return client.query(statement).finally(() => client.end());
@@ -56,4 +54,19 @@ export async function emptyStore({ embedded = !POSTGRES_URL } = {}) {
   const databaseUrl = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
   const remove = () => Promise.all([onPostgres(`drop database ${name} with (force)`), removeFolder(dataDir)]);
   return { dataDir, databaseUrl, remove };
+}
+
+/** The same, removed when the test ends. */
+export async function storeForTest(options) {
+  const store = await emptyStore(options);
+  onTestFinished(store.remove);
+  return store;
+}
+
+/** An open, empty database and its store, for one test. */
+export async function databaseForTest(options) {
+  const store = await storeForTest(options);
+  const db = await openDatabase(store);
+  onTestFinished(db.close);
+  return { db, store };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { canyonBody } from "@canyon-topo/core/testing/canyons";
-import { afterAll, expect } from "vitest";
+import { afterAll, expect, onTestFinished } from "vitest";
 import { buildApp } from "../app";
 import { readConfig } from "../config";
 import { openDatabase } from "../db/database";
@@ -14,7 +14,7 @@ export const OFFLINE = { BASEMAP: "off", TERRAIN: "off", WEATHER_URL: "off" };
  * The whole server on a real, empty database, in development mode unless `dev` is false. `settings` are
  * environment variables. With `beside`, it is a second server on that one's database.
  */
-export async function startServer({ settings = {}, dev = true, beside, webDir, store: given } = {}) {
+async function startServer({ settings = {}, dev = true, beside, webDir, store: given } = {}) {
   const store = given ?? beside?.store ?? (await emptyStore());
   const env = {
     ...OFFLINE,
@@ -88,5 +88,11 @@ export async function startServer({ settings = {}, dev = true, beside, webDir, s
 export async function serverForFile(options) {
   const server = await startServer(options);
   afterAll(() => server.close());
+  return server;
+}
+
+export async function serverForTest(options) {
+  const server = await startServer(options);
+  onTestFinished(server.close);
   return server;
 }

@@ -2,13 +2,13 @@ import { randomUUID } from "node:crypto";
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { canyonBody } from "@canyon-topo/core/testing/canyons";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { readSite } from "../db/revision";
 import { canyons, users } from "../db/schema";
 import { tell } from "../http/refusal";
 import { translators } from "../messages";
 import { POSTGRES_URL } from "../testing/database";
-import { serverForFile, startServer } from "../testing/server";
+import { serverForFile, serverForTest } from "../testing/server";
 import { exportCanyons } from "./export";
 import { importCanyons } from "./import";
 
@@ -97,8 +97,7 @@ test("a file saved on Windows is imported with its ids and statuses, and a secon
 
 test("an export holds what the API gives, and imports into another server as the same canyons", async () => {
   await importFile(asLines(Array.from({ length: 120 }, () => document())));
-  const other = await startServer();
-  onTestFinished(other.close);
+  const other = await serverForTest();
   async function exported({ db, store }) {
     const path = join(store.dataDir, "canyons.jsonl");
     await exportCanyons(db, path, () => {});
@@ -118,8 +117,7 @@ test("an export holds what the API gives, and imports into another server as the
 test.skipIf(!POSTGRES_URL)(
   "a server goes on writing during an import, and a phone in sync misses nothing",
   async () => {
-    const command = await startServer({ beside: server });
-    onTestFinished(command.close);
+    const command = await serverForTest({ beside: server });
     const [slow, quick] = [document(), document()];
     const authorEmail = "newcomer@example.test";
     const meanwhile = {};

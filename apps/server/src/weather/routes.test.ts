@@ -1,6 +1,6 @@
 import { HOUR_MS } from "@canyon-topo/core/weather";
 import { afterAll, beforeEach, expect, test, vi } from "vitest";
-import { serverForFile, startServer } from "../testing/server";
+import { serverForFile, serverForTest } from "../testing/server";
 import { answer, refuse, startWeatherHost } from "./testing/weatherHost";
 
 const HOURS = {
@@ -96,9 +96,8 @@ test("a stalled source holds up nothing else, and is given up on", async () => {
 
 test("there is no rain for a draft with no start, nor with the source off", async () => {
   expect((await rainAt(await newCanyon(null))).body).toEqual({ version: 1, rain: null });
-  const off = await startServer({ beside: server });
+  const off = await serverForTest({ beside: server });
   const { id } = await newCanyon();
   expect(await off.ok("GET", `/canyons/${id}/rain`, { as: author })).toEqual({ version: 1, rain: null });
-  await off.close();
   expect(host.calls).toEqual([]);
 });

@@ -1,10 +1,11 @@
 import { readdir, readFile, rm, stat, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { expect, test } from "vitest";
+import { folderForTest } from "../../testing/folders";
 import { tileName, tilesIn } from "../grid";
 import { afterReads, rangeHost } from "../testing/rangeHost";
 import { featuresOf, readArchive } from "../testing/read";
-import { AREA, basemapBytes, tempFolder, terrainBytes, testMaps } from "../testing/sources";
+import { AREA, basemapBytes, terrainBytes, testMaps } from "../testing/sources";
 import { archiveName } from "./cut";
 
 const PATIENT_MS = 100_000;
@@ -29,7 +30,7 @@ async function hosted(options = {}, hostOptions = {}) {
 }
 
 test("a server that reads files and one that reads URLs cut the same bytes", async () => {
-  const folder = await tempFolder();
+  const folder = await folderForTest();
   const [files, urls] = [{}, {}];
   for (const [name, bytes] of Object.entries({
     basemap: await basemapBytes(),

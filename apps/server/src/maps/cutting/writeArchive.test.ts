@@ -3,15 +3,15 @@ import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { Compression, TileType } from "pmtiles";
 import { expect, test } from "vitest";
+import { folderForTest } from "../../testing/folders";
 import { tileName, tilesIn } from "../grid";
 import { readArchive } from "../testing/read";
-import { tempFolder } from "../testing/sources";
 import { writeArchive } from "./writeArchive";
 
 const bbox = [-70.6, -33.5, -70.5, -33.4];
 
 async function written(content) {
-  const path = join(await tempFolder(), "out.pmtiles");
+  const path = join(await folderForTest(), "out.pmtiles");
   const full = { kind: "terrain", bbox, minZoom: 10, maxZoom: 13, metadata: { name: "Río" }, ...content };
   const result = await writeArchive(path, full);
   const bytes = await readFile(path);
@@ -73,7 +73,7 @@ test("thousands of tiles go into leaves, so that the root stays in the first 16 
 });
 
 test("one tile that fails fails the archive and leaves no file", async () => {
-  const folder = await tempFolder();
+  const folder = await folderForTest();
   const tile = async ({ z }) => (z === 12 ? Promise.reject(new Error("gone")) : Buffer.from("tile"));
   const content = { kind: "terrain", bbox, minZoom: 10, maxZoom: 13, metadata: {}, tile };
   await expect(writeArchive(join(folder, "out"), content)).rejects.toThrow("gone");

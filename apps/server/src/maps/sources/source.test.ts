@@ -1,9 +1,10 @@
 import { rename, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { expect, test } from "vitest";
+import { folderForTest } from "../../testing/folders";
 import { rangeHost } from "../testing/rangeHost";
 import { featuresOf } from "../testing/read";
-import { basemapBytes, tempFolder, terrainBytes } from "../testing/sources";
+import { basemapBytes, terrainBytes } from "../testing/sources";
 import { rangeReader } from "./ranges";
 import { createSource } from "./source";
 
@@ -13,7 +14,7 @@ const sourceAt = (location, name = "BASEMAP", timeoutMs = 60_000) =>
 const placeIn = async (archive) => featuresOf(await archive.tile(TILE))[0].properties;
 
 async function fileOf(bytes) {
-  const path = join(await tempFolder(), "my map.pmtiles");
+  const path = join(await folderForTest(), "my map.pmtiles");
   await writeFile(path, bytes);
   return path;
 }

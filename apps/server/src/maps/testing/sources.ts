@@ -1,10 +1,10 @@
-import { mkdtemp, readFile, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
 import { fromGeojsonVt } from "@maplibre/vt-pbf";
 import sharp from "sharp";
 import { onTestFinished } from "vitest";
+import { folderForTest } from "../../testing/folders";
 import { writeArchive } from "../cutting/writeArchive";
 import { tileName } from "../grid";
 import { createMaps } from "../maps";
@@ -12,7 +12,7 @@ import { createMaps } from "../maps";
 /** A cone whose tip is on the corner of four z12 tiles, at 45.089 N 5.977 E, so that its contours cross their seams. */
 export const TIP = { x: 2116, y: 1472, heightM: 2003.3 };
 const DROP_M_PER_TILE = 1500;
-export const COVERED = [5.9, 45.04, 6.05, 45.14];
+const COVERED = [5.9, 45.04, 6.05, 45.14];
 export const AREA = [5.97, 45.085, 5.983, 45.093];
 
 /** The true height at a place given in tiles of zoom `z`. */
@@ -21,14 +21,8 @@ export function coneHeight(z, x, y) {
   return Math.max(0, TIP.heightM - DROP_M_PER_TILE * Math.hypot(x * scale - TIP.x, y * scale - TIP.y));
 }
 
-export async function tempFolder() {
-  const folder = await mkdtemp(join(tmpdir(), "maps-"));
-  onTestFinished(() => rm(folder, { recursive: true, force: true, maxRetries: 5 }));
-  return folder;
-}
-
-export async function archiveBytes(content) {
-  const path = join(await tempFolder(), "archive.pmtiles");
+async function archiveBytes(content) {
+  const path = join(await folderForTest(), "archive.pmtiles");
   await writeArchive(path, {
     kind: "vector",
     bbox: COVERED,
@@ -82,7 +76,7 @@ export function terrainBytes(content) {
 
 export async function testMaps(options) {
   const warnings = [];
-  const cacheDir = options.cacheDir ?? (await tempFolder());
+  const cacheDir = options.cacheDir ?? (await folderForTest());
   const maps = createMaps({
     basemap: null,
     terrain: null,

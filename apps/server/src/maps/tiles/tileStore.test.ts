@@ -2,9 +2,10 @@ import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
 import { expect, test } from "vitest";
+import { folderForTest } from "../../testing/folders";
 import { rangeHost } from "../testing/rangeHost";
 import { featuresOf } from "../testing/read";
-import { basemapBytes, tempFolder, terrainBytes, testMaps } from "../testing/sources";
+import { basemapBytes, terrainBytes, testMaps } from "../testing/sources";
 
 const TILE = { z: 15, x: 16_928, y: 11_776 };
 const NEXT_TILE = { ...TILE, x: TILE.x + 1 };
@@ -65,7 +66,7 @@ test("a damaged height tile is a failure of the terrain", async () => {
 });
 
 test("tiles are served when the cache cannot be written", async () => {
-  const cacheDir = join(await tempFolder(), "a file");
+  const cacheDir = join(await folderForTest(), "a file");
   await writeFile(cacheDir, "");
   const maps = await testMaps({ basemap: (await rangeHost(await basemapBytes())).url, cacheDir });
   expect(editionOf(await maps.tile("vector", TILE))).toBe("first");
