@@ -2,7 +2,9 @@ import { randomUUID } from "node:crypto";
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { canyonBody } from "@canyon-topo/core/testing/canyons";
-import { expect, test } from "vitest";
+import { sql } from "drizzle-orm";
+import pg from "pg";
+import { expect, onTestFinished, test } from "vitest";
 import { readSite } from "../db/revision";
 import { canyons, users } from "../db/schema";
 import { tell } from "../http/refusal";
@@ -141,3 +143,21 @@ test.skipIf(!POSTGRES_URL)(
     expect(await server.db.read.$count(users)).toBe(people + 1);
   },
 );
+
+// On PostgreSQL, autovacuum could count them at the same moment.
+test.skipIf(POSTGRES_URL)("an import leaves the database knowing how many canyons it holds", async () => {
+  await importFile(asLines([document()]));
+  const { rows } = await server.db.read.execute(
+    sql`select reltuples from pg_class where relname = 'canyons'`,
+  );
+  expect(rows).toEqual([{ reltuples: await server.db.read.$count(canyons) }]);
+});
+
+test.skipIf(!POSTGRES_URL)("an import succeeds while a table is being vacuumed", async () => {
+  const operator = new pg.Client(server.store.databaseUrl);
+  await operator.connect();
+  onTestFinished(() => operator.end());
+  // The lock that a vacuum holds.
+  await operator.query("begin; lock table photos in share update exclusive mode");
+  expect(await importFile(asLines([document()]))).toEqual({ bad: {}, added: 1, unchanged: 0 });
+});

@@ -27,10 +27,7 @@ const HEADROOM = 1_000_000;
  * Adds all the file's canyons or, if a line is bad, none. Those that are already stored as they are stay. However
  * long the file, the servers' own writes wait for a few statements only.
  */
-export async function importCanyons(
-  db: Database,
-  job: Import,
-): Promise<{ added: number; unchanged: number }> {
+export function importCanyons(db: Database, job: Import): Promise<{ added: number; unchanged: number }> {
   let badLines = 0;
   let unchanged = 0;
   const onBadLine: OnBadLine = (line, refusal) => {
@@ -54,16 +51,15 @@ export async function importCanyons(
     }
     if (badLines > 0) throw new Error(`Nothing was imported. Bad lines: ${badLines}`);
     if (staged.ids.length + unchanged === 0) throw new Error(`${job.path} holds no canyon`);
+    await updateStatistics(tx);
     return staged;
   }
 
-  const added = await db.longWrite(stage, async (tx, staged) => {
+  return db.longWrite(stage, async (tx, staged) => {
     await settleAuthor(tx, staged.author, job.authorEmail);
     await settleRevisions(tx, staged);
-    return staged.ids.length;
+    return { added: staged.ids.length, unchanged };
   });
-  await updateStatistics(db.read);
-  return { added, unchanged };
 }
 
 async function newcomersIn(tx: Queries, batch: Document[], onBadLine: OnBadLine): Promise<Newcomer[]> {
