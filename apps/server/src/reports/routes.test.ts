@@ -215,3 +215,19 @@ test("a report that arrives after it was forestalled is not published", async ()
   });
   expect(byOther.status).toBe(403);
 });
+
+test("a report that is deleted while it is being read is found or gone, and no failure", async () => {
+  const canyon = await server.addCanyon(as);
+  const statuses = new Set();
+  for (let round = 0; round < 5; round++) {
+    const path = pathOf(await server.addReport(as, canyon));
+    async function readUntilGone() {
+      for (let status = 200; status === 200; statuses.add(status)) {
+        await new Promise(setImmediate);
+        ({ status } = await server.call("GET", path));
+      }
+    }
+    await Promise.all([...Array.from({ length: 8 }, readUntilGone), server.ok("DELETE", path, { as })]);
+  }
+  expect([200, 410]).toEqual(expect.arrayContaining([...statuses]));
+});

@@ -63,7 +63,10 @@ export function reportRoutes(app: Api, { db, sessions, now }: Services): void {
       // Before the report, so that it is never older than it says.
       const canyon = await findCanyonState(db.read, params.id);
       await checkVisible(db.read, params, await sessions.viewerOf(request));
-      return { ...(await replyWith(db.read, params.reportId)), version: canyon?.revision ?? 0 };
+      const [report] = await readReports(db.read, { where: eq(reports.id, params.reportId) });
+      // It was deleted since the check.
+      if (!report) throw refuse("gone", "posting.deleted");
+      return { ...report, version: canyon?.revision ?? 0 };
     },
   );
 
