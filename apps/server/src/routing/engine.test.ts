@@ -58,7 +58,7 @@ describe.skipIf(noEngine)("a drive on the frozen graph", async () => {
 describe.skipIf(noEngine)("the engine", () => {
   test("comes back after a crash, takes up a new import, and ends with the server", async () => {
     const dataDir = await frozenGraph();
-    const { drive, pids, close } = driver(dataDir);
+    const { drive, pids, warnings, close } = driver(dataDir);
     await drive();
     process.kill(pids[0], "SIGSTOP");
     const interrupted = drive();
@@ -72,7 +72,12 @@ describe.skipIf(noEngine)("the engine", () => {
       drivingSide: "left",
     });
     expect((await drive()).steps[0].name).toBe("New Road");
-    expect(pids).toHaveLength(3);
+
+    process.kill(pids[2], "SIGKILL");
+    await expectGone(pids[2]);
+    expect((await drive()).steps[0].name).toBe("New Road");
+    expect(warnings).toEqual([expect.any(String), "The routing engine ended with SIGKILL"]);
+    expect(pids).toHaveLength(4);
     await close();
     await Promise.all(pids.map(expectGone));
   });

@@ -31,7 +31,9 @@ export function createEngine({ roadsDir, log, now, patienceMs = PATIENCE_MS }: O
   function engineFor(stamp: string): Running {
     if (running?.stamp === stamp) {
       const resting = now().getTime() < (running.failedToStartAt ?? 0) + REST_MS;
-      if (resting || !running.hasEnded()) return running;
+      const death = running.death();
+      if (resting || !death) return running;
+      if (!running.failedToStartAt) log.warn({ err: death }, "routing engine ended between two routes");
     }
     void running?.end();
     const announce = (enginePid?: number): void => log.info({ enginePid }, "routing engine started");
@@ -67,6 +69,7 @@ export function createEngine({ roadsDir, log, now, patienceMs = PATIENCE_MS }: O
     } catch (error) {
       log.warn({ err: error }, "routing engine failed");
       await engine.end();
+      running = undefined;
       return "down";
     }
   }

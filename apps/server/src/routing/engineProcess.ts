@@ -10,7 +10,8 @@ export type EngineProcess = {
   ready: Promise<void>;
   /** One query at a time, once ready. */
   ask(query: object): Promise<Answer>;
-  hasEnded(): boolean;
+  /** Why it ended, once it has. */
+  death(): Error | undefined;
   end(): Promise<void>;
 };
 
@@ -56,7 +57,7 @@ export function startEngineProcess(roadsDir: string, onStart: (pid?: number) => 
       child.send(query);
       return nextMessage() as Promise<Answer>;
     },
-    hasEnded: () => death !== undefined,
+    death: () => death,
     end,
   };
 }
