@@ -24,14 +24,15 @@ export async function takeAction(
   const allowed = ACTIONS_ON[target.targetType];
   if (!allowed.includes(action))
     throw refuse("broken_rule", "moderation.wrongAction", { actions: allowed.join(", ") });
-  const found = await findTarget(tx, target, sitting.moderator);
+  const { authorId, report } = await findTarget(tx, target, sitting.moderator);
   const measure = action === "restore" ? null : reason;
   if (action === "restore") await tx.update(flags).set({ cleared: true }).where(standingOn(target));
 
   // A ban is the author's case. Their report or canyon still waits for a decision of its own.
   let decided = target;
-  if (action === "ban" || found.type === "user") decided = await setBan(tx, found.authorId, measure, sitting);
-  else if (found.type === "report") await setHidden(tx, found.report, measure);
+  if (action === "ban" || target.targetType === "user")
+    decided = await setBan(tx, authorId, measure, sitting);
+  else if (report) await setHidden(tx, report, measure);
   else await setHold(tx, target.targetId, measure, sitting);
 
   const revision = await nextRevision(tx);

@@ -14,8 +14,8 @@ export async function addFlag(
   reporter: Account,
   at: Date,
 ): Promise<void> {
-  const found = await findTarget(tx, target, reporter);
-  if (found.authorId === reporter.id) throw refuse("broken_rule", "moderation.flagOwn");
+  const { authorId, report } = await findTarget(tx, target, reporter);
+  if (authorId === reporter.id) throw refuse("broken_rule", "moderation.flagOwn");
   const added = await tx
     .insert(flags)
     .values({ ...target, reason, reporterId: reporter.id, createdAt: at })
@@ -23,14 +23,14 @@ export async function addFlag(
     .returning();
   if (added.length === 0) return;
 
-  const alreadyJudged = found.type === "report" && found.report.hiddenBy === "moderator";
+  const alreadyJudged = report?.hiddenBy === "moderator";
   if (!alreadyJudged) await openCase(tx, target);
-  if (found.type !== "report") return;
-  if (found.report.state === "published" && (await tx.$count(flags, standingOn(target))) >= FLAGS_TO_HIDE) {
+  if (!report) return;
+  if (report.state === "published" && (await tx.$count(flags, standingOn(target))) >= FLAGS_TO_HIDE) {
     await tx
       .update(reports)
       .set({ state: "hidden", hiddenBy: "flags" })
       .where(eq(reports.id, target.targetId));
   }
-  await markReportsChanged(tx, [found.report.canyonId]);
+  await markReportsChanged(tx, [report.canyonId]);
 }

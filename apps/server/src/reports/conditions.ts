@@ -3,10 +3,9 @@ import { and, eq, or, type SQL } from "drizzle-orm";
 import { markChanged } from "../canyons/changed";
 import type { Queries } from "../db/engine";
 import { canyons, IS_WARNING, reports } from "../db/schema";
-import { NEWEST_FIRST, type ReportRow } from "./read";
+import { IS_PUBLISHED, NEWEST_FIRST, type ReportRow } from "./read";
 
-const isPublished = eq(reports.state, "published");
-const isUnderReview = eq(reports.hiddenBy, "flags");
+const IS_UNDER_REVIEW = eq(reports.hiddenBy, "flags");
 
 async function newest(
   db: Queries,
@@ -34,8 +33,8 @@ export async function markReportsChanged(tx: Queries, canyonIds: readonly string
 }
 
 async function conditionsOf(tx: Queries, canyonId: string): Promise<Conditions> {
-  const [latest] = await newest(tx, canyonId, isPublished);
-  const [warning] = await newest(tx, canyonId, and(IS_WARNING, or(isPublished, isUnderReview)));
+  const [latest] = await newest(tx, canyonId, IS_PUBLISHED);
+  const [warning] = await newest(tx, canyonId, and(IS_WARNING, or(IS_PUBLISHED, IS_UNDER_REVIEW)));
   const kind = warning && (warning.state === "hidden" ? "under_review" : warningKind(warning));
   return {
     latestReportDate: latest?.visitDate ?? null,
@@ -49,7 +48,7 @@ export async function warningsUnderReview(
   db: Queries,
   canyonId: string,
 ): Promise<Pick<Report, "id" | "visitDate" | "createdAt">[]> {
-  const hidden = await newest(db, canyonId, and(IS_WARNING, isUnderReview), 20);
+  const hidden = await newest(db, canyonId, and(IS_WARNING, IS_UNDER_REVIEW), 20);
   return hidden.map(({ id, visitDate, createdAt }) => ({
     id,
     visitDate,

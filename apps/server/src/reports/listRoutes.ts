@@ -1,11 +1,8 @@
 import {
-  dateSchema,
   idSchema,
   MAX_PAGE_SIZE,
   pageQuerySchema,
   placedReportListSchema,
-  type Report,
-  refusal,
   reportListSchema,
   reportUpdatesSchema,
 } from "@canyon-topo/core";
@@ -19,42 +16,20 @@ import { canyons, photos, reports } from "../db/schema";
 import { pageOf, readCursor } from "../http/paging";
 import type { Api, Services } from "../services";
 import { warningsUnderReview } from "./conditions";
-import { lastPostedAt, NEWEST_FIRST, readPlacedReports, readReports } from "./read";
+import { momentSchema, newestPage } from "./paging";
+import { IS_PUBLISHED, lastPostedAt, readPlacedReports, readReports } from "./read";
 
-type Paging = z.infer<typeof pageQuerySchema>;
 /** What one viewer gets of a canyon's reports. */
 type View = { canyon: CanyonState; shown: SQL | undefined; version: number };
 
-// The years that both PostgreSQL and toISOString write with four digits.
-const momentSchema = z.iso
-  .datetime({ offset: true })
-  .refine((at) => at > "1000" && at < "9999", refusal("field.format.datetime"));
-const placeSchema = z.tuple([dateSchema, momentSchema, idSchema]);
-const placeOf = ({ visitDate, createdAt, id }: Report): z.infer<typeof placeSchema> => [
-  visitDate,
-  createdAt,
-  id,
-];
-
-function newestPage(where: SQL | undefined, { cursor, limit }: Paging): Parameters<typeof readReports>[1] {
-  const place = readCursor(cursor, placeSchema);
-  const older =
-    place &&
-    sql`(${reports.visitDate}, ${reports.createdAt}, ${reports.id})
-      < (${place[0]}::date, ${new Date(place[1]).toISOString()}::timestamptz, ${place[2]}::uuid)`;
-  return { where: and(where, older), orderBy: NEWEST_FIRST, limit: limit + 1 };
-}
-
 export function reportListRoutes(app: Api, { db, sessions, catalogueHead }: Services): void {
-  const isPublished = eq(reports.state, "published");
-
   /** The version is read before the reports, so that a list is never older than it says. */
   async function viewOf(request: FastifyRequest<{ Params: { id: string } }>): Promise<View> {
     const viewer = await sessions.viewerOf(request);
     const canyon = visible(await findCanyonState(db.read, request.params.id), viewer);
     return {
       canyon,
-      shown: and(eq(reports.canyonId, canyon.id), isPublished, notBlockedBy(viewer)),
+      shown: and(eq(reports.canyonId, canyon.id), IS_PUBLISHED, notBlockedBy(viewer)),
       version: Math.max(canyon.revision, viewer?.revision ?? 0),
     };
   }
@@ -74,14 +49,10 @@ export function reportListRoutes(app: Api, { db, sessions, catalogueHead }: Serv
       const { canyon, shown, version } = await viewOf(request);
       // Before the list, so that a report posted in between is announced twice rather than never.
       const updatesSince = (await lastPostedAt(db.read, canyon.id))?.toISOString() ?? null;
-      const { page, next } = pageOf(
-        await readReports(db.read, newestPage(shown, query)),
-        query.limit,
-        placeOf,
-      );
+      const page = await newestPage(db.read, readReports, shown, query);
       const underReview =
         query.cursor || !canyon.conditions.latestWarning ? [] : await warningsUnderReview(db.read, canyon.id);
-      return { version, reports: page, next, conditions: canyon.conditions, underReview, updatesSince };
+      return { version, ...page, conditions: canyon.conditions, underReview, updatesSince };
     },
   );
 
@@ -99,12 +70,7 @@ export function reportListRoutes(app: Api, { db, sessions, catalogueHead }: Serv
       const { query } = request;
       const { shown, version } = await viewOf(request);
       const illustrated = and(shown, sql`exists (select from ${photos} where report_id = ${reports.id})`);
-      const { page, next } = pageOf(
-        await readPlacedReports(db.read, newestPage(illustrated, query)),
-        query.limit,
-        placeOf,
-      );
-      return { version, reports: page, next };
+      return { version, ...(await newestPage(db.read, readPlacedReports, illustrated, query)) };
     },
   );
 
@@ -162,13 +128,8 @@ export function reportListRoutes(app: Api, { db, sessions, catalogueHead }: Serv
         .select({ id: canyons.id })
         .from(canyons)
         .where(and(inArray(canyons.id, query.canyons), eq(canyons.status, "published")));
-      const shown = and(inArray(reports.canyonId, listed), isPublished, notBlockedBy(viewer));
-      const { page, next } = pageOf(
-        await readPlacedReports(db.read, newestPage(shown, query)),
-        query.limit,
-        placeOf,
-      );
-      return { version, reports: page, next };
+      const shown = and(inArray(reports.canyonId, listed), IS_PUBLISHED, notBlockedBy(viewer));
+      return { version, ...(await newestPage(db.read, readPlacedReports, shown, query)) };
     },
   );
 }

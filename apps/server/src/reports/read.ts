@@ -6,10 +6,11 @@ import { only } from "../db/only";
 import { canyons, flags, photos, reports, users } from "../db/schema";
 import { refuse } from "../http/refusal";
 
+export const IS_PUBLISHED = eq(reports.state, "published");
 export const NEWEST_FIRST = [desc(reports.visitDate), desc(reports.createdAt), desc(reports.id)];
 
 export type ReportRow = typeof reports.$inferSelect;
-type Selection = { where: SQL | undefined; orderBy?: SQL[]; limit?: number };
+export type Selection = { where: SQL | undefined; orderBy?: SQL[]; limit?: number };
 
 /** Never a deleted one. */
 export async function readPlacedReports(
