@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { chromium } from "@playwright/test";
 
-// The shell comes first: it builds no browser window around each page, and runs the tests in two thirds of the time.
+// The shell comes first: it builds no browser window around each page, so the tests take less time.
 const NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 /** The Chromium named by CHROMIUM_PATH, else one on PATH, else the one that Playwright installed. */

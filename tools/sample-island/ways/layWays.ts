@@ -4,7 +4,7 @@ import { type Laid, smoothWays, type Way, type WayTags, withRoundabout } from ".
 import { PATH, ROAD, type Router, wayCell, waySpot } from "./router";
 
 export type Village = { name: string; spot: Spot };
-export type OutingPlan = { reach: Stream; shuttle: boolean; roadName: string; pathName: string };
+type OutingPlan = { reach: Stream; shuttle: boolean; roadName: string; pathName: string };
 /** Each from its first place to its last: car park to start, and end to car park. */
 export type Walks = { approach: Spot[]; return: Spot[] };
 

@@ -4,10 +4,10 @@ import { cellMetres, cellOf, type Field, fieldOf, sample, slopeAt, spotOf } from
 import type { Stream } from "../terrain/streams";
 
 /** Ways are laid from cell to cell of this grid, 30 m apart. */
-export const WAY_GRID = 512;
+const WAY_GRID = 512;
 
 /** Above `easyGrade` a way soon prefers a detour, which is what makes switchbacks. */
-export type Gait = { easyGrade: number; turnM: number; maxSideSlope: number };
+type Gait = { easyGrade: number; turnM: number; maxSideSlope: number };
 export const ROAD: Gait = { easyGrade: 0.075, turnM: 70, maxSideSlope: 0.75 };
 export const PATH: Gait = { easyGrade: 0.26, turnM: 14, maxSideSlope: 0.95 };
 

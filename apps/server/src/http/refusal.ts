@@ -2,7 +2,7 @@ import type { MessageValues, Translate } from "@canyon-topo/core";
 import type { ServerKey } from "../messages";
 
 /** A sentence, before the reader's language is known. */
-export type Sentence = { key: ServerKey; values?: MessageValues } | ((t: Translate<ServerKey>) => string);
+type Sentence = { key: ServerKey; values?: MessageValues } | ((t: Translate<ServerKey>) => string);
 
 export function tell(sentence: Sentence, t: Translate<ServerKey>): string {
   return typeof sentence === "function" ? sentence(t) : t(sentence.key, sentence.values);

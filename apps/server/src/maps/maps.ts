@@ -11,7 +11,7 @@ import { createTileSets, type MapSources, type TileSet } from "./tiles/tileSets"
 import { createTileStore, type TileStore } from "./tiles/tileStore";
 import { createTileWorkers } from "./tiles/workers";
 
-export type MapOptions = {
+type MapOptions = {
   /** A path or a URL. Null when it is off. */
   basemap: string | null;
   terrain: string | null;

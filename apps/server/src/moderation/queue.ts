@@ -7,7 +7,7 @@ import { readPlacedReports } from "../reports/read";
 import { readActions } from "./record";
 
 /** `rank` is its place in the view, and does not shift when others are decided. */
-export type Case = Target & { rank: number; authorId: string | null };
+type Case = Target & { rank: number; authorId: string | null };
 
 const SHOWN_REASONS = 20;
 

@@ -12,7 +12,7 @@ import { hasSamePhotos, replacePhotos } from "./photos";
 import { findReport, lastPostedAt, type ReportRow, visibleReport } from "./read";
 
 /** Who writes which report, and when. */
-export type Posting = { id: string; canyonId: string; author: Pick<Account, "id" | "role">; at: Date };
+type Posting = { id: string; canyonId: string; author: Pick<Account, "id" | "role">; at: Date };
 export type ReportContent = { observation: Observation; photos?: SentPhoto[] };
 
 export async function createReport(tx: Queries, posting: Posting, content: ReportContent): Promise<void> {

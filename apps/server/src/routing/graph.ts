@@ -16,7 +16,7 @@ const manifestSchema = z.object({
   /** The CRC-32 of each tile, by its path in the folder. */
   tiles: z.record(z.string(), z.number()),
 });
-export type Manifest = z.infer<typeof manifestSchema>;
+type Manifest = z.infer<typeof manifestSchema>;
 
 export const roadsDirOf = (dataDir: string): string => join(dataDir, "roads");
 

@@ -1,4 +1,4 @@
-export type Line = { number: number; bytes: Buffer | null };
+type Line = { number: number; bytes: Buffer | null };
 
 const NEWLINE = 0x0a;
 

@@ -2,7 +2,7 @@ import * as z from "zod";
 import { refusal, text } from "../contract/fields";
 import { doneReplySchema } from "../contract/replies";
 
-export const ROLES = ["canyoner", "moderator"] as const;
+const ROLES = ["canyoner", "moderator"] as const;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 export const nicknameSchema = text(30, 3).refine(

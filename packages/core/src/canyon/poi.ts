@@ -17,4 +17,3 @@ export const poiInputSchema = z.object({
 export type PoiInput = z.infer<typeof poiInputSchema>;
 
 export const poiSchema = poiInputSchema.extend({ id: z.string(), canyonId: z.string() });
-export type Poi = z.infer<typeof poiSchema>;

@@ -3,7 +3,7 @@ import type { Message } from "../messages/translate";
 import type { Segment } from "../track/schema";
 import { PLACES, type Place } from "./schema";
 
-export const MAX_TRACK_START_M = 500;
+const MAX_TRACK_START_M = 500;
 
 /** Where each leg must begin. */
 export const TRACK_STARTS_AT = {

@@ -49,4 +49,3 @@ export const idSchema = z.guid().toLowerCase();
 
 /** A calendar date, YYYY-MM-DD, in no time zone. */
 export const dateSchema = z.iso.date().refine((date) => date >= "1900", refusal("field.format.date"));
-export const instantSchema = z.iso.datetime();

@@ -1,8 +1,6 @@
 import { roundStep } from "../map/drawing";
-import { METRES_PER_FOOT, type Units } from "../messages/format";
+import { METRES_PER_FOOT, METRES_PER_MILE, type Units } from "../messages/format";
 import { type MapCamera, metresPerPixel } from "./view";
-
-const FEET_PER_MILE = 5280;
 
 /** The longest round distance that fits in `maxPixels`. */
 export function scaleBar(
@@ -12,8 +10,7 @@ export function scaleBar(
 ): { metres: number; pixels: number } {
   const perPixel = metresPerPixel(camera);
   const limit = perPixel * maxPixels;
-  const mile = METRES_PER_FOOT * FEET_PER_MILE;
-  const unit = units === "metric" ? 1 : limit < mile / 2 ? METRES_PER_FOOT : mile;
+  const unit = units === "metric" ? 1 : limit < METRES_PER_MILE / 2 ? METRES_PER_FOOT : METRES_PER_MILE;
   const metres = roundStep(limit / unit) * unit;
   return { metres, pixels: metres / perPixel };
 }

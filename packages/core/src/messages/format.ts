@@ -4,7 +4,7 @@ export const UNITS = ["metric", "imperial"] as const;
 export type Units = (typeof UNITS)[number];
 
 export const METRES_PER_FOOT = 0.3048;
-const METRES_PER_MILE = 1609.344;
+export const METRES_PER_MILE = 1609.344;
 const MILLIMETRES_PER_INCH = 25.4;
 
 export type Measures = {

@@ -5,7 +5,7 @@ import { idSchema, refusal, text } from "../contract/fields";
 import { pageReplySchema } from "../contract/replies";
 import { placedReportSchema } from "../report/schema";
 
-export const TARGET_TYPES = ["report", "canyon", "user"] as const;
+const TARGET_TYPES = ["report", "canyon", "user"] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
 export const MODERATION_ACTIONS = ["hide", "restore", "unpublish", "ban"] as const;
@@ -19,7 +19,7 @@ export const ACTIONS_ON: Record<TargetType, readonly ModerationAction[]> = {
 };
 
 export const FLAGS_TO_HIDE = 3;
-export const MAX_REASON_LENGTH = 500;
+const MAX_REASON_LENGTH = 500;
 
 const targetSchema = z.object({ targetType: z.enum(TARGET_TYPES), targetId: idSchema });
 export type Target = z.infer<typeof targetSchema>;
@@ -36,7 +36,7 @@ export const actionInputSchema = targetSchema
   });
 export type ActionInput = z.infer<typeof actionInputSchema>;
 
-export const actionRecordSchema = targetSchema.extend({
+const actionRecordSchema = targetSchema.extend({
   /** "edit" and "delete" are a moderator's changes to another's canyon. Their `reason` is the canyon's name. */
   action: z.enum([...MODERATION_ACTIONS, "edit", "delete"]),
   reason: z.string(),
@@ -54,7 +54,7 @@ export const actionListSchema = pageReplySchema.extend({ actions: z.array(action
 export const QUEUE_VIEWS = ["waiting", "decided"] as const;
 export type QueueView = (typeof QUEUE_VIEWS)[number];
 
-export const queueItemSchema = targetSchema.extend({
+const queueItemSchema = targetSchema.extend({
   flags: z.int(),
   /** What those who flagged it wrote, the latest twenty. */
   reasons: z.array(z.string()),

@@ -75,6 +75,9 @@ export function startDrive(alongM = 0): Drive {
   };
 }
 
+const isLostAt = (time: number, astraySince: number | null): boolean =>
+  astraySince !== null && time - astraySince >= LOST_AFTER_MS;
+
 export function reduceDrive({ line }: Road, before: Drive, fix: TimedFix): Drive {
   const { progress, nearest } = follow(line, before.progress, fix);
   if (!isUsable(nearest.offM, fix.accuracyM)) return before;
@@ -83,7 +86,7 @@ export function reduceDrive({ line }: Road, before: Drive, fix: TimedFix): Drive
   const arrived = isOnRoute ? remainingM <= (before.arrived ? WRONG_WAY_M : ARRIVAL_M) : before.arrived;
   const isAstray = !arrived && (!isOnRoute || before.furthestM - progress.alongM > WRONG_WAY_M);
   const astraySince = isAstray ? (before.astraySince ?? fix.time) : null;
-  const lost = astraySince !== null && fix.time - astraySince >= LOST_AFTER_MS;
+  const lost = isLostAt(fix.time, astraySince);
   if (!isOnRoute) return { ...before, astraySince, lost };
   // With no new route to be had, someone who went back and turned round again is on this one from there.
   const hasTurnedRound = before.lost && progress.alongM > before.progress.alongM + TURN_PASSED_M / 2;
@@ -93,8 +96,7 @@ export function reduceDrive({ line }: Road, before: Drive, fix: TimedFix): Drive
 
 /** Lets time pass for a car that has stopped off the route and gets no new fix. */
 export function tickDrive(drive: Drive, time: number): Drive {
-  const isLost = drive.astraySince !== null && time - drive.astraySince >= LOST_AFTER_MS;
-  return isLost && !drive.lost ? { ...drive, lost: true } : drive;
+  return isLostAt(time, drive.astraySince) && !drive.lost ? { ...drive, lost: true } : drive;
 }
 
 /** Asking again from the same spot would give the same route, as it does from a house far from the road. */

@@ -1,9 +1,9 @@
 import type { Message } from "../messages/translate";
 import type { Report } from "./schema";
 
-export const OLD_REPORT_DAYS = 30;
+const OLD_REPORT_DAYS = 30;
 /** How long a warning stays beside the latest report, and a water level stays in colour. */
-export const RECENT_DAYS = 7;
+const RECENT_DAYS = 7;
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;

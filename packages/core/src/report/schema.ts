@@ -9,8 +9,8 @@ export const ANCHOR_STATES = ["good", "worn", "damaged", "missing", "unknown"] a
 export type AnchorState = (typeof ANCHOR_STATES)[number];
 
 /** "pending" exists on the device only, while the report waits in the outbox. */
-export const REPORT_STATES = ["pending", "published", "hidden"] as const;
-export const HIDDEN_BY = ["flags", "moderator", "canyon_deleted"] as const;
+const REPORT_STATES = ["pending", "published", "hidden"] as const;
+const HIDDEN_BY = ["flags", "moderator", "canyon_deleted"] as const;
 
 export const MIN_REPORT_LENGTH = 10;
 export const MAX_REPORT_LENGTH = 1000;
@@ -22,7 +22,7 @@ export const MAX_PHOTO_BYTES = 1_900_000;
 export const PHOTO_SIDE_PX = 1600;
 
 /** Photos travel inside their report, so that one request stores all of it or none. */
-export const photoInputSchema = z.object({
+const photoInputSchema = z.object({
   id: idSchema,
   /** A JPEG, PNG or WebP file as base64. Left out in an edit, the stored photo with this id is kept. */
   data: z.string().optional(),
@@ -36,7 +36,6 @@ export const photoSchema = z.object({
   width: z.int(),
   height: z.int(),
 });
-export type Photo = z.infer<typeof photoSchema>;
 
 /** What the author saw. The visit date is also subject to `visitDateProblem`, which needs today's date. */
 export const observationSchema = z.object({
@@ -84,9 +83,8 @@ export const reportListSchema = pageReplySchema.extend({
   /** Where to start polling for updates. Null while the canyon has never had a report. */
   updatesSince: z.string().nullable(),
 });
-export type ReportList = z.infer<typeof reportListSchema>;
 
-export const reportEventSchema = z.object({
+const reportEventSchema = z.object({
   type: z.literal("report_published"),
   reportId: z.string(),
   canyonId: z.string(),

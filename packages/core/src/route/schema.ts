@@ -6,7 +6,7 @@ import { readPositionParam } from "../search/filter";
 /** A point further than this from any road is refused rather than moved. */
 export const MAX_ROAD_DISTANCE_M = 2000;
 
-export const ROUTE_ERROR_CODES = ["NoRoute", "NoRoadNearby", "NoRoadData"] as const;
+const ROUTE_ERROR_CODES = ["NoRoute", "NoRoadNearby", "NoRoadData"] as const;
 export type RouteErrorCode = (typeof ROUTE_ERROR_CODES)[number];
 
 const positionParamSchema = text(200)
@@ -23,7 +23,6 @@ export const routeQuerySchema = z.object({
   /** The language of the instructions. Left out, the request's own. */
   lang: z.enum(LANGUAGES).optional(),
 });
-export type RouteQuery = z.infer<typeof routeQuerySchema>;
 
 /** Longitude first, as in GeoJSON. */
 const lngLatSchema = z.tuple([z.number(), z.number()]);

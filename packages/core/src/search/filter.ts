@@ -5,7 +5,6 @@ import { type Bbox, type LatLng, latLngSchema } from "../geo/position";
 import type { CoreKey } from "../messages/translate";
 
 export const CANYON_SORTS = ["match", "distance", "report", "time", "name"] as const;
-export type CanyonSort = (typeof CANYON_SORTS)[number];
 
 /** Both ends included. */
 export type GradeRange<Grade = number> = { min: Grade; max: Grade };

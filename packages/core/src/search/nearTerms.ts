@@ -2,7 +2,7 @@ import { distance } from "fastest-levenshtein";
 
 type Found = (term: string, edits: number) => void;
 
-export type NearTerms = {
+type NearTerms = {
   add(term: string): void;
   /** Calls back, once or more, with each term that is at most one edit, or two, from the word. */
   within(word: string, most: 1 | 2, found: Found): void;

@@ -2,7 +2,7 @@
 const SHORT_START = 4;
 
 /** Lists of numbers, filed under terms. The numbers must be added in rising order. */
-export type Postings = {
+type Postings = {
   /** Returns whether the term is new. */
   add(term: string, posting: number): boolean;
   of(term: string): readonly number[] | undefined;

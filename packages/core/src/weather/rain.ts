@@ -3,7 +3,7 @@ import type { Rain } from "./schema";
 export const HOUR_MS = 3_600_000;
 /** On each side of now. */
 export const OUTLOOK_HOURS = 72;
-export const PERIOD_HOURS = 6;
+const PERIOD_HOURS = 6;
 
 /** Either a downpour or a wet day is enough to change a canyon's flow. */
 const HEAVY_RAIN = [

@@ -16,7 +16,7 @@ export const cutSchema = packageManifestSchema.pick({ reducedDetail: true, partl
 });
 export type Cut = z.infer<typeof cutSchema>;
 
-export type OpenSets = { stamp: string; opened: { set: TileSet; edition: TileEdition }[] };
+type OpenSets = { stamp: string; opened: { set: TileSet; edition: TileEdition }[] };
 
 export const archiveName = (sha256: string): string => `${sha256}.pmtiles`;
 

@@ -5,7 +5,7 @@ import { TOP_ZOOM } from "../tiles/tileSets";
 const MAX_PACKAGE_TILES = 5000;
 const FIRST_ZOOM = 10;
 
-export type PackagePlan = { zooms: Record<ArchiveKind, Zooms> | null; reducedDetail: boolean };
+type PackagePlan = { zooms: Record<ArchiveKind, Zooms> | null; reducedDetail: boolean };
 
 function fits(bbox: Bbox, ranges: Zooms[]): boolean {
   let count = 0;

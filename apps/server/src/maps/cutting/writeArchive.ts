@@ -9,7 +9,7 @@ import { type TileAddress, tilesIn, type Zooms } from "../grid";
 import { HEAD_BYTES } from "../sources/archive";
 import { directories } from "./directory";
 
-export type ArchiveContent = Zooms & {
+type ArchiveContent = Zooms & {
   kind: ArchiveKind;
   bbox: Bbox;
   metadata: Record<string, unknown>;
@@ -17,7 +17,7 @@ export type ArchiveContent = Zooms & {
   tile(address: TileAddress): Promise<Uint8Array>;
 };
 
-export type WrittenArchive = { sha256: string; sizeBytes: number; tileCount: number };
+type WrittenArchive = { sha256: string; sizeBytes: number; tileCount: number };
 
 const HEADER_BYTES = 127;
 /** Enough to hide a source's latency, and few enough that a live tile never queues behind many. */

@@ -6,7 +6,7 @@ import { type TileAddress, tileName } from "../grid";
 import type { TileEdition, TileSet } from "./tileSets";
 
 /** `data` is empty where there is no tile. */
-export type Tile = { stamp: string; data: Buffer };
+type Tile = { stamp: string; data: Buffer };
 
 export type TileStore = {
   /** The tile of exactly this edition, as a package needs it. */

@@ -7,7 +7,7 @@ import { VALHALLA_PACKAGE } from "../valhalla";
 import { type DrivingSide, settleDrivingSide } from "./drivingSide";
 import { isEngineInstalled, runTool } from "./runTool";
 
-export type RoadImport = {
+type RoadImport = {
   extract: string;
   dataDir: string;
   drivingSide?: DrivingSide;

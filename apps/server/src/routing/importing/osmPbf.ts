@@ -5,7 +5,7 @@ import { PbfWriter } from "pbf";
 type Tags = Record<string, string>;
 
 /** Each list is in rising order of id. */
-export type OsmData = {
+type OsmData = {
   nodes: ({ id: number } & LatLng)[];
   ways: { id: number; nodes: number[]; tags: Tags }[];
   /** Each is one area, enclosed by the way `outer`. */
