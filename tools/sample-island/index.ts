@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
-import { existsSync } from "node:fs";
-import { mkdir, mkdtemp, readdir, readFile, rename, rm } from "node:fs/promises";
+import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
+import { buildOnce } from "./buildOnce";
 import type { CanyonDocument } from "./guide/story";
 import type { RoadNetwork } from "./ways/network";
 
@@ -32,21 +32,8 @@ async function inputsHash(): Promise<string> {
 
 /** Takes a few seconds the first time, and reads its cache after that. Safe to call from several processes. */
 export async function sampleIsland(): Promise<SampleIsland> {
-  const cache = join(ROOT, "node_modules/.cache/sample-island");
-  const folder = join(cache, await inputsHash());
-  if (!existsSync(folder)) {
-    await mkdir(cache, { recursive: true });
-    const draft = await mkdtemp(`${folder}-`);
-    try {
-      const { generateIsland } = await import("./generate");
-      await generateIsland(draft);
-      await rename(draft, folder);
-    } catch (error) {
-      await rm(draft, { recursive: true, force: true });
-      // Another process may have finished the same island first.
-      if (!existsSync(folder)) throw error;
-    }
-  }
+  const folder = join(ROOT, "node_modules/.cache/sample-island", await inputsHash());
+  await buildOnce(folder, async (draft) => (await import("./generate")).generateIsland(draft));
   const { canyons, roads } = JSON.parse(await readFile(join(folder, "island.json"), "utf8"));
   return {
     basemap: join(folder, "basemap.pmtiles"),
