@@ -13,7 +13,7 @@ import { editable, findCanyon } from "./read";
 import { NO_CONDITIONS } from "./summary";
 
 /** Who changes which canyon, and when. */
-type Edit = { id: string; editor: Pick<Account, "id" | "role" | "nickname">; at: Date };
+export type Edit = { id: string; editor: Pick<Account, "id" | "role" | "nickname">; at: Date };
 
 export async function createCanyon(tx: Queries, edit: Edit, input: CanyonInput): Promise<Canyon> {
   const stored = await findCanyon(tx, edit.id);

@@ -1,9 +1,10 @@
 import { canyonInputSchema } from "../canyon/schema";
+import type { LatLng } from "../geo/position";
 
 /** A straight line of `count` points. */
-export function line(from, to, count = 20) {
+export function line(from: LatLng, to: LatLng, count = 20) {
   return Array.from({ length: count }, (_, index) => {
-    const along = (a, b) => Number((a + ((b - a) * index) / (count - 1)).toFixed(6));
+    const along = (a: number, b: number) => Number((a + ((b - a) * index) / (count - 1)).toFixed(6));
     return { lat: along(from.lat, to.lat), lng: along(from.lng, to.lng), ele: 900 - index };
   });
 }
