@@ -223,6 +223,10 @@ const step = fc.tuple(
   fc.noBias(fc.nat(89)),
 );
 
+const OVERTAKEN = ["write reply edit reply holdUp edit reply reply", "write holdUp remove reply"].map(
+  (story) => [story.split(" ").map((action) => [action, 1])],
+);
+
 test("whatever fails, each report ends up stored once, in its last wording, under its author's name", async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 60, size: "max" }), async (steps) => {
@@ -230,6 +234,6 @@ test("whatever fails, each report ends up stored once, in its last wording, unde
       expect(stored).toEqual(meant);
       expect(left).toEqual([]);
     }),
-    { seed: 3, numRuns: 60 },
+    { seed: 3, numRuns: 60, examples: OVERTAKEN },
   );
 }, 120_000);
