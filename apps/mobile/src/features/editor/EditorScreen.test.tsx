@@ -27,7 +27,7 @@ function open(userId, body = canyon) {
   const requests = answerRequests(({ method }) =>
     method === "GET" ? { body } : refusal(410, "gone", "Deleted"),
   );
-  useLocalSearchParams.mockReturnValue({ id: canyon.id });
+  useLocalSearchParams.mockReturnValue({ id: body.id });
   renderOnPhone(<EditorScreen />);
   return requests;
 }
@@ -82,6 +82,13 @@ test("editing in feet changes only what is typed, and the work outlives the cany
   const [draft, ...others] = Object.values(drafts.read());
   expect([draft.base, draft.content.obstacles[0].heightM, others]).toEqual([null, 30.48, []]);
   expect(router.replace).toHaveBeenCalledWith(`/edit/${draft.canyonId}?new=1`);
+});
+
+test("with a rappel of unknown height, the editor too says at least", async () => {
+  settings.update({ units: "metric" });
+  const obstacles = [...canyon.obstacles, { ...canyon.obstacles[0], id: "unmeasured", heightM: null }];
+  open(canyon.authorId, { ...canyon, id: crypto.randomUUID(), obstacles });
+  expect(await screen.findByText(/needs at least 60.m in total/, {}, { timeout: 30_000 })).toBeTruthy();
 });
 
 test("a canyon that a moderator unpublished is saved for review, and not offered a Publish that would be refused", async () => {

@@ -85,6 +85,7 @@ export const editorMessages = defineMessages(
     rope: {
       help: "Optional. The guide works out the least rope from the longest rappel.",
       byRule: "The longest rappel needs {{rope}} in total. Give a length if more is needed.",
+      atLeast: "at least {{rope}}",
       ask: "Is that one strand or the total?",
       total: "{{rope}} in total",
       strand: "One strand: 2 × {{rope}}",
@@ -386,6 +387,7 @@ export const editorMessages = defineMessages(
     rope: {
       help: "Facultatif. Le topo calcule la corde minimale d’après le plus grand rappel.",
       byRule: "Le plus grand rappel demande {{rope}} au total. Indiquez une longueur s’il en faut plus.",
+      atLeast: "au moins {{rope}}",
       ask: "Est-ce un brin ou le total ?",
       total: "{{rope}} au total",
       strand: "Un brin : 2 × {{rope}}",

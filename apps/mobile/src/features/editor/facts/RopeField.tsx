@@ -17,14 +17,17 @@ export function RopeField(): ReactElement {
   const [totalM, setTotalM] = useField("statedRopeM");
   const means = useDraft((draft) => draft.ropeMeans);
   const byRuleM = useDraft(({ content }) => canyonFigures({ ...content, statedRopeM: null }).ropeM);
+  const atLeast = useDraft(({ content }) => canyonFigures(content).ropeAtLeast);
+  const say = (metres: number): string =>
+    atLeast ? t("editor.rope.atLeast", { rope: measures.rope(metres) }) : measures.rope(metres);
   const typedM = totalM === null ? null : totalM / strands(means);
-  const shown = measures.rope(Math.max(totalM ?? 0, byRuleM ?? 0));
+  const shown = say(Math.max(totalM ?? 0, byRuleM ?? 0));
   return (
     <>
       <TypedField
         path="statedRopeM"
         label={`${t("editor.part.statedRopeM")} (${unit})`}
-        help={byRuleM ? t("editor.rope.byRule", { rope: measures.rope(byRuleM) }) : t("editor.rope.help")}
+        help={byRuleM ? t("editor.rope.byRule", { rope: say(byRuleM) }) : t("editor.rope.help")}
         spelling={length(canyonInputSchema.shape.statedRopeM)}
         value={typedM}
         onChange={(metres) => setTotalM(metres === null ? null : metres * strands(means))}
