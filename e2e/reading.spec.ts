@@ -7,6 +7,7 @@ const row = (page, name) => page.getByRole("link", { name });
 test("acceptance 1: a fresh install shows the safety notice, then No canyons yet", async ({ openApp }) => {
   const page = await openApp("/", { fresh: true });
   await expect(shown(page, "Information may be out of date")).toBeVisible();
+  await expect(page.locator("[aria-modal] [aria-hidden]:focus")).toHaveCSS("outline-width", "0px");
   await button(page, "I understand").click();
   await expect(shown(page, "No canyons yet")).toBeVisible();
   await expect(page.getByRole("link")).toHaveCount(0);

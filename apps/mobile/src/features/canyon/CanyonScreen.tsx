@@ -72,7 +72,8 @@ export function CanyonScreen(): ReactElement {
         name={(name) => t(`detail.tabs.${name}`)}
         onChange={(name) => router.setParams({ tab: name })}
       />
-      <CopyNotice canyon={canyon} view={view} />
+      {/* Conditions gives the age of its own copy, with its own Retry. */}
+      <CopyNotice canyon={canyon} view={tab === "conditions" ? { ...view, error: null } : view} />
       <Content canyon={canyon} />
     </Screen>
   );

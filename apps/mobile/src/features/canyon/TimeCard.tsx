@@ -14,10 +14,9 @@ export function TimeCard({ canyon }: { canyon: Canyon }): ReactElement {
   const noon = new Date(new Date().setHours(12));
   const sunset = canyon.start && getTimes(noon, canyon.start.lat, canyon.start.lng).sunset;
   const { palette } = useTheme();
-  const say = (minutes: number | null): string =>
-    minutes === null ? t("common.unknown") : formatDuration(minutes);
+  const total = canyon.totalMin === null ? t("overview.unknownTime.total") : formatDuration(canyon.totalMin);
   return (
-    <Card title={t("overview.totalTime")} aside={<Text variant="headlineSmall">{say(canyon.totalMin)}</Text>}>
+    <Card title={t("overview.totalTime")} aside={<Text variant="headlineSmall">{total}</Text>}>
       {canyon.totalMin ? (
         <View style={styles.bar}>
           {SEGMENTS.filter((leg) => canyon[`${leg}Min`]).map((leg) => (
@@ -29,9 +28,16 @@ export function TimeCard({ canyon }: { canyon: Canyon }): ReactElement {
         </View>
       ) : null}
       <Row style={styles.names}>
-        {SEGMENTS.map((leg) => (
-          <Muted key={leg}>{`${t(`canyon.segment.${leg}`)} ${say(canyon[`${leg}Min`])}`}</Muted>
-        ))}
+        {SEGMENTS.map((leg) => {
+          const minutes = canyon[`${leg}Min`];
+          return (
+            <Muted key={leg}>
+              {minutes === null
+                ? t(`overview.unknownTime.${leg}`)
+                : `${t(`canyon.segment.${leg}`)} ${formatDuration(minutes)}`}
+            </Muted>
+          );
+        })}
       </Row>
       {sunset && <Muted small>{t("overview.sunset", { time: dates.time(sunset.getTime()) })}</Muted>}
     </Card>

@@ -14,6 +14,7 @@ import { useWords } from "@/i18n/words";
 import { MapSurface } from "@/platform/mapView";
 import type { PressedFeature } from "@/platform/mapView.types";
 import { toast } from "@/platform/toast";
+import { TOUCH_TARGET } from "@/ui/theme";
 import { canyonLandmarks } from "./landmarks";
 import { MapControls } from "./MapControls";
 import type { MapViewProps } from "./props";
@@ -112,7 +113,7 @@ function SizedMap(props: Props & { size: Size }): ReactElement | null {
         camera={camera}
         own={own}
         credits={style.credits}
-        isTall={size.height >= 270}
+        isTall={size.height >= 270 + (pins?.length ? TOUCH_TARGET : 0)}
         onList={pins?.length ? listPins : undefined}
         onShowAll={
           landmarks.length > 0 || tracks?.length || route?.length || pins?.length ? showAll : undefined

@@ -7,6 +7,7 @@ import type { MapSurfaceHandle } from "@/platform/mapView.types";
 import { useTileSources } from "./tileSources";
 
 const WHOLE_WORLD: Bbox = [-130, -45, 150, 62];
+const AROUND_GUIDE_M = 5000;
 const WALKING_ZOOM = 15;
 
 export type Camera = {
@@ -25,7 +26,10 @@ export type Camera = {
 /** Where a map with nothing to show opens: a club's next canyon is near its others. */
 function guideExtent(): Bbox | null {
   const known = useCatalogue.getState().canyons.index.search({});
-  return bboxAround(known.flatMap(({ start }) => start ?? []));
+  return bboxAround(
+    known.flatMap(({ start }) => start ?? []),
+    AROUND_GUIDE_M,
+  );
 }
 
 /** `followed` is the position to keep in the middle, if any. */

@@ -3,12 +3,13 @@ import { mdiExitRun, mdiFormatListNumbered } from "@mdi/js";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
+import { ShortReport } from "@/features/conditions/ShortReport";
 import { useReports } from "@/features/conditions/useReports";
 import { TopoDrawing } from "@/features/topo/TopoDrawing";
 import { useWords } from "@/i18n/words";
 import { attempt } from "@/ui/attempt";
 import { Button } from "@/ui/Button";
-import { Muted, Page, readingColumn } from "@/ui/layout";
+import { Card, Muted, Page, readingColumn } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
 import { Banner } from "./Banner";
 import { describeEscapeBehind, describeEscapesAhead, type EscapeWords } from "./escapeWords";
@@ -27,12 +28,23 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
   const at = outing.mark?.index ?? 0;
   const [current, next] = [at, at + 1].map((index) => {
     const [obstacle, said] = [obstacles[index], described[index]];
-    const report = reports.find(({ obstacleId }) => obstacleId === obstacle?.id);
-    return obstacle && said && { type: obstacle.type, words: said, report };
+    return obstacle && said && { type: obstacle.type, words: said };
   });
   const escapes = describeEscapesAhead(obstacles, described, at, words);
   const behind = describeEscapeBehind(obstacles, described, at, words);
   const forbiddenLater = described.slice(at + 2).find(({ forbidden }) => forbidden)?.forbidden;
+
+  // After the escapes, which a long report must not push off a locked screen.
+  const newestReportOn = (index: number): ReactElement | undefined => {
+    const report = reports.find(({ obstacleId }) => obstacleId === obstacles[index]?.id);
+    return (
+      report && (
+        <Card title={t("navigate.descent.reported", { number: index + 1 })}>
+          <ShortReport report={report} />
+        </Card>
+      )
+    );
+  };
 
   const moveTo = (index: number): void => {
     setShowsTopo(false);
@@ -65,6 +77,7 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
           {escapes.map((exit) => exit.isHere && <EscapeFlag key={exit.where} {...exit} />)}
           {behind?.isWithinReach && <EscapeFlag {...behind} />}
           {forbiddenLater && <Flag tone="alarm" text={forbiddenLater.summary} />}
+          {newestReportOn(at)}
           {next && (
             <ObstacleCard
               {...next}
@@ -74,6 +87,7 @@ export function DescentView({ canyon, outing }: LegViewProps): ReactElement {
             />
           )}
           {escapes.map((exit) => !exit.isHere && <EscapeFlag key={exit.where} {...exit} />)}
+          {newestReportOn(at + 1)}
           <Muted small>{t("topo.banks")}</Muted>
         </Page>
       )}

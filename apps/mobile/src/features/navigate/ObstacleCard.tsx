@@ -1,10 +1,9 @@
-import type { ObstacleType, Report } from "@canyon-topo/core";
+import type { ObstacleType } from "@canyon-topo/core";
 import { OBSTACLE_ICONS, type ObstacleWords } from "@canyon-topo/core/topo";
 import { mdiAlert, mdiCancel } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { ShortReport } from "@/features/conditions/ShortReport";
 import { Icon } from "@/ui/Icon";
 import { Card, Muted } from "@/ui/layout";
 import { type Tone, useTheme } from "@/ui/theme";
@@ -12,14 +11,12 @@ import { type Tone, useTheme } from "@/ui/theme";
 type Props = {
   type: ObstacleType;
   words: ObstacleWords;
-  /** The newest about this obstacle: an anchor may have gone since the topo was drawn. */
-  report?: Report;
   /** Set on the one that comes next. */
   caption?: string;
 };
 
 /** Read at arm's length, through spray. */
-export function ObstacleCard({ type, words, report, caption }: Props): ReactElement {
+export function ObstacleCard({ type, words, caption }: Props): ReactElement {
   const { palette } = useTheme();
   const { title, details, forbidden, hazards, caution, note, escape: exit } = words;
   const size = caption ? styles.next : styles.now;
@@ -40,7 +37,6 @@ export function ObstacleCard({ type, words, report, caption }: Props): ReactElem
       {hazards.length > 0 && <Flag tone="danger" text={hazards.join(" · ")} />}
       {caution && <Flag tone="caution" text={caution} />}
       {note && <Text style={caption ? styles.nextNote : styles.nextDetail}>{note}</Text>}
-      {report && <ShortReport report={report} />}
     </Card>
   );
 }

@@ -97,6 +97,7 @@ export const navigateMessages = defineMessages(
     descent: {
       count: "Obstacle {{number}} of {{total}}",
       following: "Then no. {{number}}",
+      reported: "Reported at no. {{number}}",
       next: "Next",
       back: "Back",
       showTopo: "Whole topo",
@@ -211,6 +212,7 @@ export const navigateMessages = defineMessages(
     descent: {
       count: "Obstacle {{number}} sur {{total}}",
       following: "Puis le n° {{number}}",
+      reported: "Observé au n° {{number}}",
       next: "Suivant",
       back: "Précédent",
       showTopo: "Tout le topo",

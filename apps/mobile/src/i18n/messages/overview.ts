@@ -3,6 +3,12 @@ import { defineMessages } from "@canyon-topo/core";
 export const overviewMessages = defineMessages(
   {
     totalTime: "Total time",
+    unknownTime: {
+      total: "Unknown",
+      approach: "Approach unknown",
+      descent: "Descent unknown",
+      return: "Return unknown",
+    },
     sunset: "Sunset today at {{time}}, by your clock. A gorge gets dark earlier.",
     nearby: "Nearby, as a plan B",
     longestRappel: "Longest rappel",
@@ -49,6 +55,12 @@ export const overviewMessages = defineMessages(
   },
   {
     totalTime: "Durée totale",
+    unknownTime: {
+      total: "Inconnue",
+      approach: "Approche inconnue",
+      descent: "Descente inconnue",
+      return: "Retour inconnu",
+    },
     sunset: "Coucher du soleil à {{time}}, à votre heure. Une gorge s’assombrit plus tôt.",
     nearby: "À proximité, en plan B",
     longestRappel: "Rappel max.",
