@@ -3,6 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { router, useLocalSearchParams } from "expo-router";
 import { session } from "@/api/session";
+import { locate } from "@/features/map/locate";
 import { settings } from "@/storage/settings";
 import { canyonDocument } from "@/testing/canyons";
 import { answerRequests, refusal } from "@/testing/network";
@@ -15,6 +16,7 @@ jest.mock("expo-router", () => ({
   useLocalSearchParams: jest.fn(),
   useFocusEffect: jest.fn(),
 }));
+jest.mock("@/features/map/locate");
 
 const canyon = canyonDocument();
 async function press(text) {
@@ -47,6 +49,29 @@ test("a French notebook is recognised, and what it leaves unread is not offered 
   expect(screen.getByLabelText("Notebook")).toHaveDisplayValue("?? beau saut de 8 m");
   await press("Clear");
   expect(screen.getByLabelText("Notebook")).toHaveDisplayValue("");
+  await act(() => discardDraft({ canyonId: canyon.id, ownerId: canyon.authorId }));
+});
+
+test("a slow fix fills its field, unless a position was typed meanwhile", async () => {
+  open(canyon.authorId);
+  await press("Places");
+  const field = () => screen.getByDisplayValue(/^45/);
+  async function locateStart(meanwhile) {
+    let arrive = null;
+    locate.mockReturnValueOnce(
+      new Promise((resolve) => {
+        arrive = resolve;
+      }),
+    );
+    await act(async () => void fireEvent.press(screen.getAllByText("My position")[1]));
+    await act(async () => meanwhile());
+    await act(async () => arrive({ lat: 45, lng: 6, accuracyM: 9 }));
+  }
+  const start = () => Object.values(drafts.read())[0].content.start;
+  await locateStart(() => {});
+  expect(start()).toEqual({ lat: 45, lng: 6 });
+  await locateStart(() => fireEvent.changeText(field(), "45.5, 6.5"));
+  expect(start()).toEqual({ lat: 45.5, lng: 6.5 });
   await act(() => discardDraft({ canyonId: canyon.id, ownerId: canyon.authorId }));
 });
 

@@ -1,6 +1,6 @@
 import type { LatLng } from "@canyon-topo/core";
 import { mdiCrosshairsGps, mdiMapMarkerOutline } from "@mdi/js";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { locate } from "@/features/map/locate";
 import { useWords } from "@/i18n/words";
@@ -37,6 +37,10 @@ export function PositionField({ onAim, children, help, ...field }: Props): React
     null,
   );
   const { path, label, value, onChange } = field;
+  const shown = useRef(value);
+  useEffect(() => {
+    shown.current = value;
+  }, [value]);
 
   function place(found: LatLng): LatLng {
     const position = roundedPosition(found);
@@ -47,8 +51,11 @@ export function PositionField({ onAim, children, help, ...field }: Props): React
 
   async function placeHere(): Promise<void> {
     setLocated("waiting");
+    const [asked, typed] = [value, editor.draft().unread[path]];
     const fix = await locate();
-    setLocated(fix && { position: place(fix), accuracyM: fix.accuracyM });
+    // In a gorge a fix can be slow, and must not replace what was entered meanwhile.
+    const isWanted = fix && shown.current === asked && editor.draft().unread[path] === typed;
+    setLocated(isWanted ? { position: place(fix), accuracyM: fix.accuracyM } : null);
   }
 
   const accuracy =
