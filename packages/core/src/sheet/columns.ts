@@ -7,12 +7,14 @@ export type Block<Row> = Row[][];
 export type Galley<Row> = {
   rows: readonly Row[];
   columns: number;
-  zoom: number /** The lines above and below the columns. */;
+  zoom: number;
+  /** The lines above and below the columns. */
   frame: number;
 };
 export type Pages<Row> = {
   blocks: Block<Row>[];
-  sides: number /** Left blank on the last side. */;
+  sides: number;
+  /** Left blank on the last side. */
   spare: number;
 };
 
@@ -52,8 +54,8 @@ function balance<Row extends Sized>(rows: readonly Row[], columns: number): Bloc
 }
 
 /**
- * Sets the topo after the text, and after the legend if that comes first. It stays in one piece when it fits under the text or on a side of its
- * own, since nobody wants to turn a sheet over on a rope.
+ * Sets the topo after the text, and after the legend if that comes first. It stays in one piece when it fits under
+ * the text or on a side of its own, since nobody wants to turn a sheet over on a rope.
  */
 export function paginate<Row extends Sized>(
   { rows, columns, zoom, frame }: Galley<Row>,

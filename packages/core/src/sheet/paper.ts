@@ -1,6 +1,6 @@
 /** In CSS pixels, inside 8 mm margins: A4's width and Letter's height, so that one layout prints on both. */
 export const PAGE = { width: 732, height: 990 };
-export const GUTTER = 13;
+const GUTTER = 13;
 /** The height of a section's title. */
 export const HEADING = 28;
 export const LINE_HEIGHT = 1.19;

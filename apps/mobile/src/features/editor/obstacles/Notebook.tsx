@@ -36,7 +36,11 @@ export function useNotebookReading(): Reading {
 
 const StillTopo = memo(TopoDrawing);
 
-type Props = { actions: ListActions<DraftObstacle> /** Draws its own preview. */; drawn: boolean };
+type Props = {
+  actions: ListActions<DraftObstacle>;
+  /** Draws its own preview. */
+  drawn: boolean;
+};
 
 /** Shorthand, typed or pasted. What cannot be read stays in the box when the rest is added. */
 export function Notebook({ actions, drawn }: Props): ReactElement {

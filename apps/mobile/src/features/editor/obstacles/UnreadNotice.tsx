@@ -6,7 +6,11 @@ import { Muted } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { useEditor, useSettledDraft } from "../draft/useDraft";
 
-type Props = { unread: readonly string[] /** How many obstacles were read beside it. */; readCount: number };
+type Props = {
+  unread: readonly string[];
+  /** How many obstacles were read beside it. */
+  readCount: number;
+};
 
 /** What the notebook holds that was not understood, and the way out that fits. */
 export function UnreadNotice({ unread, readCount }: Props): ReactElement {

@@ -1,4 +1,4 @@
-import { bboxAround, MAX_POIS } from "@canyon-topo/core";
+import { bboxAround } from "@canyon-topo/core";
 import type { GpxTrack } from "@canyon-topo/core/gpx";
 import {
   cleanRecording,
@@ -27,7 +27,7 @@ export function beginCutting(track: GpxTrack, content: Content): Cutting {
     ...proposeCuts(recording, { start: content.start ?? marked.start, end: content.end ?? marked.end }),
     // What the author typed is replaced only when they ask.
     taken: SUGGESTIONS.filter((group) => SUGGESTED[group].every((field) => content[field] === null)),
-    waypoints: waypointPois(track.waypoints).slice(0, MAX_POIS).map(identified),
+    waypoints: waypointPois(track.waypoints).map(identified),
     takenWaypoints: [],
   };
 }
