@@ -28,6 +28,24 @@ test("heights and numbers read as they were typed", () => {
   expect(descriptionHtml("2. two\n7. seven")).toContain('<li value="7">seven');
 });
 
+test.each([
+  "2*30 m or 2*40 m",
+  "[R3]: 25m",
+  "[R4](25m)",
+  "[Rescue](tel:0450531689)",
+  "```R5\n25m\n```",
+  "| No | Height |\n|-|-|\n| R6 | 25m | no anchor |",
+  `${"| a ".repeat(11)}|\n${"|-".repeat(11)}|`,
+])("%j prints as it was typed, since formatting would hide part of it", (source) => {
+  expect(descriptionHtml(source)).toContain(source);
+  expect(descriptionHtml(`- *See*\n\n${source.replace(/^/gm, "  ")}`)).toContain(source);
+});
+
+test("an ordinary table is one, with its cells read like any text", () => {
+  expect(descriptionHtml("| a | b |\n|-|-|\n| 2*3 or 2*4 | x \\| y |")).toContain("<td>2*3 or 2*4</td>");
+});
+
 test("absurd nesting still prints its text", () => {
+  expect(descriptionHtml(`${">".repeat(40)} deep`).match(/<blockquote>/g)).toHaveLength(9);
   expect(descriptionHtml(`${">".repeat(20_000)} deep`)).toContain("deep");
 });

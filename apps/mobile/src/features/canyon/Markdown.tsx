@@ -1,5 +1,6 @@
+import { readDescription } from "@canyon-topo/core/description";
 import { decode } from "html-entities";
-import { lexer, type MarkedToken, type Token, type Tokens } from "marked";
+import type { MarkedToken, Token, Tokens } from "marked";
 import { Fragment, type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
 import { Text as Span, StyleSheet, View } from "react-native";
 import { Divider, Text } from "react-native-paper";
@@ -9,43 +10,23 @@ import { useTheme } from "@/ui/theme";
 /** More than a screenful, though the blank lines between blocks count too. */
 const FIRST_BLOCKS = 30;
 
-/** A description as native text. Raw HTML stays text, an image gives its caption, and only http(s) links open. */
+/** A description as native text, in which an image gives its caption. */
 export function Markdown({ source }: { source: string }): ReactElement {
-  const content = useMemo(() => {
-    try {
-      // People end lines with Enter, and expect to see them so.
-      return each(lexer(source, { gfm: true, breaks: true }), block);
-    } catch {
-      // Thousands of nested quotes or lists overflow the stack.
-      return [
-        <Text key="source" variant="bodyLarge">
-          {source}
-        </Text>,
-      ];
-    }
-  }, [source]);
+  const content = useMemo(() => each(readDescription(source), block), [source]);
   // The top shows at once. The rest, and any change, is drawn without holding up a tap or a key.
   const shown = useDeferredValue(content, content.slice(0, FIRST_BLOCKS));
   return <View style={styles.blocks}>{shown}</View>;
 }
 
-type Draw = (token: MarkedToken, depth: number) => ReactNode;
+type Draw = (token: MarkedToken) => ReactNode;
 
-/** Deeper than this there is no width left to indent, and native views overflow their stack. */
-const MAX_DEPTH = 8;
-
-function each(tokens: Token[], draw: Draw, depth = 0): ReactNode[] {
-  return tokens.map((token, index) => (
-    <Fragment key={index}>
-      {depth > MAX_DEPTH ? <Text>{token.raw}</Text> : draw(token as MarkedToken, depth + 1)}
-    </Fragment>
-  ));
+function each(tokens: Token[], draw: Draw): ReactNode[] {
+  return tokens.map((token, index) => <Fragment key={index}>{draw(token as MarkedToken)}</Fragment>);
 }
 
-function block(token: MarkedToken, depth: number): ReactNode {
+function block(token: MarkedToken): ReactNode {
   switch (token.type) {
     case "space":
-    case "def":
       return null;
     case "hr":
       return <Divider />;
@@ -61,39 +42,34 @@ function block(token: MarkedToken, depth: number): ReactNode {
         </Text>
       );
     case "blockquote":
-      return <Quote>{each(token.tokens, block, depth)}</Quote>;
+      return <Quote>{each(token.tokens, block)}</Quote>;
     case "list":
-      return <List list={token} depth={depth} />;
+      return <List list={token} />;
     case "table":
       return <Table table={token} />;
     default:
       return (
         <Text selectable variant="bodyLarge">
-          {inline(token, 0)}
+          {inline(token)}
         </Text>
       );
   }
 }
 
-function inline(token: MarkedToken, depth: number): ReactNode {
+function inline(token: MarkedToken): ReactNode {
   switch (token.type) {
     case "br":
       return "\n";
     case "paragraph":
     case "text":
-      return token.tokens ? each(token.tokens, inline, depth) : decode(token.text, { scope: "strict" });
+      return token.tokens ? each(token.tokens, inline) : decode(token.text, { scope: "strict" });
     case "strong":
     case "em":
-      // "2*30 m or 2*40 m" is a product, and must not read as 230 m.
-      if (/^\*\d.*\d\*$/s.test(token.raw)) return token.raw;
-      return <Span style={styles[token.type]}>{each(token.tokens, inline, depth)}</Span>;
+      return <Span style={styles[token.type]}>{each(token.tokens, inline)}</Span>;
     case "del":
-      // "~10 m, then ~20 m" means roughly, and must not strike a height out.
-      if (!token.raw.startsWith("~~")) return token.raw;
-      return <Span style={styles.del}>{each(token.tokens, inline, depth)}</Span>;
+      return <Span style={styles.del}>{each(token.tokens, inline)}</Span>;
     case "link":
-      if (!/^https?:\/\//i.test(token.href)) return each(token.tokens, inline, depth);
-      return <Link href={token.href}>{each(token.tokens, inline, depth)}</Link>;
+      return <Link href={token.href}>{each(token.tokens, inline)}</Link>;
     case "image":
     case "escape":
     case "code":
@@ -119,12 +95,12 @@ function Quote({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function List({ list, depth }: { list: Tokens.List; depth: number }): ReactElement {
+function List({ list }: { list: Tokens.List }): ReactElement {
   // The number as it was typed, since "4." may name the fourth obstacle.
   const item: Draw = (token) => (
     <View role="listitem" style={styles.item}>
       <Text variant="bodyLarge">{list.ordered ? token.raw.match(/\d+[.)]/)?.[0] : "•"}</Text>
-      <View style={styles.cell}>{each((token as Tokens.ListItem).tokens, block, depth)}</View>
+      <View style={styles.cell}>{each((token as Tokens.ListItem).tokens, block)}</View>
     </View>
   );
   return (
