@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   backdrop: { outlineStyle: "solid", outlineWidth: 0 },
   wideStage: { justifyContent: "center" },
   sheet: { width: "100%", maxWidth: 560, flexShrink: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
-  tall: { flex: 1 },
+  tall: { flex: 1, overflow: "hidden" },
   wideSheet: { borderRadius: 24, marginBottom: 24 },
   header: {
     flexDirection: "row",

@@ -23,7 +23,7 @@ import { useSearchResults } from "./useSearchResults";
 import { recallWhereabouts, useWhereabouts } from "./whereabouts";
 
 /** No row is shorter, and the bars above and below the list take the room of one. */
-const ROW_HEIGHT = 124;
+const ROW_HEIGHT = 122;
 
 export function SearchScreen(): ReactElement {
   const hasNothing = useCatalogue(({ canyons, mark }) => canyons.index.size === 0 && !mark);
