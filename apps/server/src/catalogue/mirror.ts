@@ -37,5 +37,5 @@ export function createMirror(db: Queries): (head: CatalogueHead) => Promise<Cata
     return index;
   }
 
-  return (head) => inTurn(catchUp, head);
+  return async (head) => (head === reached && inTurn.activeCount === 0 ? index : inTurn(catchUp, head));
 }

@@ -54,7 +54,7 @@ export function writeGpx(outing: GpxOuting, t: Translate): string {
     point("wpt", position, element("name", name) + element("sym", SYMBOLS[kind]));
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
-    '<gpx version="1.1" creator="Canyoning Topo Guide" xmlns="http://www.topografix.com/GPX/1/1">',
+    '<gpx version="1.1" creator="Canyon Topo" xmlns="http://www.topografix.com/GPX/1/1">',
     `<metadata>${element("name", outing.name)}</metadata>`,
     ...PLACES.flatMap((place) => {
       const position = outing[place];
