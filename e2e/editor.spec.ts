@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { line, places } from "@canyon-topo/core/testing/canyons";
-import { choice, field, gpxFile, group, newCanyonPath, publish, uploadLeg } from "./support/editor";
-import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
+import { field, gpxFile, group, newCanyonPath, publish, uploadLeg } from "./support/editor";
+import { button, choice, expect, goOffline, openTab, shown, test } from "./support/fixtures";
 import { tapMapAt } from "./support/map";
 import { MODERATOR } from "./support/server";
 

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import sharp from "sharp";
-import { button, expect, openTab, shown, test } from "./support/fixtures";
-import { addReport, choose, conditionsOf, fillReport, reportsOn, sendReport } from "./support/reports";
+import { button, choice, expect, openTab, shown, test } from "./support/fixtures";
+import { addReport, conditionsOf, fillReport, reportsOn, sendReport } from "./support/reports";
 import { MODERATOR } from "./support/server";
 
 const TEXT = "Brown water over every anchor.";
@@ -126,7 +126,7 @@ test.describe(() => {
     await inSheet(page, "Close");
 
     await button(page, "Delete my account").click();
-    await choose(page, "Leave them unsigned");
+    await choice(page, "Leave them unsigned").click();
     await inSheet(page, "Delete for good");
     await expect(shown(page, "You are not signed in")).toBeVisible();
     expect(await server.call("GET", `/canyons/${canyon.id}`)).toMatchObject({ authorNickname: null });

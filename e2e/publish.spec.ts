@@ -3,7 +3,6 @@ import { join } from "node:path";
 import { line, places } from "@canyon-topo/core/testing/canyons";
 import { DAYS, simulateDay } from "@canyon-topo/core/testing/days";
 import {
-  choice,
   chooseFile,
   field,
   gpxFile,
@@ -13,7 +12,7 @@ import {
   typePlaces,
   uploadLeg,
 } from "./support/editor";
-import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
+import { button, choice, expect, goOffline, openTab, shown, test } from "./support/fixtures";
 import { drawn } from "./support/map";
 
 test("acceptance 2: a canyon with an obstacle, four points and a descent track is published", async ({

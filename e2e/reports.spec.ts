@@ -1,16 +1,8 @@
 import sharp from "sharp";
 import { storedFiles } from "./support/device";
-import { button, expect, goOffline, openTab, shown, test } from "./support/fixtures";
+import { button, choice, expect, goOffline, openTab, shown, test } from "./support/fixtures";
 import { downloadWithoutMap } from "./support/library";
-import {
-  addReport,
-  choose,
-  conditionsOf,
-  daysAgo,
-  fillReport,
-  reportsOn,
-  sendReport,
-} from "./support/reports";
+import { addReport, conditionsOf, daysAgo, fillReport, reportsOn, sendReport } from "./support/reports";
 import { MODERATOR } from "./support/server";
 
 const TEXT = "A tree lies across the last rappel.";
@@ -41,7 +33,7 @@ test("acceptance 7: a report written offline is pending, then published, and ann
 
   await openTab(writer, "Conditions");
   await fillReport(writer, TEXT);
-  await choose(writer, "Worn");
+  await choice(writer, "Worn").click();
   await button(writer, "Pick from the topo").click();
   await button(writer, /Rappel 28 m/).click();
   // As a camera saves it: on its side, with a note of which way is up.
@@ -116,7 +108,7 @@ test("acceptance 12: a future visit date is refused, and the report is not saved
   await sendReport(page);
   await button(page, "Actions on the report by author").click();
   await button(page, "Edit").click();
-  await choose(page, "Low");
+  await choice(page, "Low").click();
   await sendReport(page);
   await expect
     .poll(() => reportsOn(server, canyon))
@@ -253,14 +245,14 @@ test("a form that is left keeps its words and photos, for its writer alone", asy
   await expect(page.getByLabel("What did you find?")).toHaveValue(TEXT);
   const otherTab = await page.context().newPage();
   await otherTab.goto(`/report/${canyon.id}`);
-  await choose(otherTab, "Dry");
+  await choice(otherTab, "Dry").click();
   await page.evaluate(() => {
     window.setItem = Storage.prototype.setItem;
     Storage.prototype.setItem = () => {
       throw new DOMException("Full", "QuotaExceededError");
     };
   });
-  await choose(page, "Low");
+  await choice(page, "Low").click();
   await expect(shown(page, "not saved on this device")).toBeVisible();
   await page.evaluate(() => {
     Storage.prototype.setItem = window.setItem;

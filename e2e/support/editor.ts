@@ -4,7 +4,6 @@ import { button, expect } from "./fixtures";
 export const newCanyonPath = (id = randomUUID()) => `/edit/${id}?new=1`;
 export const field = (page, name) => page.getByRole("textbox", { name, exact: true });
 export const group = (page, name) => page.getByRole("group", { name, exact: true });
-export const choice = (page, name) => page.getByRole("radio", { name, exact: true });
 
 /** A GPX file for the file chooser. `times` are in milliseconds. */
 export function gpxFile(points, { times = [], waypoints = [] } = {}) {
@@ -26,7 +25,7 @@ export async function chooseFile(opener, file) {
 export const uploadLeg = (page, leg, file) =>
   chooseFile(button(group(page, `${leg} track`), "GPX file"), file);
 
-export const PLACE_LABELS = {
+const PLACE_LABELS = {
   departureParking: "Departure car park",
   start: "Start",
   end: "End",

@@ -61,4 +61,5 @@ export async function goOffline(page) {
 /** Screens further back in the stack stay in the page, hidden. */
 export const shown = (page, text, options) => page.getByText(text, options).filter({ visible: true });
 export const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
+export const choice = (page, name) => page.getByRole("radio", { name, exact: true });
 export const openTab = (page, name) => page.getByRole("tab", { name, exact: true }).click();

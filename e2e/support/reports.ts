@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { button, shown } from "./fixtures";
+import { button, choice, shown } from "./fixtures";
 
 /** A calendar date where the tests run, which is also where their browsers are. */
 export function daysAgo(days) {
@@ -23,12 +23,10 @@ export const addReport = (server, { token }, canyon, changes = {}) =>
 export const reportsOn = async (server, canyon) =>
   (await server.call("GET", `/canyons/${canyon.id}/reports`)).reports;
 
-export const choose = (page, name) => page.getByRole("radio", { name, exact: true }).click();
-
 /** From the Conditions tab, fills in a new report without sending it. */
 export async function fillReport(page, text, water = "High") {
   await button(page, "Write a report").click();
-  await choose(page, water);
+  await choice(page, water).click();
   await page.getByLabel("What did you find?").fill(text);
 }
 

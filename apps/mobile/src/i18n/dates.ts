@@ -15,6 +15,8 @@ export type Dates = {
   weekday(instant: number): string;
 };
 
+export const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
+
 /** The calendar date where the device is, as YYYY-MM-DD. */
 export function today(now = new Date()): string {
   return new Date(now.getTime() - now.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);

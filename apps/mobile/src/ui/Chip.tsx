@@ -3,8 +3,7 @@ import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { Icon } from "./Icon";
-import { Muted } from "./layout";
-import { FieldError, FieldLabel } from "./TextField";
+import { FieldLabel, FieldNote } from "./TextField";
 import { TOUCH_TARGET, useTheme } from "./theme";
 
 type ChipProps = {
@@ -87,7 +86,7 @@ export function Choices<Value extends string | number | boolean>(props: ChoicesP
           />
         ))}
       </View>
-      {error ? <FieldError>{error}</FieldError> : help ? <Muted small>{help}</Muted> : null}
+      <FieldNote error={error} help={help} />
     </View>
   );
 }

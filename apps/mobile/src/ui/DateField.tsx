@@ -4,8 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useWords } from "@/i18n/words";
 import { DateInput } from "@/platform/DateInput";
 import { IconButton } from "./Button";
-import { Muted } from "./layout";
-import { FieldError, FieldLabel } from "./TextField";
+import { FieldLabel, FieldNote } from "./TextField";
 import { useTheme } from "./theme";
 
 type Props = {
@@ -48,7 +47,7 @@ export function DateField({ optional, help, error, ...input }: Props): ReactElem
           <IconButton icon={mdiClose} label={t("common.date.clear")} onPress={() => onChange("")} />
         ) : null}
       </View>
-      {error ? <FieldError>{error}</FieldError> : help ? <Muted small>{help}</Muted> : null}
+      <FieldNote error={error} help={help} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { mdiClose } from "@mdi/js";
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/i18n/words";
@@ -8,7 +8,8 @@ import { Overlay } from "@/platform/Overlay";
 import { Button, IconButton } from "./Button";
 import { FormScroll } from "./FormScroll";
 import { Row } from "./layout";
-import { useTheme, WIDE_SCREEN } from "./theme";
+import { useTheme } from "./theme";
+import { useIsWide } from "./useIsWide";
 
 type Props = {
   title: string;
@@ -25,7 +26,7 @@ export function Sheet({ title, onClose, footer, holdsList, children }: Props): R
   const { t } = useWords();
   const { palette, colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isWide = useWindowDimensions().width >= WIDE_SCREEN;
+  const isWide = useIsWide();
   return (
     <Overlay label={title} onBack={onClose}>
       <KeyboardAvoidingView

@@ -42,7 +42,7 @@ export function TextField({ label, help, error, style, ...input }: Props): React
         ]}
         {...input}
       />
-      {error ? <FieldError>{error}</FieldError> : help ? <Muted small>{help}</Muted> : null}
+      <FieldNote error={error} help={help} />
     </View>
   );
 }
@@ -58,6 +58,12 @@ export function FieldError({ children }: { children: string }): ReactElement {
       {children}
     </Text>
   );
+}
+
+/** What stands under a field: its error, or else its help. */
+export function FieldNote({ error, help }: { error?: string; help?: string }): ReactElement | null {
+  if (error) return <FieldError>{error}</FieldError>;
+  return help ? <Muted small>{help}</Muted> : null;
 }
 
 const styles = StyleSheet.create({

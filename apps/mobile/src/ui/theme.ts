@@ -143,5 +143,3 @@ export const useTheme = (): Theme => usePaperTheme<Theme>();
 export const TOUCH_TARGET = 48;
 /** Lines longer than this are hard to read on a laptop. */
 export const READING_WIDTH = 760;
-/** From this width a screen may put two panes side by side. */
-export const WIDE_SCREEN = 900;

@@ -15,7 +15,7 @@ import { useWords, type Words } from "@/i18n/words";
 import { Icon } from "@/ui/Icon";
 import { Card } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
-import { describeCheck, isRegulated } from "./access";
+import { describeAccessNote, isRegulated } from "./access";
 
 /** An icon and a sentence. */
 type Fact = [string, string];
@@ -54,7 +54,7 @@ function closedFact({ closedPeriod }: Canyon, { t, dates }: Words): Fact | null 
 /** A restriction has a notice of its own, at the top. */
 function accessFact(canyon: Canyon, words: Words): Fact | null {
   if (isRegulated(canyon) || (canyon.access === "unknown" && !canyon.accessNote)) return null;
-  return [mdiGavel, [canyon.accessNote, describeCheck(canyon, words)].filter(Boolean).join("\n")];
+  return [mdiGavel, describeAccessNote(canyon, words)];
 }
 
 function waterFact({ catchmentKm2, damUpstream }: Canyon, { t, measures }: Words): Fact | null {

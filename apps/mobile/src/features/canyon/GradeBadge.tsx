@@ -9,6 +9,10 @@ export type Grade = Pick<Canyon, "vertical" | "aquatic" | "commitment">;
 export const GRADE_AXES = ["vertical", "aquatic", "commitment"] as const;
 export const GRADE_PREFIX = { vertical: "v", aquatic: "a", commitment: "" };
 
+/** "v4", or "v?" when it is not known. */
+export const gradeCode = (grade: Grade, axis: keyof Grade): string =>
+  GRADE_PREFIX[axis] + (grade[axis] ?? "?");
+
 /** The difficulty code, such as v4 a3 III. */
 export function GradeBadge({ grade, large }: { grade: Grade; large?: boolean }): ReactElement {
   const { palette } = useTheme();
@@ -20,7 +24,7 @@ export function GradeBadge({ grade, large }: { grade: Grade; large?: boolean }):
           variant={large ? "titleLarge" : "titleSmall"}
           style={[large ? styles.largeCell : styles.cell, { backgroundColor: palette.grade[axis] }]}
         >
-          {GRADE_PREFIX[axis] + (grade[axis] ?? "?")}
+          {gradeCode(grade, axis)}
         </Text>
       ))}
     </View>

@@ -8,7 +8,7 @@ import { Icon } from "@/ui/Icon";
 import { Heading, Muted, Row } from "@/ui/layout";
 import { Sheet } from "@/ui/Sheet";
 import { TOUCH_TARGET, useTheme } from "@/ui/theme";
-import { GRADE_AXES, GRADE_PREFIX, type Grade, GradeBadge } from "./GradeBadge";
+import { GRADE_AXES, type Grade, GradeBadge, gradeCode } from "./GradeBadge";
 
 /** The line of help for one axis of a grade. */
 export function gradeHelpKey(grade: Grade, axis: keyof Grade): AppKey {
@@ -37,7 +37,7 @@ export function GradeHelp({ grade }: { grade: Grade }): ReactElement {
         <Sheet title={t("grades.title")} onClose={() => setOpen(false)}>
           {GRADE_AXES.map((axis) => (
             <View key={axis} style={[styles.axis, { backgroundColor: palette.grade[axis] }]}>
-              <Heading>{`${GRADE_PREFIX[axis]}${grade[axis] ?? "?"} · ${t(`grades.scale.${axis}`)}`}</Heading>
+              <Heading>{`${gradeCode(grade, axis)} · ${t(`grades.scale.${axis}`)}`}</Heading>
               <Text variant="bodyLarge">{t(gradeHelpKey(grade, axis))}</Text>
             </View>
           ))}

@@ -8,6 +8,8 @@ import type { Tone } from "@/ui/theme";
 
 type Access = Pick<CanyonSummary, "access" | "closedPeriod" | "accessCheckedOn">;
 
+type NotedAccess = Access & { accessNote: string | null };
+
 const TONES: Record<AccessToday["state"], Tone> = {
   unknown: "neutral",
   open: "good",
@@ -33,20 +35,26 @@ export function describeCheck({ accessCheckedOn }: Access, { t, dates }: Words):
     : t("overview.neverChecked");
 }
 
+/** The author's note, over the day on which it was checked. */
+export function describeAccessNote(canyon: NotedAccess, words: Words): string {
+  return [canyon.accessNote, describeCheck(canyon, words)].filter(Boolean).join("\n");
+}
+
 export function AccessTag({ canyon }: { canyon: Access }): ReactElement {
   const access = accessOn(canyon, today());
   return <Tag tone={TONES[access.state]} label={nameOf(access, useWords())} />;
 }
 
 /** Shows only when entry is restricted or forbidden today. */
-export function AccessNotice({
-  canyon,
-}: {
-  canyon: Access & { accessNote: string | null };
-}): ReactElement | null {
+export function AccessNotice({ canyon }: { canyon: NotedAccess }): ReactElement | null {
   const words = useWords();
   if (!isRegulated(canyon)) return null;
   const access = accessOn(canyon, today());
-  const text = [canyon.accessNote, describeCheck(canyon, words)].filter(Boolean).join("\n");
-  return <Notice tone={TONES[access.state]} title={nameOf(access, words)} text={text} />;
+  return (
+    <Notice
+      tone={TONES[access.state]}
+      title={nameOf(access, words)}
+      text={describeAccessNote(canyon, words)}
+    />
+  );
 }

@@ -7,9 +7,9 @@ import { ListItem } from "@/ui/ListItem";
 import { Card } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { useTheme } from "@/ui/theme";
+import { useIsWide } from "@/ui/useIsWide";
 import { type Target, type Task, tasksBefore } from "./draft/checklist";
 import { useSettledDraft } from "./draft/useDraft";
-import { useIsWide } from "./Panes";
 
 type Props = { onTask(target: Target): void };
 

@@ -1,12 +1,11 @@
 import { mdiUndo } from "@mdi/js";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
-import { useTheme, WIDE_SCREEN } from "@/ui/theme";
-
-export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_SCREEN;
+import { useTheme } from "@/ui/theme";
+import { useIsWide } from "@/ui/useIsWide";
 
 /** The form, and on a laptop what it makes beside it. A phone shows the form alone. */
 export function Panes({ children, beside }: { children: ReactNode; beside: ReactNode }): ReactElement {

@@ -1,6 +1,6 @@
 import { type Bbox, bboxAround, type Canyon, canyonBbox } from "@canyon-topo/core";
 import { type ReactElement, useCallback, useMemo, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { CatalogueStatus } from "@/features/catalogue/CatalogueStatus";
 import { useCatalogue } from "@/features/catalogue/catalogue";
 import { FilterBar } from "@/features/search/FilterBar";
@@ -8,13 +8,13 @@ import { useSearchResults } from "@/features/search/useSearchResults";
 import { useWords } from "@/i18n/words";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
-import { WIDE_SCREEN } from "@/ui/theme";
+import { useIsWide } from "@/ui/useIsWide";
 import { MapView } from "./MapView";
 import { PinSheet } from "./PinSheet";
 
 export function MapScreen(): ReactElement {
   const { t } = useWords();
-  const isWide = useWindowDimensions().width >= WIDE_SCREEN;
+  const isWide = useIsWide();
   const results = useSearchResults();
   const isWhole = useCatalogue(({ mark }) => mark !== null);
   const hasAny = useCatalogue(({ canyons }) => canyons.index.size > 0);

@@ -4,7 +4,8 @@ import { type ReactElement, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useWords } from "@/i18n/words";
 import { Muted } from "@/ui/layout";
-import { useTheme, WIDE_SCREEN } from "@/ui/theme";
+import { useTheme } from "@/ui/theme";
+import { useIsWide } from "@/ui/useIsWide";
 import { Legend } from "./Legend";
 import { MapView } from "./MapView";
 import { ProfileChart } from "./ProfileChart";
@@ -14,7 +15,7 @@ export function MapTab({ canyon }: { canyon: Canyon }): ReactElement {
   const { t } = useWords();
   const { palette } = useTheme();
   const screen = useWindowDimensions();
-  const isWide = screen.width >= WIDE_SCREEN;
+  const isWide = useIsWide();
   const profile = useMemo(() => elevationProfile(canyon.tracks), [canyon.tracks]);
   const [picked, setPicked] = useState<ProfilePoint | null>(null);
   const marks = useMemo((): Mark[] => (picked ? [{ position: picked, kind: "target" }] : []), [picked]);

@@ -1,4 +1,5 @@
 import type { LatLng, Route } from "@canyon-topo/core";
+import { METRES_PER_FOOT } from "@canyon-topo/core";
 import {
   type Asked,
   createRoad,
@@ -23,7 +24,7 @@ const QUICK_ANSWER_MS = 1000;
 
 /** Rounded as a passenger would say it: a figure that changes at every fix cannot be read at the wheel. */
 export function roundedDistance(metres: number, { measures, units }: Words): string {
-  const stepM = (metres < 300 ? 10 : 50) * (units === "metric" ? 1 : 0.3048 * 5);
+  const stepM = (metres < 300 ? 10 : 50) * (units === "metric" ? 1 : 5 * METRES_PER_FOOT);
   return measures.distance(Math.round(metres / stepM) * stepM);
 }
 

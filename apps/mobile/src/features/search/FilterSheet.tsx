@@ -1,5 +1,6 @@
 import { COMMITMENTS, formatDuration, GRADES, type GradeRange, METRES_PER_FOOT } from "@canyon-topo/core";
 import type { ReactElement } from "react";
+import { MONTHS } from "@/i18n/dates";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Choices } from "@/ui/Chip";
@@ -15,7 +16,6 @@ const ROPES = {
   metric: [20, 30, 40, 50, 60, 80, 100, 120],
   imperial: [75, 100, 150, 200, 300, 400].map((feet) => Math.round(feet * METRES_PER_FOOT * 100) / 100),
 };
-const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 const ONLY = ["oneCar", ...SWITCHES] as const;
 const SORTS = ["match", "distance", "report", "time"] as const;
 

@@ -1,13 +1,10 @@
-import { foldedWords } from "@canyon-topo/core";
-import { type ReactElement, useMemo, useState } from "react";
-import { useCatalogue } from "@/features/catalogue/catalogue";
+import { type ReactElement, useState } from "react";
+import { useRegions } from "@/features/catalogue/useRegions";
 import { useWords } from "@/i18n/words";
 import { Choices } from "@/ui/Chip";
 import { TextField } from "@/ui/TextField";
 
 const MOST_SHOWN = 8;
-
-const folded = (text: string): string => foldedWords(text).join(" ");
 
 export function RegionFilter({
   region,
@@ -17,20 +14,14 @@ export function RegionFilter({
   onPress(region: string): void;
 }): ReactElement | null {
   const { t } = useWords();
-  const canyons = useCatalogue((catalogue) => catalogue.canyons);
-  const regions = useMemo(
-    () => canyons.index.regions().map((name) => ({ name, key: folded(name) })),
-    [canyons],
-  );
   const [typed, setTyped] = useState("");
-  if (regions.length === 0) return null;
+  const { total, matches } = useRegions(typed);
+  if (total === 0) return null;
 
-  const wanted = folded(typed);
-  const matches = regions.filter(({ key }) => key.includes(wanted)).slice(0, MOST_SHOWN);
-  const options = [...new Set([...(region ? [region] : []), ...matches.map(({ name }) => name)])];
+  const options = [...new Set([...(region ? [region] : []), ...matches.slice(0, MOST_SHOWN)])];
   return (
     <>
-      {regions.length > MOST_SHOWN && (
+      {total > MOST_SHOWN && (
         <TextField label={t("search.findRegion")} value={typed} onChangeText={setTyped} autoCorrect={false} />
       )}
       <Choices

@@ -16,9 +16,10 @@ import { ListItem } from "@/ui/ListItem";
 import { readingColumn } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
 import { Empty, Failed, Loading } from "@/ui/states";
+import { TYPING_PAUSE_MS } from "@/ui/typingPause";
 import { CanyonRow } from "./CanyonRow";
 import { FilterBar } from "./FilterBar";
-import { TYPING_PAUSE_MS, useFilters } from "./filters";
+import { useFilters } from "./filters";
 import { useSearchResults } from "./useSearchResults";
 import { recallWhereabouts, useWhereabouts } from "./whereabouts";
 

@@ -2,6 +2,7 @@ import { type CanyonFilter, canyonFilterParams, canyonFilterSchema } from "@cany
 import { router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { useEffect, useRef } from "react";
 import { create } from "zustand";
+import { TYPING_PAUSE_MS } from "@/ui/typingPause";
 
 /** Filters that depend on the device or the day, so that the server's schema has no place for them. */
 export const SWITCHES = ["notClosed", "downloaded", "favourites"] as const;
@@ -11,9 +12,6 @@ const { bbox: _bbox, near: _near, openOn: _openOn, ...addressShape } = canyonFil
 export type Filters = Pick<CanyonFilter, keyof typeof addressShape> &
   Partial<Record<(typeof SWITCHES)[number], boolean>>;
 type Address = Record<string, string | string[] | undefined>;
-
-/** After this long without a key, the person has stopped typing. */
-export const TYPING_PAUSE_MS = 500;
 
 /** Shared by Search and the Map. */
 export const useFilters = create<Filters>(() => ({}));

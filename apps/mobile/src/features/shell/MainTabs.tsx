@@ -1,11 +1,12 @@
 import { mdiAccount, mdiCloudDownload, mdiMagnify, mdiMap } from "@mdi/js";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { Icon } from "@/ui/Icon";
-import { useTheme, WIDE_SCREEN } from "@/ui/theme";
+import { useTheme } from "@/ui/theme";
+import { useIsWide } from "@/ui/useIsWide";
 
 const TABS = [
   ["index", mdiMagnify],
@@ -16,7 +17,7 @@ const TABS = [
 
 /** A bar under the thumb on a phone, a rail at the side on a laptop. */
 export function MainTabs(): ReactElement {
-  const isRail = useWindowDimensions().width >= WIDE_SCREEN;
+  const isRail = useIsWide();
   const sceneStyle = { backgroundColor: useTheme().palette.background };
   return (
     <Tabs

@@ -1,6 +1,6 @@
 import type { ObstacleInput } from "@canyon-topo/core";
 import { describeObstacles, layoutTopo } from "@canyon-topo/core/topo";
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { memo, type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { useWords } from "@/i18n/words";
 import { ObstacleRow } from "./ObstacleRow";
@@ -30,7 +30,7 @@ type Props = {
 };
 
 /** The topo, as wide as its parent. It scrolls, and fills its parent's height unless `embedded`. */
-export function TopoDrawing(props: Props): ReactElement {
+export const TopoDrawing = memo(function TopoDrawing(props: Props): ReactElement {
   const { obstacles, selectedId, onSelect, reports, header, footer, embedded } = props;
   const reader = useWords();
   const { t } = reader;
@@ -91,4 +91,4 @@ export function TopoDrawing(props: Props): ReactElement {
       onWidth={setWidth}
     />
   );
-}
+});

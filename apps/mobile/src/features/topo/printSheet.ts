@@ -1,9 +1,9 @@
-import { type Canyon, formatDuration } from "@canyon-topo/core";
+import { type Canyon, formatDuration, SEGMENTS } from "@canyon-topo/core";
 import { type SheetFacts, sheetHtml } from "@canyon-topo/core/sheet";
 import { describeCheck } from "@/features/canyon/access";
 import { factsOf } from "@/features/canyon/Facts";
 import { figuresOf } from "@/features/canyon/Figures";
-import { GRADE_AXES, GRADE_PREFIX } from "@/features/canyon/GradeBadge";
+import { GRADE_AXES, gradeCode } from "@/features/canyon/GradeBadge";
 import { describeRope } from "@/features/canyon/rope";
 import type { CanyonView } from "@/features/canyon/useCanyon";
 import { today } from "@/i18n/dates";
@@ -23,7 +23,7 @@ export async function printSheet(canyon: Canyon, copy: Copy, onScreen: Words): P
   const access = describeAccess(canyon, words);
   const equipment = canyon.equipment.join(", ") || t("overview.noEquipment");
   const facts: SheetFacts = {
-    grade: GRADE_AXES.map((axis) => GRADE_PREFIX[axis] + (canyon[axis] ?? "?")).join(" "),
+    grade: GRADE_AXES.map((axis) => gradeCode(canyon, axis)).join(" "),
     figures: [
       ...figuresOf(canyon, words).map(({ name, value, atLeast, detail }) => ({
         name,
@@ -74,9 +74,7 @@ function describeAccess(canyon: Canyon, words: Words): string {
 function timeFigure(canyon: Canyon, { t }: Words): SheetFacts["figures"][number] {
   const show = (minutes: number | null): string =>
     minutes === null ? t("common.unknown") : formatDuration(minutes);
-  const legs = (["approach", "descent", "return"] as const).map(
-    (leg) => `${t(`canyon.segment.${leg}`)} ${show(canyon[`${leg}Min`])}`,
-  );
+  const legs = SEGMENTS.map((leg) => `${t(`canyon.segment.${leg}`)} ${show(canyon[`${leg}Min`])}`);
   return { name: t("overview.totalTime"), value: show(canyon.totalMin), detail: legs.join(" · ") };
 }
 

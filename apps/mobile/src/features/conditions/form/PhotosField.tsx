@@ -9,8 +9,8 @@ import { pickPhotos } from "@/platform/photos";
 import type { ChosenPhoto } from "@/platform/photos.types";
 import { attempt } from "@/ui/attempt";
 import { Button, IconButton } from "@/ui/Button";
-import { Muted, Row } from "@/ui/layout";
-import { FieldError, FieldLabel } from "@/ui/TextField";
+import { Row } from "@/ui/layout";
+import { FieldLabel, FieldNote } from "@/ui/TextField";
 import { useTheme } from "@/ui/theme";
 import { Thumbnail } from "../Photos";
 
@@ -82,11 +82,7 @@ export function PhotosField({ photos, onAdd, onRemove, isAdding, onAdding }: Pro
           onPress={() => attempt(add)}
         />
       )}
-      {problems.length > 0 ? (
-        <FieldError>{problems.join("\n")}</FieldError>
-      ) : (
-        <Muted small>{t("reportForm.photos.help", { most: MAX_PHOTOS })}</Muted>
-      )}
+      <FieldNote error={problems.join("\n")} help={t("reportForm.photos.help", { most: MAX_PHOTOS })} />
     </View>
   );
 }

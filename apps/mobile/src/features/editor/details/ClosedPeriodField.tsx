@@ -1,6 +1,7 @@
 import { mdiCalendarOutline, mdiClose } from "@mdi/js";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
+import { MONTHS } from "@/i18n/dates";
 import { useWords } from "@/i18n/words";
 import { IconButton } from "@/ui/Button";
 import { Chip, Choices } from "@/ui/Chip";
@@ -10,7 +11,6 @@ import { FieldLabel } from "@/ui/TextField";
 import { useField } from "../draft/useDraft";
 
 const upTo = (last: number): number[] => Array.from({ length: last }, (_, index) => index + 1);
-export const MONTHS = upTo(12);
 const ENDS = ["from", "to"] as const;
 
 /** Days of any year, chosen rather than typed: 03/04 is March to some and April to others. */

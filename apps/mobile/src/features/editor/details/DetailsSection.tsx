@@ -2,19 +2,20 @@ import { ACCESS_STATES, canyonInputSchema, problemIn } from "@canyon-topo/core";
 import { mdiEyeOutline, mdiPencilOutline } from "@mdi/js";
 import { type ReactElement, useState } from "react";
 import { Markdown } from "@/features/canyon/Markdown";
-import { today } from "@/i18n/dates";
+import { MONTHS, today } from "@/i18n/dates";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Choices } from "@/ui/Chip";
 import { DateField } from "@/ui/DateField";
 import { Card, Muted, Page } from "@/ui/layout";
+import { useIsWide } from "@/ui/useIsWide";
 import { useField, useSettledDraft } from "../draft/useDraft";
 import { chosenOrNone, toggled } from "../fields/choosing";
 import { ProseField } from "../fields/ProseField";
 import { useSpellings } from "../fields/spellings";
 import { TypedField } from "../fields/TypedField";
-import { formStyles, Panes, useIsWide } from "../Panes";
-import { ClosedPeriodField, MONTHS } from "./ClosedPeriodField";
+import { formStyles, Panes } from "../Panes";
+import { ClosedPeriodField } from "./ClosedPeriodField";
 
 export function DetailsSection(): ReactElement {
   const { t } = useWords();

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState } from "react";
 import { useStore } from "zustand";
+import { TYPING_PAUSE_MS } from "@/ui/typingPause";
 import type { Editor } from "./editor";
 import type { Content, Draft } from "./format";
 
@@ -22,9 +23,6 @@ export function useField<Name extends keyof Content>(
   const editor = useEditor();
   return [useDraft(({ content }) => content[name]), (value) => editor.set({ [name]: value })];
 }
-
-/** Longer than the gap between most people's keys. */
-const TYPING_PAUSE_MS = 500;
 
 /** The same as `useDraft`, but only once typing pauses: for previews that are slow to draw. */
 export function useSettledDraft(): Draft {

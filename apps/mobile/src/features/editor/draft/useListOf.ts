@@ -19,7 +19,7 @@ type Undo = { lastRemoved: number | undefined; undoRemove(): void };
 export function useListOf<Name extends ListName, Item extends Content[Name][number]>(
   editor: Editor,
   name: Name,
-): ListActions<Item> & Undo & { actions: ListActions<Item> } {
+): Undo & { actions: ListActions<Item> } {
   const [removed, setRemoved] = useState<{ item: Item; index: number }[]>([]);
   const actions = useMemo((): ListActions<Item> => {
     const items = (): Item[] => editor.draft().content[name] as Item[];
@@ -48,5 +48,5 @@ export function useListOf<Name extends ListName, Item extends Content[Name][numb
     if (last) actions.insert([last.item], last.index);
     setRemoved(removed.slice(0, -1));
   }
-  return { ...actions, actions, lastRemoved: last?.index, undoRemove };
+  return { actions, lastRemoved: last?.index, undoRemove };
 }

@@ -1,7 +1,8 @@
-import { bboxAround, distanceM, foldedWords } from "@canyon-topo/core";
+import { bboxAround, distanceM } from "@canyon-topo/core";
 import { router } from "expo-router";
 import { type ReactElement, useMemo } from "react";
 import { useCatalogue } from "@/features/catalogue/catalogue";
+import { useRegions } from "@/features/catalogue/useRegions";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Chip } from "@/ui/Chip";
@@ -12,23 +13,16 @@ import { useField, useSettledDraft } from "../draft/useDraft";
 const MAX_SUGGESTIONS = 4;
 const LIKE_NAMED_WITHIN_M = 2000;
 
-const folded = (text: string): string => foldedWords(text).join(" ");
-
 /** Regions that the guide has already, so that one region does not get three spellings. */
 export function RegionSuggestions(): ReactElement | null {
-  const canyons = useCatalogue((catalogue) => catalogue.canyons);
-  const regions = useMemo(
-    () => canyons.index.regions().map((name) => ({ name, key: folded(name) })),
-    [canyons],
-  );
   const [region, setRegion] = useField("region");
-  const typed = folded(region ?? "");
-  const matches = regions.filter(({ key }) => key.includes(typed));
-  const isSettled = matches.some(({ name }) => name === region);
+  const typed = region?.trim() ?? "";
+  const { matches } = useRegions(typed);
+  const isSettled = matches.some((name) => name === region);
   if (isSettled || matches.length === 0 || (!typed && matches.length > MAX_SUGGESTIONS)) return null;
   return (
     <Row style={{ marginTop: -12, rowGap: 0 }}>
-      {matches.slice(0, MAX_SUGGESTIONS).map(({ name }) => (
+      {matches.slice(0, MAX_SUGGESTIONS).map((name) => (
         <Chip key={name} role="button" label={name} onPress={() => setRegion(name)} />
       ))}
     </Row>

@@ -1,6 +1,6 @@
 import { leftUnread, MAX_OBSTACLES, NOTATIONS, parseShorthand } from "@canyon-topo/core";
 import { mdiPlus } from "@mdi/js";
-import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
+import { type ReactElement, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { TopoDrawing } from "@/features/topo/TopoDrawing";
 import { useWords } from "@/i18n/words";
@@ -33,8 +33,6 @@ export function useNotebookReading(): Reading {
   const { notebook, notation } = useSettledDraft();
   return useMemo(() => read({ notebook, notation }), [notebook, notation]);
 }
-
-const StillTopo = memo(TopoDrawing);
 
 type Props = {
   actions: ListActions<DraftObstacle>;
@@ -94,7 +92,7 @@ export function Notebook({ actions, drawn }: Props): ReactElement {
           )}
           {drawn && obstacles.length <= room && (
             <View style={styles.preview}>
-              <StillTopo embedded obstacles={obstacles} />
+              <TopoDrawing embedded obstacles={obstacles} />
             </View>
           )}
         </>

@@ -1,7 +1,7 @@
 import { MAX_OBSTACLES, OBSTACLE_TYPES, type ObstacleType } from "@canyon-topo/core";
 import { OBSTACLE_ICONS } from "@canyon-topo/core/topo";
 import { mdiEyeOutline, mdiFormatListNumbered, mdiStairsDown } from "@mdi/js";
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { TopoDrawing } from "@/features/topo/TopoDrawing";
 import { useWords } from "@/i18n/words";
@@ -11,11 +11,12 @@ import { Card, Heading, Muted, Page, Row } from "@/ui/layout";
 import { Sheet } from "@/ui/Sheet";
 import { Empty } from "@/ui/states";
 import { useTheme } from "@/ui/theme";
+import { useIsWide } from "@/ui/useIsWide";
 import { newObstacle } from "../draft/content";
 import type { DraftObstacle } from "../draft/format";
 import { useDraft, useEditor, useSettledDraft } from "../draft/useDraft";
 import { useListOf } from "../draft/useListOf";
-import { formStyles, Panes, UndoBand, useIsWide } from "../Panes";
+import { formStyles, Panes, UndoBand } from "../Panes";
 import { Notebook, useNotebookReading } from "./Notebook";
 import { ObstacleForm, ObstacleSteps } from "./ObstacleForm";
 import { ObstacleList } from "./ObstacleList";
@@ -132,8 +133,6 @@ export function ObstaclesSection({ selectedId, onSelect }: Props): ReactElement 
   );
 }
 
-const StillTopo = memo(TopoDrawing);
-
 /** The descent as readers will see it, or while there is shorthand to add, what that would make. */
 function LiveTopo({ selectedId, onSelect }: Props): ReactElement {
   const { t } = useWords();
@@ -142,7 +141,7 @@ function LiveTopo({ selectedId, onSelect }: Props): ReactElement {
   const obstacles = noted.length > 0 && selectedId === null ? noted : listed;
   if (obstacles.length === 0) return <Empty icon={mdiStairsDown} title={t("editor.obstacles.noTopo")} />;
   return (
-    <StillTopo
+    <TopoDrawing
       obstacles={obstacles}
       selectedId={selectedId}
       onSelect={obstacles === listed ? onSelect : undefined}

@@ -5,8 +5,9 @@ import { MapView } from "@/features/map/MapView";
 import type { MapViewProps } from "@/features/map/props";
 import { Page, Row } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
+import { useIsWide } from "@/ui/useIsWide";
 import { useDraft, useSettledDraft } from "../draft/useDraft";
-import { formStyles, Panes, useIsWide } from "../Panes";
+import { formStyles, Panes } from "../Panes";
 
 /** Work done on the map itself, such as placing a point. */
 export type MapJob = Pick<MapViewProps, "marks"> & {

@@ -17,12 +17,12 @@ import { type Aim, PositionField } from "./PositionField";
 export function PoiList({ onAim, onRemove }: { onAim(aim: Aim): void; onRemove(): void }): ReactElement {
   const { t } = useWords();
   const [pois] = useField("pois");
-  const list = useListOf(useEditor(), "pois");
+  const { actions, lastRemoved, undoRemove } = useListOf(useEditor(), "pois");
   const [openId, setOpenId] = useState<string | null>(null);
 
   function add(): void {
     const poi: DraftPoi = { id: newId(), kind: "other", name: "", position: null };
-    list.insert([poi]);
+    actions.insert([poi]);
     setOpenId(poi.id);
   }
 
@@ -33,19 +33,19 @@ export function PoiList({ onAim, onRemove }: { onAim(aim: Aim): void; onRemove()
         options={POI_KINDS}
         name={(option) => t(`canyon.poi.${option}`)}
         value={kind}
-        onPress={(chosen) => list.change(id, { kind: chosen })}
+        onPress={(chosen) => actions.change(id, { kind: chosen })}
       />
       <TextField
         label={t("editor.pois.name")}
         value={name}
         error={problemIn(poiInputSchema.shape.name, name, t)}
-        onChangeText={(text) => list.change(id, { name: text })}
+        onChangeText={(text) => actions.change(id, { name: text })}
       />
       <PositionField
         path={`pois/${id}/position`}
         label={t("editor.pois.position")}
         value={position}
-        onChange={(placed) => list.change(id, { position: placed })}
+        onChange={(placed) => actions.change(id, { position: placed })}
         onAim={onAim}
       />
       <Row>
@@ -56,7 +56,7 @@ export function PoiList({ onAim, onRemove }: { onAim(aim: Aim): void; onRemove()
           icon={mdiDeleteOutline}
           label={t("common.delete")}
           onPress={() => {
-            list.remove(id);
+            actions.remove(id);
             onRemove();
           }}
         />
@@ -86,9 +86,7 @@ export function PoiList({ onAim, onRemove }: { onAim(aim: Aim): void; onRemove()
           />
         ),
       )}
-      {list.lastRemoved !== undefined && (
-        <UndoBand text={t("editor.pois.deleted")} onUndo={list.undoRemove} />
-      )}
+      {lastRemoved !== undefined && <UndoBand text={t("editor.pois.deleted")} onUndo={undoRemove} />}
       <Button icon={mdiPlus} label={t("editor.pois.add")} disabled={pois.length >= MAX_POIS} onPress={add} />
     </Card>
   );
