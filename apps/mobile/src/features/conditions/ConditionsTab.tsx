@@ -1,9 +1,8 @@
 import type { Canyon, Report } from "@canyon-topo/core";
 import { mdiArrowUp, mdiWaves } from "@mdi/js";
-import { useInfiniteQuery } from "@tanstack/react-query";
-import { type ReactElement, useEffect, useMemo, useRef } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { type FlatList, StyleSheet, View } from "react-native";
-import { describeFailure, isTemporary } from "@/api/failure";
+import { isTemporary } from "@/api/failure";
 import { useBlockedIds } from "@/features/account/blocks";
 import { PendingCard } from "@/features/outbox/PendingCard";
 import { usePending } from "@/features/outbox/usePending";
@@ -12,11 +11,10 @@ import { Button } from "@/ui/Button";
 import { List } from "@/ui/List";
 import { Muted, pageContent, Row } from "@/ui/layout";
 import { Empty, Failed, Loading } from "@/ui/states";
-import { FieldError } from "@/ui/TextField";
 import { ReportCard } from "./ReportCard";
-import { fetchReports } from "./storedReports";
 import { useNewReports } from "./useNewReports";
-import { type ReportsView, useConditions, useReports, useShown } from "./useReports";
+import { useOlderReports } from "./useOlderReports";
+import { type ReportsView, useConditions, useReports } from "./useReports";
 import { Warnings } from "./Warnings";
 
 export function ConditionsTab({ canyon }: { canyon: Canyon }): ReactElement {
@@ -126,32 +124,6 @@ function NoReports({ canyon, view }: { canyon: Canyon; view: ReportsView }): Rea
   }
   if (!error || copy === undefined) return <Loading />;
   return <Failed error={error} body={t("conditions.notOnDevice")} retrying={refreshing} onRetry={refresh} />;
-}
-
-/** The pages after the first, which the device does not keep. */
-function useOlderReports(
-  canyonId: string,
-  start: string | null | undefined,
-): { reports: Report[]; more: ReactElement | null } {
-  const { t } = useWords();
-  const { data, error, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
-    queryKey: ["reports", canyonId, "older", start],
-    queryFn: ({ pageParam, signal }) => fetchReports(canyonId, { cursor: pageParam, signal }),
-    initialPageParam: start ?? undefined,
-    getNextPageParam: ({ next }) => next,
-    // Fetched on request, and from then on refreshed with the rest.
-    enabled: ({ state }) => state.data !== undefined,
-    gcTime: 0,
-    meta: { isPublic: true },
-  });
-  const reports = useShown(useMemo(() => data?.pages.flatMap((page) => page.reports) ?? [], [data]));
-  const more = (
-    <View style={styles.header}>
-      {error && <FieldError>{describeFailure(error)}</FieldError>}
-      <Button label={t("conditions.older")} busy={isFetching} onPress={fetchNextPage} />
-    </View>
-  );
-  return { reports, more: start && (!data || hasNextPage) ? more : null };
 }
 
 const styles = StyleSheet.create({

@@ -1,16 +1,13 @@
-import { type Canyon, placedReportListSchema } from "@canyon-topo/core";
-import { useQuery } from "@tanstack/react-query";
+import type { Canyon } from "@canyon-topo/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import { path, request } from "@/api/request";
 import { RainSince } from "@/features/weather/RainSince";
 import { useWords } from "@/i18n/words";
 import { Card, Muted, Row } from "@/ui/layout";
-import { Photos } from "./Photos";
 import { AnchorTag, VisitDate, WaterTag } from "./tags";
-import { useConditions, useReports, useShown } from "./useReports";
+import { useConditions, useReports } from "./useReports";
 
 export function LatestReport({ canyon }: { canyon: Canyon }): ReactElement {
   const { t, dates } = useWords();
@@ -51,31 +48,6 @@ export function LatestReport({ canyon }: { canyon: Canyon }): ReactElement {
         ) : null}
       </Card>
     </TouchableRipple>
-  );
-}
-
-const GALLERY_PHOTOS = 12;
-
-/** The newest photos. Absent with no signal: downloads hold none. */
-export function Gallery({ canyon }: { canyon: Canyon }): ReactElement | null {
-  const { t, dates } = useWords();
-  const { data } = useQuery({
-    queryKey: ["reports", canyon.id, "photos"],
-    queryFn: ({ signal }) => {
-      const options = { query: { limit: GALLERY_PHOTOS }, signal, token: null };
-      return request(path`/canyons/${canyon.id}/photos`, placedReportListSchema, options);
-    },
-    enabled: canyon.status === "published",
-    meta: { isPublic: true },
-  });
-  const photos = useShown(data?.reports ?? []).flatMap(({ photos, authorNickname, visitDate }) =>
-    photos.map((photo) => ({ ...photo, caption: `${authorNickname} · ${dates.day(visitDate)}` })),
-  );
-  if (photos.length === 0) return null;
-  return (
-    <Card title={t("conditions.photo.gallery")}>
-      <Photos photos={photos.slice(0, GALLERY_PHOTOS)} />
-    </Card>
   );
 }
 

@@ -1,3 +1,4 @@
+import type { PlacedReport } from "@canyon-topo/core";
 import { mdiChevronLeft, mdiChevronRight, mdiImageOffOutline } from "@mdi/js";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
@@ -14,6 +15,9 @@ import { useTheme } from "@/ui/theme";
 
 /** The photo of a hidden report is private: only a request with the session's token gets it. */
 export type ShownPhoto = ReportPhoto & { caption?: string; isPrivate?: boolean };
+
+export const photosOf = ({ photos, state }: PlacedReport): ShownPhoto[] =>
+  photos.map((photo) => ({ ...photo, isPrivate: state === "hidden" }));
 
 async function readBase64(id: string, address: string | undefined): Promise<string | null> {
   if (!address) return (await outboxPhotos.read(id)) ?? null;

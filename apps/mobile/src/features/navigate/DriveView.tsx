@@ -14,11 +14,13 @@ import { bearingBanner } from "./bearingBanner";
 import { roundedDistance, stepText } from "./driveGuide";
 import { ExternalMapsButton } from "./ExternalMapsButton";
 import { useNow } from "./fixAge";
+import { GpsStatus } from "./GpsStatus";
 import { askForRoute } from "./guidance";
 import { type Guidance, useGuidance } from "./guidanceState";
 import { goalOf, LEGS, legName } from "./legs";
+import { NextLegButton } from "./NextLegButton";
 import type { Leg } from "./outing";
-import { Figures, GpsStatus, type LegViewProps, NextLegButton, Panel } from "./Panel";
+import { Figures, type LegViewProps, Panel } from "./Panel";
 import { describeDriveTime, GapNotice, RouteSteps, reachesGoal, turnIcon } from "./RouteSteps";
 
 /** The whole route is shown until the car has gone this far, then the map follows it. */

@@ -8,10 +8,12 @@ import { Notice } from "@/ui/Notice";
 import { Banner, type BannerProps } from "./Banner";
 import { bearingBanner } from "./bearingBanner";
 import { useNow } from "./fixAge";
+import { GpsStatus } from "./GpsStatus";
 import { type Guidance, useGuidance } from "./guidanceState";
 import { goalOf, LEGS, trackOf } from "./legs";
+import { NextLegButton } from "./NextLegButton";
 import type { Leg } from "./outing";
-import { Figures, GpsStatus, type LegViewProps, NextLegButton, Panel } from "./Panel";
+import { Figures, type LegViewProps, Panel } from "./Panel";
 import { describeWayBack } from "./walkGuide";
 
 function bannerOf(canyon: Canyon, leg: Leg, { fix, walking, silenced }: Guidance, words: Words): BannerProps {

@@ -87,7 +87,6 @@ export function RecentScreen(): ReactElement {
       ) : (
         <List
           data={canyons}
-          extraData={reports}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <>

@@ -12,7 +12,7 @@ import { outbox, outboxPhotos, type Written } from "@/features/outbox/outbox";
 import { useWords } from "@/i18n/words";
 import { Screen } from "@/ui/Screen";
 import { Empty, Failed, Loading } from "@/ui/states";
-import { asWritten } from "../ReportCard";
+import { asWritten } from "../asWritten";
 import { loadReports, useReportCopies } from "../reportCopies";
 import { ReportForm } from "./ReportForm";
 

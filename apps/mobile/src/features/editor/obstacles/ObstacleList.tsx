@@ -1,17 +1,10 @@
-import { describeObstacles, OBSTACLE_ICONS } from "@canyon-topo/core/topo";
-import { mdiDragHorizontalVariant } from "@mdi/js";
-import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
 import { useShallow } from "zustand/react/shallow";
-import { useWords } from "@/i18n/words";
-import { Icon } from "@/ui/Icon";
 import { List } from "@/ui/List";
 import { readingColumn } from "@/ui/layout";
-import { TOUCH_TARGET, useTheme } from "@/ui/theme";
-import type { DraftObstacle } from "../draft/format";
 import { useDraft, useEditor } from "../draft/useDraft";
-import { dragSurface, type Travel, useDrag } from "../fields/useDrag";
+import { type LineProps, ObstacleLine, ROW_HEIGHT } from "./ObstacleLine";
 import { useEdgeScroll } from "./useEdgeScroll";
 
 type Props = {
@@ -21,9 +14,6 @@ type Props = {
   onSelect(id: string): void;
   onMove(id: string, index: number): void;
 };
-
-const GAP = 4;
-const ROW_HEIGHT = 64;
 
 /** The row at `from` is held over the place `to`, which is `shift` pixels away. */
 type Drag = { from: number; to: number; shift: number };
@@ -47,7 +37,7 @@ export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: P
   const [drag, setDrag] = useState<Drag | null>(null);
   const edges = useEdgeScroll<string>();
 
-  const onDrag = useCallback<RowProps["onDrag"]>(
+  const onDrag = useCallback<LineProps["onDrag"]>(
     (id, from, { dy, moveY }, isDropped) => {
       const dragBy = (scrolled: number): void => {
         // With no `moveY`, the drag has just begun, or the system has taken it over.
@@ -78,7 +68,6 @@ export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: P
         onScroll={edges.onScroll}
         scrollEventThrottle={16}
         data={ids}
-        extraData={[drag, selectedId]}
         keyExtractor={(id) => id}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
@@ -106,77 +95,4 @@ export function ObstacleList({ header, footer, selectedId, onSelect, onMove }: P
   );
 }
 
-type RowProps = Pick<Props, "onSelect"> & {
-  id: string;
-  index: number;
-  /** Each row writes its own here, by id. */
-  heights: Map<string, number>;
-  shift: number;
-  moved: number;
-  marked: boolean;
-  onDrag(id: string, from: number, travel: Travel, isDropped: boolean): void;
-};
-
-const ObstacleLine = memo(function ObstacleLine(props: RowProps): ReactElement | null {
-  const obstacle = useDraft(({ content }) => content.obstacles.find(({ id }) => id === props.id));
-  return obstacle ? <Line {...props} obstacle={obstacle} /> : null;
-});
-
-function Line(props: RowProps & { obstacle: DraftObstacle }): ReactElement {
-  const { obstacle, index, heights, shift, moved, marked, onSelect, onDrag } = props;
-  const words = useWords();
-  const { palette } = useTheme();
-  const handle = useDrag((travel, isDropped) => onDrag(obstacle.id, index, travel, isDropped));
-  const [said] = useMemo(() => describeObstacles([obstacle], words), [obstacle, words]);
-  const summary = [
-    said?.forbidden?.title,
-    said?.hazards,
-    said?.details,
-    said?.escape?.title,
-    said?.note && words.t("editor.obstacles.hasNote"),
-  ];
-  const competing = obstacle.competingM?.map(words.measures.height).join(" / ");
-  const box = {
-    backgroundColor: marked ? palette.selected : palette.card,
-    transform: shift ? [{ translateY: shift }] : [],
-  };
-  return (
-    <View
-      style={[styles.line, box]}
-      onLayout={({ nativeEvent }) => heights.set(obstacle.id, nativeEvent.layout.height + GAP)}
-    >
-      <TouchableRipple role="button" onPress={() => onSelect(obstacle.id)} style={styles.open}>
-        <View style={styles.words}>
-          <Icon path={OBSTACLE_ICONS[obstacle.type]} color={palette.primary} />
-          <View style={styles.fill}>
-            <Text variant="titleSmall">{`${index + moved + 1} · ${said?.title}`}</Text>
-            <Text variant="bodySmall" style={{ color: competing ? palette.error : palette.muted }}>
-              {competing
-                ? words.t("editor.obstacles.competing", { heights: competing })
-                : summary.flat().filter(Boolean).join(" · ")}
-            </Text>
-          </View>
-        </View>
-      </TouchableRipple>
-      {/* The obstacle's form has buttons that do the same, for a keyboard or a screen reader. */}
-      <View {...handle} aria-hidden testID="drag-handle" style={[styles.handle, dragSurface]}>
-        <Icon path={mdiDragHorizontalVariant} color={palette.muted} />
-      </View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  list: { padding: 16 },
-  line: {
-    flexDirection: "row",
-    minHeight: ROW_HEIGHT - GAP,
-    borderRadius: 10,
-    marginBottom: GAP,
-    overflow: "hidden",
-  },
-  open: { flex: 1, justifyContent: "center" },
-  words: { flexDirection: "row", alignItems: "center", gap: 12, paddingLeft: 12, paddingVertical: 8 },
-  fill: { flex: 1 },
-  handle: { width: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 }, list: { padding: 16 } });
