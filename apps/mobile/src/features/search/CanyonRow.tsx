@@ -3,7 +3,7 @@ import { mdiCarabiner, mdiCheckCircle, mdiClockOutline, mdiStar } from "@mdi/js"
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import { AccessTag, isRegulated } from "@/features/canyon/access";
+import { AccessTag, describeCheck, isRegulated } from "@/features/canyon/access";
 import { GradeBadge } from "@/features/canyon/GradeBadge";
 import { describeRope } from "@/features/canyon/rope";
 import { ConditionsLine } from "@/features/conditions/tags";
@@ -16,7 +16,8 @@ import { useTheme } from "@/ui/theme";
 import { favourites } from "./favourites";
 
 type Props = {
-  canyon: CanyonSummary /** Where its distance is measured from. */;
+  canyon: CanyonSummary;
+  /** Where its distance is measured from. */
   from?: LatLng;
   tab?: "conditions";
 };
@@ -61,8 +62,13 @@ export const CanyonRow = memo(function CanyonRow({ canyon, from, tab }: Props): 
           />
           <Figure icon={mdiCarabiner} text={describeRope(canyon, words)} />
         </Row>
+        {isRegulated(canyon) && (
+          <Row>
+            <AccessTag canyon={canyon} />
+            <Muted small>{describeCheck(canyon, words)}</Muted>
+          </Row>
+        )}
         <Row>
-          {isRegulated(canyon) && <AccessTag canyon={canyon} />}
           <ConditionsLine conditions={canyon} />
         </Row>
       </View>
