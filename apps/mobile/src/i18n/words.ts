@@ -9,9 +9,10 @@ import {
   type Units,
 } from "@canyon-topo/core";
 import { deviceLanguageTags } from "@/platform/deviceLocale";
+import { onWake } from "@/platform/wake";
 import { type Settings, settings } from "@/storage/settings";
 import { appMessages } from "./areas";
-import { createDates, type Dates } from "./dates";
+import { createDates, type Dates, today } from "./dates";
 
 export type AppKey = KeyOf<typeof appMessages>;
 
@@ -46,3 +47,18 @@ export const useWords = (): Words => settings.use(wordsFor);
 
 /** For code outside components. */
 export const currentWords = (): Words => wordsFor(settings.get());
+
+/**
+ * A phone keeps the app open for days, and a row drawn on Sunday must not still call a report "today" on Friday.
+ * Waking on another day makes new words, so whatever reads them is drawn again. Returns the way to stop.
+ */
+export function renewWordsDaily(): () => void {
+  let day = today();
+  return onWake(() => {
+    if (day === today()) return;
+    day = today();
+    made.clear();
+    // Nothing is stored: this only has each `useWords` ask again.
+    settings.use.setState({});
+  });
+}

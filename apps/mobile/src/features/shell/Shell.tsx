@@ -8,6 +8,7 @@ import { MapQuestion } from "@/features/library/MapQuestion";
 import { useResumeNavigation } from "@/features/navigate/useResumeNavigation";
 import { startOutbox } from "@/features/outbox/courier";
 import { UnsignedQuestion } from "@/features/outbox/UnsignedQuestion";
+import { renewWordsDaily } from "@/i18n/words";
 import { onWake } from "@/platform/wake";
 import { useChosenTheme } from "@/ui/theme";
 import { Providers } from "./Providers";
@@ -25,6 +26,7 @@ export function Shell(): ReactElement {
   useEffect(startOutbox, []);
   useEffect(startQuietRefresh, []);
   useEffect(followBlocks, []);
+  useEffect(renewWordsDaily, []);
   useResumeNavigation();
   // What shows while a screen loads, in place of the navigator's own light grey.
   const background = { backgroundColor: useChosenTheme().palette.background };
