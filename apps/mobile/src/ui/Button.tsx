@@ -41,7 +41,7 @@ export function Button(props: ButtonProps): ReactElement {
       style={[styles.button, box, disabled && styles.disabled, style]}
     >
       <View style={[styles.content, mode === "text" && styles.tight]}>
-        {busy ? <Spinner aria-hidden color={color} /> : icon && <Icon path={icon} size={20} color={color} />}
+        {busy ? <Spinner color={color} /> : icon && <Icon path={icon} size={20} color={color} />}
         <Text variant="labelLarge" style={[styles.label, { color }]}>
           {label}
         </Text>

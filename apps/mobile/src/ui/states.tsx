@@ -12,7 +12,8 @@ import { useTheme } from "./theme";
 type EmptyProps = {
   icon: string;
   title: string;
-  body?: string /** What to do next. */;
+  body?: string;
+  /** What to do next. */
   children?: ReactNode;
 };
 
@@ -40,7 +41,7 @@ export function Loading(): ReactElement {
   const { t } = useWords();
   return (
     <View style={styles.centre}>
-      <Spinner size="large" aria-label={t("common.loading")} />
+      <Spinner size="large" label={t("common.loading")} />
     </View>
   );
 }

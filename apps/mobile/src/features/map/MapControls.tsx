@@ -50,7 +50,7 @@ export function MapControls({ camera, own, credits, isTall, onShowAll, onList }:
             <IconButton icon={mdiFitToScreenOutline} label={t("map.showAll")} onPress={onShowAll} />
           )}
           {own.locating ? (
-            <Spinner aria-label={t("common.loading")} style={styles.locating} />
+            <Spinner label={t("common.loading")} style={styles.locating} />
           ) : (
             <IconButton
               icon={mdiCrosshairsGps}
