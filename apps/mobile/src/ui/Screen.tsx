@@ -61,7 +61,11 @@ export function Screen({ title, subtitle, main, wide, actions, footer, children 
             >
               {title}
             </Text>
-            {subtitle ? <Muted small>{subtitle}</Muted> : null}
+            {subtitle ? (
+              <Muted small numberOfLines={2}>
+                {subtitle}
+              </Muted>
+            ) : null}
           </View>
           {actions}
         </View>

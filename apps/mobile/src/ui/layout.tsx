@@ -34,10 +34,16 @@ export function Heading({ children }: { children: string }): ReactElement {
   );
 }
 
-export function Muted({ children, small }: { children: ReactNode; small?: boolean }): ReactElement {
+type MutedProps = { children: ReactNode; small?: boolean; numberOfLines?: number };
+
+export function Muted({ children, small, numberOfLines }: MutedProps): ReactElement {
   const { palette } = useTheme();
   return (
-    <Text variant={small ? "bodySmall" : "bodyMedium"} style={[styles.shrink, { color: palette.muted }]}>
+    <Text
+      variant={small ? "bodySmall" : "bodyMedium"}
+      numberOfLines={numberOfLines}
+      style={[styles.shrink, { color: palette.muted }]}
+    >
       {children}
     </Text>
   );
