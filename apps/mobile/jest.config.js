@@ -23,7 +23,6 @@ module.exports = {
     moduleNameMapper: {
       "\\.pbf$": "<rootDir>/src/testing/fontAsset.ts",
       "^@/(.*)$": "<rootDir>/src/$1",
-      "^@react-native-vector-icons/material-design-icons$": "<rootDir>/src/ui/PaperIcon.tsx",
     },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join("|")})`],
   })),

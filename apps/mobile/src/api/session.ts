@@ -6,7 +6,7 @@ import { createRecord } from "@/storage/record";
 
 /** A user with no token is one whose session expired: what they left waiting on this device is still theirs. */
 const sessionSchema = z.object({ token: z.string().nullable(), user: userSchema.nullable() });
-export type Session = z.infer<typeof sessionSchema>;
+type Session = z.infer<typeof sessionSchema>;
 
 export const sessionFormat: Format<Session> = { name: "session", version: 1, schema: sessionSchema };
 

@@ -2,11 +2,11 @@ import { serverUrl } from "@/platform/serverUrl";
 import { streamingFetch } from "@/platform/streamingFetch";
 import { Unreachable } from "./failure";
 
-export const STALL_MS = 10_000;
+const STALL_MS = 10_000;
 /** Sending reports no progress, so a large body gets the time that a poor link needs. */
 const SLOWEST_UPLOAD_BYTES_PER_MS = 20;
 
-export type Transfer = {
+type Transfer = {
   method?: string;
   headers?: Record<string, string>;
   body?: string | Uint8Array<ArrayBuffer>;

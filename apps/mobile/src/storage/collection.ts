@@ -6,7 +6,7 @@ import { decodeOrReport } from "./unreadable";
 
 export type Items<Item> = Readonly<Record<string, Item>>;
 
-export type Collection<Item> = {
+type Collection<Item> = {
   use: UseBoundStore<StoreApi<Items<Item>>>;
   /** What is on disk now, which another tab may just have changed. */
   read(): Items<Item>;

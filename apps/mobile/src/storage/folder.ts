@@ -2,7 +2,7 @@ import { files } from "@/platform/files";
 import { encode, type Format, refuseNewer } from "./format";
 import { decodeOrReport } from "./unreadable";
 
-export type Folder<Value> = {
+type Folder<Value> = {
   read(id: string): Promise<Value | undefined>;
   /** Resolves to the size that was stored, in characters. */
   write(id: string, value: Value): Promise<number>;

@@ -4,7 +4,7 @@ import { onChangeElsewhere } from "@/platform/otherTabs";
 import { encode, type Format, refuseNewer } from "./format";
 import { decodeOrReport } from "./unreadable";
 
-export type StoredRecord<Value> = {
+type StoredRecord<Value> = {
   use: UseBoundStore<StoreApi<Value>>;
   get(): Value;
   /** On disk before any screen shows it. Throws, changing nothing, when it cannot be stored. */

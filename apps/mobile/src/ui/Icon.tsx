@@ -3,7 +3,7 @@ import { Glyph } from "@/platform/Glyph";
 import { useTheme } from "./theme";
 
 type Props = {
-  /** Path data on a 24 × 24 grid, such as an import from @mdi/js. Paper's `icon` props take the same. */
+  /** Path data on a 24 × 24 grid, such as an import from @mdi/js.  */
   path: string;
   size?: number;
   color?: string;

@@ -4,7 +4,13 @@ import { Text } from "react-native-paper";
 import { Icon } from "./Icon";
 import { type Tone, useTheme } from "./theme";
 
-type Props = { label: string; tone?: Tone; icon?: string /** In place of an icon. */; figure?: ReactNode };
+type Props = {
+  label: string;
+  tone?: Tone;
+  icon?: string;
+  /** In place of an icon. */
+  figure?: ReactNode;
+};
 
 /** A state, in words as well as colour. */
 export const Tag = memo(function Tag({ label, tone = "neutral", icon, figure }: Props): ReactElement {

@@ -81,7 +81,7 @@ function steepStretch({ points, alongM }: Recording): Cuts | null {
 export type Ends = Partial<Record<"start" | "end", LatLng | null>>;
 
 /** `rough` when a cut rests on neither a known place nor the party's pace. */
-export type Proposal = { cuts: Cuts; rough: boolean };
+type Proposal = { cuts: Cuts; rough: boolean };
 
 /** Where the recording passes a place, from `first` on. Of several passes, the one nearest to the guess. */
 function passing({ points }: Recording, place: LatLng, first: number, guess: number): number | undefined {

@@ -15,7 +15,7 @@ export type Fix = {
   until: number | null;
 };
 
-export type Plane = {
+type Plane = {
   toFix(point: TrackPoint, source: number, time: number | null): Fix;
   toPoint(fix: Fix): TrackPoint;
 };

@@ -12,7 +12,7 @@ import { disc, type Ink, icon, line, type Picture, type Point, type Shape } from
 import { type Column, createPen, type Pen, type Run } from "./pen";
 import type { ObstacleWords } from "./words";
 
-export type CaptionRequest = {
+type CaptionRequest = {
   obstacle: ObstacleInput;
   words: ObstacleWords;
   /** "2 reports". */

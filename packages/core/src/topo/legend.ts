@@ -7,7 +7,7 @@ import { type Basin, bedBetween, drawBasin, FACE, floorOf, SLOPE, STREAM, UNKNOW
 import * as symbols from "./symbols";
 
 export const LEGEND_SAMPLE = { width: 36, height: 24 };
-export type LegendEntry = Picture & { text: string };
+type LegendEntry = Picture & { text: string };
 
 const centre: Point = [18, 12];
 const entry = (text: string, shapes: Shape[], labels: Label[] = []): LegendEntry => ({

@@ -3,8 +3,8 @@ import { path, request } from "@/api/request";
 import { onWake } from "@/platform/wake";
 import { useReportCopies } from "./reportCopies";
 
-export const POLL_MS = 15_000;
-export const UNREACHABLE_POLL_MS = 60_000;
+const POLL_MS = 15_000;
+const UNREACHABLE_POLL_MS = 60_000;
 
 export type ReportFeed = {
   /** Tells of each report published after `since`, a `createdAt`. Returns the way to stop. */

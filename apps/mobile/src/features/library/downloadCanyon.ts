@@ -10,7 +10,7 @@ import { files } from "@/platform/files";
 import { changeLibrary, type Download, downloads, guides, mapPath, sizeOfMaps } from "./downloads";
 import { fetchArchive, fetchManifest } from "./fetchMap";
 
-export type DownloadHooks = {
+type DownloadHooks = {
   signal: AbortSignal;
   /** From 0 to 1, once the size is known. */
   onProgress(share: number): void;

@@ -9,7 +9,7 @@ import { createFolder } from "@/storage/folder";
 import type { Format } from "@/storage/format";
 
 const storedMapSchema = packageFileSchema.omit({ url: true });
-export type StoredMap = z.infer<typeof storedMapSchema>;
+type StoredMap = z.infer<typeof storedMapSchema>;
 
 const downloadSchema = z.object({
   canyonId: z.string(),

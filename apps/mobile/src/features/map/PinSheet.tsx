@@ -2,11 +2,12 @@ import type { Canyon, CanyonSummary } from "@canyon-topo/core";
 import { mdiClose } from "@mdi/js";
 import { router } from "expo-router";
 import { type ReactElement, useEffect } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useCanyon } from "@/features/canyon/useCanyon";
 import { CanyonRow } from "@/features/search/CanyonRow";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
+import { List } from "@/ui/List";
 import { Muted, Row } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
 
@@ -23,7 +24,7 @@ export function PinSheet({ canyons, isWide, onLoaded, onClose }: Props): ReactEl
       aria-label={only?.name ?? t("map.selection")}
       style={[isWide ? styles.side : styles.bottom, { backgroundColor: palette.card }]}
     >
-      <FlatList style={styles.rows} data={canyons} renderItem={({ item }) => <CanyonRow canyon={item} />} />
+      <List style={styles.rows} data={canyons} renderItem={({ item }) => <CanyonRow canyon={item} />} />
       <Row style={styles.actions}>
         {only && <Tracks id={only.id} onLoaded={onLoaded} />}
         <Button icon={mdiClose} label={t("common.close")} onPress={onClose} />

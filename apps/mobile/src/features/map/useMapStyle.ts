@@ -18,7 +18,7 @@ import { useTileSources } from "./tileSources";
 /** For a package on a device that has never asked the server for its credits. */
 const USUAL_CREDITS = "© OpenStreetMap, Protomaps, Mapterhorn";
 
-export type MapStyle = { mapStyle: ReturnType<typeof outdoorStyle>; overlays: Overlay[]; credits: string };
+type MapStyle = { mapStyle: ReturnType<typeof outdoorStyle>; overlays: Overlay[]; credits: string };
 
 /** The style for what is in view. Null only while the font is unpacked, which needs no network. */
 export function useMapStyle(camera: MapCamera, size: Size): MapStyle | null {

@@ -3,7 +3,7 @@ import { request } from "@/api/request";
 import { currentWords, type Words } from "@/i18n/words";
 
 export type Router<Way> = { route(from: LatLng, to: LatLng): Way };
-export type StraightLine = { distanceM: number; bearingDeg: number };
+type StraightLine = { distanceM: number; bearingDeg: number };
 
 const asParam = ({ lat, lng }: LatLng): string => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 

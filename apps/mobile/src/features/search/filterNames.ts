@@ -3,7 +3,7 @@ import { GRADE_AXES, GRADE_PREFIX } from "@/features/canyon/GradeBadge";
 import type { Words } from "@/i18n/words";
 import type { Filters } from "./filters";
 
-export type ActiveFilter = { name: keyof Filters; label: string };
+type ActiveFilter = { name: keyof Filters; label: string };
 
 const span = ({ min, max }: GradeRange<number | string>): string =>
   min === max ? `${min}` : `${min}–${max}`;

@@ -7,7 +7,7 @@ import { ObstacleRow } from "./ObstacleRow";
 import { RowScroller } from "./RowScroller";
 import { useFollowedRow } from "./useFollowedRow";
 
-export type DrawnObstacle = ObstacleInput & { id: string };
+type DrawnObstacle = ObstacleInput & { id: string };
 
 export type ObstacleReports = {
   /** By obstacle id. */
