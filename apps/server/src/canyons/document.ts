@@ -6,7 +6,7 @@ import {
   type Track,
   type TrackInput,
 } from "@canyon-topo/core";
-import type { canyons } from "../db/schema";
+import type { canyons, Guide } from "../db/schema";
 
 export type StoredTrack = TrackInput & { lengthM: number };
 export type StoredCanyon = Omit<typeof canyons.$inferSelect, "facts" | "catalogueRevision"> & {
@@ -16,14 +16,13 @@ export type StoredCanyon = Omit<typeof canyons.$inferSelect, "facts" | "catalogu
 
 export function toDocument(canyon: StoredCanyon): Canyon {
   const legs = canyon.tracks.map((track) => ({ ...trackNames(canyon.id, track.segment), ...track }));
-  return { ...documentWithoutTracks(canyon), tracks: legs };
+  return { ...headingOf(canyon), ...completeGuide(canyon.id, structuredClone(canyon.guide)), tracks: legs };
 }
 
-/** With `Object.assign`, which V8 runs several times faster than a spread that adds members. */
-export function documentWithoutTracks(canyon: Omit<StoredCanyon, "tracks">): Omit<Canyon, "tracks"> {
-  const { id: canyonId, guide } = canyon;
+/** All of a document that its author did not write. */
+export function headingOf(canyon: Omit<StoredCanyon, "tracks">): Omit<Canyon, keyof Guide | "tracks"> {
   const identity = {
-    id: canyonId,
+    id: canyon.id,
     version: canyon.version,
     status: canyon.status as CanyonStatus,
     authorId: canyon.authorId,
@@ -31,11 +30,16 @@ export function documentWithoutTracks(canyon: Omit<StoredCanyon, "tracks">): Omi
     updatedAt: canyon.updatedAt.toISOString(),
     moderationReason: canyon.hold?.reason ?? null,
   };
-  return Object.assign(Object.assign(identity, canyonFigures(guide), canyon.conditions), guide, {
+  return Object.assign(identity, canyonFigures(canyon.guide), canyon.conditions);
+}
+
+/** Changes the guide that it is given, since a copy costs as much as reading it. */
+export function completeGuide(canyonId: string, guide: Guide): Pick<Canyon, keyof Guide> {
+  return Object.assign(guide, {
     obstacles: guide.obstacles.map((obstacle, index) =>
-      Object.assign({ canyonId, order: index + 1 }, obstacle),
+      Object.assign(obstacle, { canyonId, order: index + 1 }),
     ),
-    pois: guide.pois.map((poi) => Object.assign({ canyonId }, poi)),
+    pois: guide.pois.map((poi) => Object.assign(poi, { canyonId })),
   });
 }
 

@@ -2,7 +2,7 @@ import { inOutingOrder, type Segment } from "@canyon-topo/core";
 import { eq, type SQL, sql } from "drizzle-orm";
 import type { Queries } from "../db/engine";
 import { canyons, tracks, users } from "../db/schema";
-import { documentWithoutTracks, trackNames } from "./document";
+import { completeGuide, headingOf, trackNames } from "./document";
 import { documentColumns } from "./read";
 
 type DocumentJson = { id: string; revision: number; json: string };
@@ -44,9 +44,9 @@ export function prepareDocumentQuery(
     .limit(limit)
     .prepare("");
   return async (values) =>
-    (await query.execute(values)).map((row) => ({
-      id: row.id,
-      revision: row.revision,
-      json: withMembers(documentWithoutTracks(row), `"tracks":${tracksJson(row.id, row.legs)}`),
-    }));
+    (await query.execute(values)).map((row) => {
+      const guide = JSON.stringify(completeGuide(row.id, row.guide)).slice(1, -1);
+      const json = withMembers(headingOf(row), `${guide},"tracks":${tracksJson(row.id, row.legs)}`);
+      return { id: row.id, revision: row.revision, json };
+    });
 }
