@@ -89,6 +89,7 @@ async function press(name) {
 const complaints = jest.spyOn(console, "error").mockImplementation(() => {});
 
 beforeEach(() => {
+  jest.useFakeTimers();
   answerRequests(({ path }) => REPLIES[path] && { body: REPLIES[path] });
   settings.update({ safetyNoticeRead: true });
   session.update({ token: null, user: null });
