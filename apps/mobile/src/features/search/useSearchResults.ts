@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo } from "react";
 import { useCatalogue } from "@/features/catalogue/catalogue";
 import { downloads } from "@/features/library/downloads";
 import { today } from "@/i18n/dates";
+import { useWords } from "@/i18n/words";
 import { favourites } from "./favourites";
 import { useFilters } from "./filters";
 import { useWhereabouts } from "./whereabouts";
@@ -15,12 +16,12 @@ export function useSearchResults(): CanyonSummary[] {
   const near = useWhereabouts((whereabouts) => (filters.sort === "distance" ? whereabouts.near : undefined));
   const downloaded = downloads.use((all) => (filters.downloaded ? all : undefined));
   const starred = favourites.use((all) => (filters.favourites ? all : undefined));
+  // Renewed when the app wakes on another day, on which other canyons are closed.
+  useWords();
+  const openOn = filters.notClosed ? today() : undefined;
   return useMemo(() => {
     const [some, others] = [downloaded, starred].filter((only) => only !== undefined);
     const ids = some && new Set(Object.keys(some).filter((id) => !others || id in others));
-    return canyons.index.search(
-      { ...filters, near, openOn: filters.notClosed ? today() : undefined },
-      { ids },
-    );
-  }, [canyons, filters, near, downloaded, starred]);
+    return canyons.index.search({ ...filters, near, openOn }, { ids });
+  }, [canyons, filters, near, openOn, downloaded, starred]);
 }
