@@ -17,10 +17,11 @@ const MOST_AT_ONCE = 16;
 
 type Batch = { ids: Set<string>; found: Promise<Map<string, Prepared>> };
 
-/** Gives a published canyon's reply as of `head` or later, and null for any other canyon. */
+/** Gives a published canyon's reply, never behind an acknowledged write, and null for any other canyon. */
 export function createCanyonCache(
   db: Queries,
-): (id: string, head: CatalogueHead) => Promise<Prepared | null> {
+  catalogueHead: () => Promise<CatalogueHead>,
+): (id: string) => Promise<Prepared | null> {
   const entries = new LRUCache<string, Prepared>({ maxSize: CAPACITY, sizeCalculation: sizeOfPrepared });
   const readOnce = new LRUCache<string, true>({ max: 4000 });
   const findPublished = prepareDocumentQuery(
@@ -80,7 +81,10 @@ export function createCanyonCache(
     return (await filling.found).get(id) ?? null;
   }
 
-  return async (id, head) => {
+  return async (id) => {
+    // Only what is in memory can be out of date.
+    if (!entries.has(id)) return loadWithOthers(id);
+    const head = await catalogueHead();
     if (head !== reached) await inTurn(dropChanged, head);
     return entries.get(id) ?? loadWithOthers(id);
   };

@@ -20,7 +20,7 @@ import { createCanyon, updateCanyon } from "./save";
 export const canyonParams = z.object({ id: idSchema });
 
 export function canyonRoutes(app: Api, { db, sessions, catalogueHead, events, now }: Services): void {
-  const readPublished = createCanyonCache(db.read);
+  const readPublished = createCanyonCache(db.read, catalogueHead);
   const document = { params: canyonParams, response: { 200: canyonSchema } };
 
   app.get(
@@ -29,8 +29,7 @@ export function canyonRoutes(app: Api, { db, sessions, catalogueHead, events, no
     async (request, reply) => {
       const { id } = request.params;
       const prepared =
-        (await readPublished(id, await catalogueHead())) ??
-        prepare(await readCanyon(db.read, id, await sessions.viewerOf(request)));
+        (await readPublished(id)) ?? prepare(await readCanyon(db.read, id, await sessions.viewerOf(request)));
       return sendPrepared(request, reply, prepared);
     },
   );
