@@ -1,20 +1,24 @@
-import { cp, readFile, writeFile } from "node:fs/promises";
+import { execFileSync } from "node:child_process";
+import { cp, open, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { describe, expect, test, vi } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { readManifest, roadsDirOf } from "./graph";
 import { importRoads } from "./importing/importRoads";
 import { at, crossroads, noEngine, workshop } from "./testing/roads";
 
 const { folder, file, driver } = await workshop();
 const LONG_WAIT = { timeout: 100_000 };
-
 /** The crossroads, as the first release imported them. */
+const FROZEN = new URL("frozen/roads-v1", import.meta.url);
+
 async function frozenGraph() {
   const dataDir = await folder();
-  await cp(new URL("frozen/roads-v1", import.meta.url), roadsDirOf(dataDir), { recursive: true });
+  await cp(FROZEN, roadsDirOf(dataDir), { recursive: true });
   return dataDir;
 }
 const expectGone = (pid) => vi.waitFor(() => expect(() => process.kill(pid, 0)).toThrow("ESRCH"), LONG_WAIT);
+const expectDrives = (drive) =>
+  vi.waitFor(async () => expect(await drive()).toMatchObject({ code: "Ok" }), LONG_WAIT);
 
 describe.skipIf(noEngine)("a drive on the frozen graph", async () => {
   const { drive } = driver(await frozenGraph());
@@ -84,15 +88,39 @@ describe.skipIf(noEngine)("the engine", () => {
 
   test("is replaced when it stalls", async () => {
     const { drive, pids, warnings } = driver(await frozenGraph(), { patienceMs: 1500 });
-    const drives = () =>
-      vi.waitFor(async () => expect(await drive()).toMatchObject({ code: "Ok" }), LONG_WAIT);
-    await drives();
+    await expectDrives(drive);
     const stalled = pids.at(-1);
     process.kill(stalled, "SIGSTOP");
     expect(await Promise.all([drive(), drive(), drive()])).toEqual(["down", "down", "down"]);
     await expectGone(stalled);
     expect(warnings, warnings.join("; ")).toContain("The routing engine stalled");
-    await drives();
+    await expectDrives(drive);
+  });
+
+  test("is left to start while it gets through its tiles, and replaced when it hangs on one", async () => {
+    const dataDir = await frozenGraph();
+    const { folder: tileDir, tiles } = await readManifest(roadsDirOf(dataDir));
+    const [slow, hung] = Object.keys(tiles).map((tile) => join(roadsDirOf(dataDir), tileDir, tile));
+    const slowBytes = await readFile(slow);
+    // Reading a named pipe waits for its writer, as on a disk that does not answer.
+    await Promise.all([rm(slow), rm(hung)]);
+    execFileSync("mkfifo", [slow, hung]);
+    const { drive, pids, warnings, clock } = driver(dataDir, { patienceMs: 1500 });
+    expect(await drive()).toBe("down");
+
+    clock.now += 50_000;
+    await writeFile(slow, slowBytes);
+    const silentWriter = await open(hung, "w");
+    onTestFinished(() => silentWriter.close());
+    clock.now += 50_000;
+    expect([await drive(), pids.length]).toEqual(["down", 1]);
+
+    await Promise.all([rm(slow), rm(hung)]);
+    await cp(FROZEN, roadsDirOf(dataDir), { recursive: true, force: false });
+    clock.now += 70_000;
+    await expectDrives(drive);
+    await expectGone(pids[0]);
+    expect(warnings[0]).toBe("The routing engine hung while starting");
   });
 
   test("does not take a damaged tile for empty land, rests, and starts once it is mended", async () => {

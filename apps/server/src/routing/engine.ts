@@ -31,13 +31,13 @@ export function createEngine({ roadsDir, log, now, patienceMs = PATIENCE_MS }: O
   function engineFor(stamp: string): Running {
     if (running?.stamp === stamp) {
       const resting = now().getTime() < (running.failedToStartAt ?? 0) + REST_MS;
-      const death = running.death();
-      if (resting || !death) return running;
-      if (!running.failedToStartAt) log.warn({ err: death }, "routing engine ended between two routes");
+      const fault = running.fault();
+      if (resting || !fault) return running;
+      if (!running.failedToStartAt) log.warn({ err: fault }, "routing engine failed between two routes");
     }
     void running?.end();
     const announce = (enginePid?: number): void => log.info({ enginePid }, "routing engine started");
-    const started: Running = { ...startEngineProcess(roadsDir, announce), stamp };
+    const started: Running = { ...startEngineProcess(roadsDir, now, announce), stamp };
     started.ready.catch((error) => {
       started.failedToStartAt = now().getTime();
       if (running === started && !closed) log.warn({ err: error }, "routing engine could not start");

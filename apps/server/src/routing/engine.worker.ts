@@ -1,8 +1,9 @@
 import { verifiedTileDir } from "./graph";
 import { valhallaConfig } from "./valhalla";
 
-/** The process says `ready` or `fault` once, and then gives `reply` or `refusal` for each query. */
-export type EngineMessage = { ready: true } | { fault: string } | { reply: unknown } | { refusal: string };
+/** The process says `checked` for each tile, `ready` or `fault` once, and then `reply` or `refusal` for each query. */
+export type EngineMessage =
+  { checked: true } | { ready: true } | { fault: string } | { reply: unknown } | { refusal: string };
 
 const say = (message: EngineMessage): unknown => process.send?.(message);
 
@@ -14,7 +15,7 @@ try {
   const { Actor } = await import("@valhallajs/valhallajs").catch(({ code, message }) => {
     throw new Error(`Valhalla is not installed, or cannot run on this machine (${code ?? message})`);
   });
-  const tileDir = await verifiedTileDir(String(process.argv[2]));
+  const tileDir = await verifiedTileDir(String(process.argv[2]), () => say({ checked: true }));
   // Its log would hold people's positions.
   const actor = new Actor(valhallaConfig({ tileDir, logs: false }));
   process.on("message", (query: object) =>

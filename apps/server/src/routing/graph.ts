@@ -44,13 +44,14 @@ async function checksum(file: string): Promise<number> {
 }
 
 /** Gives the folder of the tiles, having read them all: the engine takes a damaged tile for empty land. */
-export async function verifiedTileDir(roadsDir: string): Promise<string> {
+export async function verifiedTileDir(roadsDir: string, onTile: () => void): Promise<string> {
   const damaged = new Error(`The roads in ${roadsDir} are damaged. Run import-roads again.`);
   const manifest = await readManifest(roadsDir);
   if (!manifest) throw damaged;
   const tileDir = join(roadsDir, manifest.folder);
   for (const [tile, sum] of Object.entries(manifest.tiles)) {
     if ((await checksum(join(tileDir, tile)).catch(() => null)) !== sum) throw damaged;
+    onTile();
   }
   return tileDir;
 }
