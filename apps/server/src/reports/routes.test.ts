@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { reportListSchema, reportReplySchema } from "@canyon-topo/core";
 import { expect, onTestFinished, test } from "vitest";
 import { daysAgo, reportBody } from "../testing/reports";
@@ -214,6 +215,36 @@ test("a report that arrives after it was forestalled is not published", async ()
     as: await server.signIn(),
   });
   expect(byOther.status).toBe(403);
+});
+
+test.each(["unpublished", "draft"])("a report stays forestalled while its canyon is %s", async (status) => {
+  const canyon = await server.editCanyon(as, await server.addCanyon(as), { status });
+  const [reporter, body] = [await server.signIn(), reportBody()];
+  const path = pathOf({ canyonId: canyon.id, id: body.id });
+  await server.call("DELETE", `${path}?forestall=true`, { as: reporter });
+  await server.editCanyon(as, canyon, { status: "published" });
+  expect((await post(canyon, body, reporter)).status).toBe(410);
+  expect((await list(canyon)).reports).toEqual([]);
+});
+
+test("forestalling tells an outsider nothing that the catalogue does not", async () => {
+  const outsider = await server.signIn();
+  async function learn(canyonId) {
+    const path = pathOf({ canyonId, id: randomUUID() });
+    const forestall = () => server.ok("DELETE", `${path}?forestall=true`, { as: outsider });
+    return {
+      replies: [await forestall(), await forestall()],
+      contributions: await server.ok("GET", "/me/contributions", { as: outsider }),
+      readStatus: (await server.call("GET", path, { as: outsider })).status,
+    };
+  }
+  const ofNoCanyon = await learn(randomUUID());
+  expect(await learn((await server.addCanyon(as, { status: "draft" })).id)).toEqual(ofNoCanyon);
+
+  const { version } = await server.ok("GET", "/catalogue");
+  const { id } = await server.editCanyon(as, await server.addCanyon(as), { status: "unpublished" });
+  expect((await server.ok("GET", `/catalogue?since=${version}`)).removed).toEqual([id]);
+  expect(await learn(id)).toEqual({ ...ofNoCanyon, readStatus: 410 });
 });
 
 test("a report that is deleted while it is being read is found or gone, and no failure", async () => {

@@ -23,7 +23,7 @@ import type { Api, Services } from "../services";
 import { reencodePhotos } from "./images";
 import { findPhoto } from "./photos";
 import { findReport, readReports, visibleReport } from "./read";
-import { createReport, deleteReport, forestallReport, type ReportContent, updateReport } from "./save";
+import { createReport, deleteReport, discardReport, type ReportContent, updateReport } from "./save";
 
 const reportParams = canyonParams.extend({ reportId: idSchema });
 
@@ -104,11 +104,8 @@ export function reportRoutes(app: Api, { db, sessions, now }: Services): void {
       },
     },
     async ({ params: { id: canyonId, reportId: id }, query, caller }) => {
-      await db.write(async (tx) => {
-        const posting = { id, canyonId, author: caller, at: now() };
-        if (query.forestall) await forestallReport(tx, posting);
-        await deleteReport(tx, posting);
-      });
+      const remove = query.forestall ? discardReport : deleteReport;
+      await db.write((tx) => remove(tx, { id, canyonId, author: caller, at: now() }));
       return { version: API_VERSION };
     },
   );

@@ -1,4 +1,4 @@
-import { type Observation, visitDateProblemOnEarth } from "@canyon-topo/core";
+import { mayEdit, type Observation, visitDateProblemOnEarth } from "@canyon-topo/core";
 import { eq, inArray, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/users";
 import { findCanyonState, visible } from "../canyons/read";
@@ -72,11 +72,19 @@ export async function deleteReport(tx: Queries, posting: Posting): Promise<void>
   await markReportsChanged(tx, [posting.canyonId]);
 }
 
-/** Takes the id of a report that has not arrived, so that it never can. */
-export async function forestallReport(tx: Queries, { id, canyonId, author }: Posting): Promise<void> {
-  if (await findReport(tx, id)) return;
-  visible(await findCanyonState(tx, canyonId), author);
-  await tx.insert(reports).values({ id, canyonId, authorId: author.id, createdAt: new Date(0), ...ERASED });
+/** Deletes a report, or takes the id of one that has not arrived, so that it never can. */
+export async function discardReport(tx: Queries, posting: Posting): Promise<void> {
+  const { id, canyonId, author } = posting;
+  const stored = await findReport(tx, id);
+  if (stored) return stored.state === "deleted" ? undefined : deleteReport(tx, posting);
+  const [canyon] = await tx
+    .select({ authorId: canyons.authorId, catalogueRevision: canyons.catalogueRevision })
+    .from(canyons)
+    .where(eq(canyons.id, canyonId));
+  // A taken id shows that its canyon exists, which the catalogue already tells of any that was ever published.
+  if (!canyon || (canyon.catalogueRevision === null && !mayEdit(canyon, author))) return;
+  // With an author, it would show the canyon's revision in the version of their contributions.
+  await tx.insert(reports).values({ id, canyonId, createdAt: new Date(0), ...ERASED });
 }
 
 /** Leaves only the rows that keep their ids taken. */
