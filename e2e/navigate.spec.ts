@@ -50,8 +50,20 @@ test("acceptance 8: with location denied, Navigate says so, and the descent view
   await button(page, "Open in external maps · Departure car park").click();
   expect(await page.evaluate(() => window.opened)).toContain("destination=44.100000,7.100000");
 
+  // Alt+T holds a toast open, so that it is still there above the descent's buttons.
+  const toast = page.locator("[data-sonner-toast]");
+  await button(page, /^Approach/).click();
+  await expect(toast).toHaveText(/Enable location to navigate/);
+  await page.keyboard.press("Alt+KeyT");
   await button(page, /^Descent/).click();
   await expect(heading(page, "Rappel 12 m")).toBeVisible();
+  await expect(async () => {
+    const [{ y, height }, topButton] = [
+      await toast.boundingBox(),
+      await button(page, "Whole topo").boundingBox(),
+    ];
+    expect(y + height).toBeLessThan(topButton.y);
+  }).toPass({ timeout: 20_000 });
   await expect(shown(page, "Escape · At no. 2 · 40 m")).toBeVisible();
 
   await button(page, "Lock screen").click();

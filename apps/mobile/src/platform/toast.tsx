@@ -13,6 +13,9 @@ const HEADER_HEIGHT = 68;
 
 const useBanner = create<{ text: string; isError: boolean } | null>(() => null);
 
+/** Holds main buttons. A browser shows toasts above it; here the banner is at the top. */
+export const Footer = View;
+
 /** A failure, or anything that the system's toast would cut short, gets a banner that wraps and stays to be read. */
 export function toast(text: string, preset: "done" | "error" = "done"): void {
   const isError = preset === "error";

@@ -1,9 +1,26 @@
 import * as Burnt from "burnt";
 import { Toaster as BurntToaster } from "burnt/web";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useId } from "react";
+import { View, type ViewProps } from "react-native";
 import { useTheme } from "react-native-paper";
+import { create } from "zustand";
 
-const ABOVE_FOOTER = { bottom: 84 };
+const TAB_BAR_HEIGHT = 72;
+const GAP = 12;
+
+/** A footer on a screen further back is hidden, so its height is 0. */
+const useFooterHeights = create<Record<string, number>>(() => ({}));
+
+export function Footer(props: ViewProps): ReactElement {
+  const id = useId();
+  useEffect(() => () => useFooterHeights.setState(({ [id]: _, ...others }) => others, true), [id]);
+  return (
+    <View
+      {...props}
+      onLayout={({ nativeEvent }) => useFooterHeights.setState({ [id]: nativeEvent.layout.height })}
+    />
+  );
+}
 
 export function toast(title: string, preset: "done" | "error" = "done"): void {
   Burnt.toast({ title, preset, duration: preset === "error" ? 6 : 3 });
@@ -12,11 +29,14 @@ export function toast(title: string, preset: "done" | "error" = "done"): void {
 /** Taps go through a toast, so that it never keeps someone from what is under it. */
 export function Toaster(): ReactElement {
   const { colors, fonts } = useTheme();
+  const footerHeight = useFooterHeights((heights) => Math.max(TAB_BAR_HEIGHT, ...Object.values(heights)));
+  const bottom = `calc(${footerHeight + GAP}px + env(safe-area-inset-bottom))`;
   return (
     <BurntToaster
-      position="bottom-center"
-      offset={ABOVE_FOOTER}
-      mobileOffset={ABOVE_FOOTER}
+      // On a laptop, a sheet's buttons are in mid-screen, to the right.
+      position="bottom-left"
+      offset={{ bottom }}
+      mobileOffset={{ bottom }}
       visibleToasts={1}
       toastOptions={{
         style: {

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/i18n/words";
+import { Footer } from "@/platform/toast";
 import { IconButton } from "./Button";
 import { Muted, readingColumn } from "./layout";
 import { useTheme } from "./theme";
@@ -77,7 +78,7 @@ export function Screen({ title, subtitle, main, wide, actions, footer, children 
           footer ? [styles.footer, { backgroundColor: palette.card, borderColor: palette.line }] : null,
         ]}
       >
-        {footer ? <View style={[styles.footerContent, column]}>{footer}</View> : null}
+        {footer ? <Footer style={[styles.footerContent, column]}>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   );

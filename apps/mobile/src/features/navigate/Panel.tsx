@@ -6,6 +6,7 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmergencyButton } from "@/features/emergency/EmergencyButton";
 import { useWords } from "@/i18n/words";
+import { Footer } from "@/platform/toast";
 import { Button } from "@/ui/Button";
 import { Muted, Row, readingColumn } from "@/ui/layout";
 import { useTheme } from "@/ui/theme";
@@ -32,7 +33,7 @@ export function Panel({ canyon, leg, aside, children }: Props): ReactElement {
   const [isMenuOpen, setMenuOpen] = useState(false);
   const name = legName(leg, words);
   return (
-    <View
+    <Footer
       style={[
         styles.panel,
         { backgroundColor: palette.card, borderColor: palette.line, paddingBottom: bottom },
@@ -57,7 +58,7 @@ export function Panel({ canyon, leg, aside, children }: Props): ReactElement {
         </Row>
       </ScrollView>
       {isMenuOpen && <LegMenu canyon={canyon} onClose={() => setMenuOpen(false)} />}
-    </View>
+    </Footer>
   );
 }
 
