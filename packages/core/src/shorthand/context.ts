@@ -77,6 +77,6 @@ export function inContext(read: readonly Term[]): Term[] {
     // The "de" of "10 min de marche".
     const from = at + (next?.kind === "filler" && next.measures ? 2 : 1);
     const described = skipping(["describing", "about", "length", "times"], terms, from);
-    return described?.kind === "name" ? term : asWord(term);
+    return described?.kind === "name" ? term : { ...term, kind: "word" };
   });
 }

@@ -12,8 +12,10 @@ export type Way = {
     weight: "sure" | "soft" | "mention";
     /** It stands between two obstacles, so it may be a distance. */
     between?: true;
-    /** It follows "puis" or "then", so it may add to the length before. */
-    adds?: boolean;
+    /** It follows "puis" or "then", or leads back to the anchor, so it may add to the length before. */
+    adds?: boolean | undefined;
+    /** Nothing in its remark shows that it lies within the drop. */
+    unexplained?: boolean;
   }[];
   /** Lengths that seem to measure something else. They are offered only when there is no other. */
   unlikely: Figure[];
@@ -35,6 +37,12 @@ export type Draft = {
   fall?: Way;
   /** The rest of the line is about the escape. */
   inEscape?: boolean;
+  /** Its remark says that it shares a rope with the rappel before or after. */
+  chained?: boolean;
+  /** A line above it forbids jumping. */
+  jumpsBanned?: boolean;
+  /** Remarks that may speak against going down without a rope. */
+  warnings: Span[];
   banks: (Span & { bank: Bank; way: Way })[];
   anchors: (Span & { anchor: Anchor })[];
   hazards: Hazard[];
@@ -52,6 +60,7 @@ export function createDraft(name: Name): Draft {
     ways: [createWay(name)],
     spans: [],
     copies: 1,
+    warnings: [],
     banks: [],
     anchors: [],
     hazards: [],

@@ -16,7 +16,10 @@ export type Figure = Span & {
 
 const OTHER_UNITS =
   /^(min|mn|mins|minutes?|h|hrs?|heures?|hours?|mm|cm|%|°|"|'|l|er|ere|re|e|eme|st|nd|rd|th)$/;
-const UNIT_WORDS = /^(metres|meters|feet|ft)$/;
+export const ORDINAL = /^(er|ere|re|e|eme|st|nd|rd|th)$/;
+const UNIT_WORDS = /^(metres|meters|metros|metri|feet|ft)$/;
+/** As Spanish and Italian notebooks write them. */
+const OTHER_METRES = /^(mts?|metros|metri)$/;
 const INCHES_PER_FOOT = 12;
 
 export function meaningAt({ tokens, notation }: Line, at: number): Meaning | undefined {
@@ -32,6 +35,7 @@ export function indexAfter({ tokens }: Line, from: number, { end }: Span): numbe
 
 function unitAt({ tokens, notation }: Line, at: number): LengthUnit | undefined {
   const key = tokens[at]?.key ?? "";
+  if (OTHER_METRES.test(key)) return "m";
   // In a French notebook 10' is ten minutes.
   return notation === "fr" && key === "'" ? undefined : lengthUnitNamed(key);
 }
@@ -62,10 +66,17 @@ function singleFigureAt(line: Line, at: number): Figure | undefined {
   const joined = next?.glued && /^[-+]$/.test(next.key) && unitAt(line, at + 2) !== undefined;
   const unitIndex = at + (joined ? 2 : 1);
   const unit = unitAt(line, unitIndex);
-  // The "rd" of "3rd" is no bank, while that of "C3RD" and "C3 RD" is.
-  const isBank = next?.key === "rd" && (line.notation === "fr" || !next.glued);
-  const isQuoted = next?.key === '"' && number.glued;
-  if (!unit && next && !isBank && !isQuoted && OTHER_UNITS.test(next.key)) return undefined;
+  // The "rd" of "3rd" is no bank, while that of a French "C3RD" is.
+  const isBank = next?.key === "rd" && line.notation === "fr";
+  // 80" is no webbing's width, but a slip for feet.
+  const isQuoted = next?.key === '"' && (number.glued || Number(number.key) > INCHES_PER_FOOT);
+  // The "re" and "l" of "C29 re" and "C29 l" are banks in German, and no ordinal or litres.
+  const previous = tokens[at - 1];
+  const ofCode =
+    number.glued && previous?.kind === "word" && previous.key.length <= 2 && next?.kind === "word";
+  const isApart = next?.glued === false && ORDINAL.test(next.key);
+  if (!unit && next && !(isBank || isQuoted || ofCode || isApart) && OTHER_UNITS.test(next.key))
+    return undefined;
   const read = readNumber(number.key);
   // "10,12" may be two numbers, and the "1O" of "C1O" a slip for ten.
   const listed = !read.ok || (!unit && /,\d\d/.test(number.key));

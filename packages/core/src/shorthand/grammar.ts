@@ -4,6 +4,7 @@ import { readDetails } from "./details";
 import { createDraft, createWay, type Draft, hasHeight, lastWay } from "./draft";
 import type { Figure } from "./figures";
 import { findHead, type Head, namesDrop, spanOf } from "./heads";
+import { mayHideDrop, mayWarn, saysChained } from "./remarks";
 import { lastPitchOf, mayBeSameDrop, partingSlashes } from "./sameDrop";
 import type { Span } from "./tokenizer";
 import type { Notation } from "./vocabulary";
@@ -19,6 +20,7 @@ type State = Reading & {
   notation: Notation;
   /** The rank of the last rappel that had one. */
   lastRank: number;
+  jumpsBanned: boolean;
 };
 
 const DETAIL_KINDS = ["bank", "anchor", "hazard", "pool", "escape"];
@@ -32,11 +34,14 @@ function giveUp(state: State, span?: Span): void {
 
 function addDetails(draft: Draft, clause: Clause, head?: Head): void {
   draft.spans.push(spanOf(clause));
+  if (mayWarn(clause)) draft.warnings.push(spanOf(clause));
+  draft.chained ||= saysChained(clause);
   readDetails(draft, clause, head?.name);
 }
 
 function addObstacle(state: State, clause: Clause, head: Head): Draft {
   const draft = createDraft(head.name);
+  draft.jumpsBanned = state.jumpsBanned;
   if (head.distance && state.distance) state.unread.push(state.distance);
   draft.distance = head.distance ?? state.distance;
   for (const early of state.ahead) addDetails(draft, early);
@@ -150,7 +155,12 @@ function readLine(state: State, clauses: readonly Clause[]): void {
     const walksOut =
       current?.inEscape && lead === "comma" && typeof head === "object" && head.name.type === "walk";
 
+    // After a rappel, such a number competes for its height.
+    const followsRappel = at > firstObstacle && current?.ways.some(({ name }) => name.type === "rappel");
+    const hidesDrop = !head && !followsRappel && !current?.inEscape && mayHideDrop(clause);
+
     if (walksOut) addDetails(current, clause);
+    else if (hidesDrop) giveUpRemark(state, clause);
     else if (head === "unreadable" || (at < firstObstacle && namesDrop(clause)))
       giveUp(state, spanOf(clause));
     else if (head) {
@@ -185,8 +195,15 @@ function readLine(state: State, clauses: readonly Clause[]): void {
       (lead !== "line" || isDetailLine(clause))
     ) {
       addDetails(current, clause);
-    } else giveUp(state, spanOf(clause));
+    } else giveUpRemark(state, clause);
   });
+}
+
+/** A remark that has no place may still warn against the obstacle before it, or forbid every jump after it. */
+function giveUpRemark(state: State, clause: Clause): void {
+  if (!state.distance && mayWarn(clause)) state.current?.warnings.push(spanOf(clause));
+  state.jumpsBanned ||= clause.terms.some((term) => term.kind === "hazard" && term.hazard === "no_jump");
+  giveUp(state, spanOf(clause));
 }
 
 /** A line with no obstacle adds to the one before only if it plainly is a detail. */
@@ -199,7 +216,7 @@ function isDetailLine({ terms, aside }: Clause): boolean {
 }
 
 export function readLines(lines: readonly Clause[][], notation: Notation): Reading {
-  const state: State = { drafts: [], unread: [], ahead: [], notation, lastRank: 0 };
+  const state: State = { drafts: [], unread: [], ahead: [], notation, lastRank: 0, jumpsBanned: false };
   for (const clauses of lines) readLine(state, clauses);
   giveUp(state);
   return state;

@@ -124,9 +124,12 @@ export function createHeightReader(ways: readonly Way[], notation: Notation): (w
     const claimed = claims.flatMap(readings);
     const tallest = claimed.reduce((a, b) => Math.max(a, b), 0);
     // A remark may give a part of the drop, but a greater length in it may be the drop's true height.
-    // So may the sum, in "60ft to a ledge, then 90ft".
-    const added = lengths.flatMap(({ figure, adds }) => (adds && figure !== every[0] ? [figure] : []));
-    const stages = added.length > 0 ? [every[0] as Figure, ...added] : [];
+    // So may the sum, in "60ft to a ledge, then 90ft" and wherever another length is not explained.
+    const base = claims[0] ?? every[0];
+    const added = lengths.flatMap(({ figure, adds, unexplained }) =>
+      figure !== base && (adds || (unexplained && (readings(figure)[0] ?? 0) <= tallest)) ? [figure] : [],
+    );
+    const stages = base && added.length > 0 ? [base, ...added] : [];
     const total = stages.reduce((sum, stage) => sum + (readings(stage)[0] ?? 0), 0);
     const rivals = [...every.flatMap(readings), toMetres(total, "m")].filter(
       (metres) => metres > tallest && metres <= greatest,
@@ -139,7 +142,9 @@ export function createHeightReader(ways: readonly Way[], notation: Notation): (w
     const converted =
       new Set(claims.map(({ unit }) => unit)).size === claims.length && claims.every(({ unit }) => unit);
     const agree = all.length === 1 || (converted && rivals.length === 0 && (all[0] ?? 0) >= tallest * 0.95);
-    const settled = claims.length > 0 && verdict !== "either" && !claims.some(({ doubtful }) => doubtful);
+    const isClear =
+      !claims.some(({ doubtful }) => doubtful) && every.every(({ values }) => values.length > 0);
+    const settled = claims.length > 0 && verdict !== "either" && isClear;
     if (settled && agree && candidatesM.length === all.length) {
       return {
         heightM: tallest,

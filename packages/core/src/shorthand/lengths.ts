@@ -1,7 +1,9 @@
+import { MAX_HEIGHT_M } from "../canyon/obstacle";
 import type { Clause } from "./clauses";
 import { skipping, wordAfter } from "./context";
 import { hasHeight, type Way } from "./draft";
 import type { Name } from "./names";
+import { isWithinDrop } from "./remarks";
 import { MAX_COPIES } from "./series";
 import type { Length, Term } from "./terms";
 
@@ -55,17 +57,30 @@ type SoFar = { head: Name | undefined; prose: boolean; subject: boolean };
 export function addLength(way: Way, clause: Clause, at: number, { head, prose, subject }: SoFar): boolean {
   const { terms } = clause;
   const figure = terms[at] as Length;
-  const isStray = !figure.unit && !figure.staged && prose && way.name.figure !== undefined;
-  if (subject || isStray || measuresOther(terms, at, head, way)) {
+  const isYear = !figure.unit && (figure.values[0] ?? 0) > MAX_HEIGHT_M;
+  const goesOn = !head && clause.lead === "then";
+  // The rope must also span the length in "tree 25ft back" and "relais 10 m au-dessus".
+  const next = terms[at + 1];
+  const setsBack =
+    (!head || skipping(["filler"], terms, at - 1, -1) !== head) &&
+    (next?.kind === "level" ? next.level === "above" : next?.kind === "subject" && next.setBack);
+  if (isYear || (!setsBack && (subject || measuresOther(terms, at, head, way)))) {
     if (figure.unit) way.unlikely.push(figure);
     return true;
   }
   // The 2 of "2 longueurs" most likely counts them.
-  if (!figure.unit && terms[at + 1]?.kind === "word" && (figure.values[0] ?? 0) <= MAX_COPIES) {
+  const isCount = !figure.unit && (figure.values[0] ?? 0) <= MAX_COPIES;
+  if (isCount && next?.kind === "word") {
     way.unlikely.push(figure);
     return true;
   }
-  const weight = prose ? "mention" : weigh(terms, at, clause);
-  way.lengths.push({ figure, weight, adds: !head && clause.lead === "then" });
+  const weight = prose || setsBack ? "mention" : weigh(terms, at, clause);
+  const isRemark = weight !== "sure" && clause.prose && !figure.staged && !isCount;
+  way.lengths.push({
+    figure,
+    weight,
+    adds: goesOn || setsBack,
+    unexplained: isRemark && !isWithinDrop(clause, at),
+  });
   return weight === "mention" || terms[at - 1]?.kind === "about";
 }

@@ -8,7 +8,7 @@ import { withoutListMarkers } from "./listMarkers";
 import { missedRappels } from "./mentions";
 import { withSeries } from "./series";
 import { SET_ASIDE, withoutSetAside } from "./setAside";
-import { settle } from "./settle";
+import { settle, withChains } from "./settle";
 import { withoutTables } from "./tables";
 import { readTerms } from "./terms";
 import { type Span, tokenize, visibleText } from "./tokenizer";
@@ -61,7 +61,10 @@ export function parseShorthand(typed: string, notation: Notation): Shorthand {
     drafts.flatMap(({ ways, fall }) => (fall ? [fall, ...ways] : ways)),
     notation,
   );
-  const settled = drafts.slice(0, MAX_OBSTACLES).map((draft) => settle(text, draft, heightOf));
+  const settled = withChains(
+    drafts.slice(0, MAX_OBSTACLES).map((draft) => settle(text, draft, heightOf)),
+    drafts,
+  );
   const obstacles: ObstacleInput[] = [];
   const competing: Shorthand["competing"] = [];
 
@@ -71,17 +74,18 @@ export function parseShorthand(typed: string, notation: Notation): Shorthand {
   }
 
   drafts.forEach((draft, at) => {
-    const { fields, candidatesM = [], illegible } = settled[at] ?? {};
+    const { fields, candidatesM = [], untrusted, withheld = [] } = settled[at] ?? {};
     const distance =
       settled[at - 1]?.claimsNextLine && drafts[at - 1]?.followedBy === draft.distance
         ? undefined
         : draft.distance;
     const distanceFromPrevM = lengthM(distance) ?? travelledM(drafts[at - 1]);
     const obstacle = fields && obstacleInputSchema.safeParse({ ...fields, distanceFromPrevM }).data;
-    if (!obstacle || illegible || obstacles.length + draft.copies > MAX_OBSTACLES) {
+    if (!obstacle || untrusted || obstacles.length + draft.copies > MAX_OBSTACLES) {
       for (const span of [...draft.spans, ...(distance ? [distance] : [])]) unread.push(span);
       return;
     }
+    for (const span of withheld) unread.push(span);
     const fallM = draft.fall && heightOf(draft.fall).heightM;
     if (fallM && pitchesM(at) < fallM * LEAST_SHARE_OF_FALL) unread.push(draft.spans[0] as Span);
     for (let copy = 0; copy < draft.copies; copy++) {

@@ -17,7 +17,7 @@ function dropIn({ terms }: Clause): { name: Name; metres: number } {
   const name = terms.find((term) => term.kind === "name") as Name;
   const length = terms.find((term): term is Length => term.kind === "length" && term.unit !== undefined);
   const figure = name.ranked ? length : (name.figure ?? length);
-  return { name, metres: (figure?.values[0] ?? 0) * METRES_PER[figure?.unit ?? "m"] };
+  return { name, metres: (figure?.values[figure.staged ? 1 : 0] ?? 0) * METRES_PER[figure?.unit ?? "m"] };
 }
 
 /** "C8, beau saut de 8 m" and "cascade de 25 m, rappel de 30 m" may each be one drop or two. */

@@ -7,7 +7,10 @@ export type Settled = {
   /** For `obstacleInputSchema`, which fills in the rest. */
   fields: { heightM: number | null } & Record<string, unknown>;
   candidatesM: number[];
-  illegible: boolean;
+  /** Its height cannot be read, or its remark may warn against going down without a rope. */
+  untrusted: boolean;
+  /** Other ways down that its remark may warn against, with that remark. */
+  withheld: Span[];
   /** The length on the next line may be its height, so it is not taken for a distance. */
   claimsNextLine: boolean;
 };
@@ -50,6 +53,21 @@ function unlessRank(height: Height, { name }: Way, nextLineM: number): Height {
   return heightM > SMALL_RANK ? height : { ...height, heightM: null, candidatesM: [heightM] };
 }
 
+/** "C15, C22 à enchaîner" may take one rope for both, so a rappel's sum with each neighbour is offered. */
+export function withChains(settled: readonly Settled[], drafts: readonly Draft[]): Settled[] {
+  const rappelM = (at: number): number =>
+    (settled[at]?.fields.type === "rappel" && settled[at].fields.heightM) || 0;
+  return settled.map((one, at) => {
+    const ownM = rappelM(at);
+    const sumsM = [rappelM(at - 1), rappelM(at + 1)]
+      .map((otherM) => Number((ownM + otherM).toFixed(2)))
+      .filter((sumM) => sumM > ownM && sumM <= MAX_HEIGHT_M);
+    if (!drafts[at]?.chained || ownM === 0 || sumsM.length === 0) return one;
+    const candidatesM = [...new Set([ownM, ...sumsM])].sort((a, b) => a - b);
+    return { ...one, fields: { ...one.fields, heightM: null }, candidatesM };
+  });
+}
+
 /** Turns all that was said of an obstacle into its fields. */
 export function settle(text: string, draft: Draft, heightOf: (way: Way) => Height): Settled {
   const { ways, followedBy } = draft;
@@ -63,7 +81,14 @@ export function settle(text: string, draft: Draft, heightOf: (way: Way) => Heigh
 
   const hazards = [...new Set(draft.hazards)];
   const others = ways.filter((way) => way !== main);
-  const barred = others.filter(({ name }) => name.type === "jump" && hazards.includes("no_jump"));
+  // With nothing to rappel, a tree is no anchor, and may lie in the pool.
+  const isWarned = draft.warnings.length > 0 || (main.name.type !== "rappel" && draft.anchors.length > 0);
+  const isForbidden = ({ name }: Way): boolean =>
+    name.type === "jump" && (draft.jumpsBanned === true || hazards.includes("no_jump"));
+  const isDoubted = ({ name }: Way): boolean =>
+    isWarned && ["jump", "slide", "downclimb"].includes(name.type);
+  const withheld = others.filter((way) => isDoubted(way) && !isForbidden(way)).map(({ name }) => name);
+  const barred = others.filter((way) => isForbidden(way) || isDoubted(way));
   note.push(barred.flatMap(({ name, lengths }) => [name, ...lengths.map(({ figure }) => figure)]));
   const alternatives = others
     .filter((way) => !barred.includes(way))
@@ -88,7 +113,8 @@ export function settle(text: string, draft: Draft, heightOf: (way: Way) => Heigh
     candidatesM: [...new Set([...candidatesM, ...sharedM, ...(claimsNextLine ? [nextLineM] : [])])].sort(
       (a, b) => a - b,
     ),
-    illegible,
+    untrusted: illegible || isForbidden(main) || isDoubted(main),
+    withheld: withheld.length > 0 ? [...withheld, ...draft.warnings] : [],
     claimsNextLine,
   };
 }

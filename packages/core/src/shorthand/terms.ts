@@ -1,4 +1,4 @@
-import { type Figure, figureAt, indexAfter, type Line, meaningAt, spelledFigureAt } from "./figures";
+import { type Figure, figureAt, indexAfter, type Line, meaningAt, ORDINAL, spelledFigureAt } from "./figures";
 import { boltsAt, type Name, nameAt, rankRangeAt } from "./names";
 import type { Span, Token } from "./tokenizer";
 import { type Meaning, phraseAt } from "./vocabulary";
@@ -6,7 +6,6 @@ import { type Meaning, phraseAt } from "./vocabulary";
 export type Length = Figure & { kind: "length" };
 export type Term = Name | Length | (Span & Exclude<Meaning, { kind: "name" }>);
 
-const ORDINAL = /^(er|ere|re|e|eme|st|nd|rd|th)$/;
 const DURATION = /^(min|mn|mins|minutes?|h|hrs?|heures?|hours?|')$/;
 
 function numberAt(line: Line, at: number): Term {
@@ -32,10 +31,13 @@ function termAt(line: Line, at: number): Term {
   const range = rankRangeAt(line, at);
   if (range) return { ...range, kind: "foreign" };
   const phrase = phraseAt(tokens, at, notation);
+  const isCode = token.kind === "word" && token.key.length <= 2 && next?.kind === "number" && next.glued;
+  // The A of "A15" is no article.
+  if (isCode && phrase?.meaning.kind === "filler" && !figureAt(line, at + 1)?.unit)
+    return { kind: "foreign", start, end: next.end };
   if (!phrase) {
     const spelled = spelledFigureAt(line, at);
     if (spelled) return { ...spelled, kind: "length" };
-    const isCode = token.kind === "word" && token.key.length <= 2 && next?.kind === "number" && next.glued;
     return isCode ? { kind: "foreign", start, end: next.end } : { kind: "word", start, end };
   }
   const after = at + phrase.keys.length;

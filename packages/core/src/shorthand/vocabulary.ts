@@ -31,17 +31,35 @@ export type Meaning =
   | { kind: "handline" | "option" | "about" | "times" }
   /**
    * With `refers`, an obstacle named beside it is being spoken of, and not added. A `fall` names one loosely.
-   * One that `divides` announces a fall's pitches.
+   * One that `divides` announces a fall's pitches, and one that `chains` makes one rappel of two. A length beside
+   * a `part`, or after one that `places`, lies within its drop. Only a `harmless` one cannot warn against a jump.
    */
-  | { kind: "word"; refers?: true; fall?: true; divides?: true }
+  | {
+      kind: "word";
+      refers?: true;
+      fall?: true;
+      divides?: true;
+      chains?: true;
+      part?: true;
+      places?: true;
+      harmless?: true;
+    }
   /** Beside a name, it goes to the note without making a sentence of the rest. */
-  | { kind: "describing"; ordinal?: true }
+  | { kind: "describing"; ordinal?: true; part?: true; harmless?: true }
   /** What may be an obstacle but has no sure reading, such as "S5" in English. With `falls`, several rappels. */
   | { kind: "foreign"; falls?: boolean }
   /** A little word, or a `mark` that only joins. One that `measures` may lead from a name to its height. */
-  | { kind: "filler"; mark?: true; measures?: true }
+  | { kind: "filler"; mark?: true; measures?: true; places?: true }
   /** Something other than the drop, which a length beside it measures. `onward` makes that a distance. */
-  | { kind: "subject"; trailing?: true; onward?: true; isAnchor?: true; water?: true; gear?: true }
+  | {
+      kind: "subject";
+      trailing?: true;
+      onward?: true;
+      setBack?: true;
+      isAnchor?: true;
+      water?: true;
+      gear?: true;
+    }
   /** `absent` denies that a thing is there, while the others warn against it. */
   | { kind: "negation"; absent?: true };
 
@@ -63,13 +81,14 @@ const CODES: Record<Notation, Entries> = {
     ["d|désesc|désescal", code("downclimb")],
     ["dés", { ...code("downclimb"), needsNumber: true }],
     ["an", { kind: "anchor", anchor: "natural" }],
+    ["à", { kind: "filler", places: true }],
   ],
   en: [
     ["j", code("jump")],
     ["sl", code("slide")],
     ["dc", code("downclimb")],
     ["sw", code("swim")],
-    ["an", { kind: "filler" }],
+    ["a|an", { kind: "filler" }],
     ["plus|continues", link("then")],
   ],
 };
@@ -94,15 +113,17 @@ const SHARED: Entries = [
   [
     "petit|petite|petits|petites|grand|grande|grands|grandes|gros|grosse|long|longue|court|courte|étroit|" +
       "beau|bel|belle|beaux|belles|joli|jolie|jolis|jolies|glissant|glissante|technique|superbe|magnifique|sympa|facile|délicat|délicate|" +
-      "finale|terminale|principale|guidé|arrosé|arrosée|sec|sèche|incliné|inclinée|" +
+      "finale|terminale|principale|guidé|arrosé|arrosée|ludique|incliné|inclinée|" +
       "small|little|big|large|short|narrow|nice|fun|great|spectacular|stunning|steep|lovely|beautiful|easy|awkward|tricky|cold|" +
-      "main|compulsory|guided|wet|dry|sloping|overhanging|free hanging|free-hanging",
-    { kind: "describing" },
+      "main|compulsory|guided|wet|sloping|overhanging|free hanging|free-hanging",
+    { kind: "describing", harmless: true },
   ],
+  ["sec|sèche|dry", { kind: "describing" }],
   [
-    "premier|première|deuxième|second|seconde|troisième|dernier|dernière|first|third|next|last|final|another",
+    "premier|première|deuxième|second|seconde|troisième|dernier|dernière|third|next|final|another",
     { kind: "describing", ordinal: true },
   ],
+  ["first|last", { kind: "describing", ordinal: true, part: true }],
 
   [
     "rg|r.g.|rive gauche|rive g|tl|rl|ldc|dcl|true left|river left|canyon left|left bank",
@@ -145,7 +166,7 @@ const SHARED: Entries = [
     hazard("sharp_edge"),
   ],
   [
-    "ne pas sauter|ne plus sauter|ne sautez pas|pas de saut|saut interdit|saut impossible|no jump|no jumping|do not jump|don't jump",
+    "ne pas sauter|ne plus sauter|ne sautez pas|pas de saut|saut interdit|sauts interdits|saut impossible|no jump|no jumps|no jumping|do not jump|don't jump",
     hazard("no_jump"),
   ],
   ["ne pas descendre|ne descendez pas|do not descend|don't descend", hazard("do_not_descend")],
@@ -161,7 +182,8 @@ const SHARED: Entries = [
   ["corde|cordes|rope|ropes|sangle|webbing", { kind: "subject", gear: true }],
   ["belay|rebelay|déviation|dévia|alt|altitude|elevation|walk around|walk off", { kind: "subject" }],
   ["vasque|marmite|pool|pothole", { kind: "subject", water: true }],
-  ["de corde|of rope|de profondeur|deep|back|away|upstream", { kind: "subject", trailing: true }],
+  ["de corde|of rope|de profondeur|deep|away|upstream", { kind: "subject", trailing: true }],
+  ["en retrait|du bord|back|from the edge|from the lip", { kind: "subject", trailing: true, setBack: true }],
   ["plus loin|further|further on|later|downstream", { kind: "subject", trailing: true, onward: true }],
   ["relais|amarrage|amarrages|anchor|anchors", { kind: "subject", isAnchor: true }],
   ["pas|non|sans|aucun|aucune|no|not|without", { kind: "negation", absent: true }],
@@ -179,13 +201,28 @@ const SHARED: Entries = [
     "de|d'|d'une hauteur de|haut de|haute de|hauteur|fait|of|is|drops|height",
     { kind: "filler", measures: true },
   ],
-  ["du|la|le|l'|un|une|en|sur|avec|depuis|a|the|on|off|from|with|n°", { kind: "filler" }],
+  ["du|la|le|l'|un|une|en|sur|avec|depuis|the|on|off|from|with|n°", { kind: "filler" }],
+  ["at", { kind: "word", places: true }],
   ["chacun|chacune|each", { kind: "foreign" }],
   [
     "plus grand|plus grande|plus haut|plus haute|plus long|max|count|longest|highest|tallest|biggest",
     { kind: "word", refers: true },
   ],
   ["fractionné|fractionnée|fractionné en|fractionnée en|split|split into", { kind: "word", divides: true }],
+  [
+    "enchaîner|enchaîné|enchaînée|enchaînés|enchaînées|d'un seul jet|d'une traite|même corde|" +
+      "combine|combined|link|linked|together|as one|in one go|same rope|stay on rope|stay on the rope",
+    { kind: "word", chains: true },
+  ],
+  [
+    "dont|derniers|premiers|plein vide|plein gaz|fil d'araignée|surplomb|including|free|overhang",
+    { kind: "word", part: true },
+  ],
+  [
+    "ok|👍|obligatoire|facultatif|sonder|vérifier|sonder la vasque|vérifier la vasque|vérifier le fond|belle vasque|dans une|départ|vire|margelle|" +
+      "mandatory|check depth|check the depth|check first|into|ledge",
+    { kind: "word", harmless: true },
+  ],
   [":|#", { kind: "filler", mark: true }],
   // Phrases that hold a word from above without its meaning.
   [
