@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import { Box } from "@/platform/plain";
 import { Icon } from "./Icon";
 import { Spinner } from "./Spinner";
+import { Text } from "./Text";
 import { TOUCH_TARGET, useTheme } from "./theme";
 
 type ButtonProps = {
@@ -40,12 +42,12 @@ export function Button(props: ButtonProps): ReactElement {
       onPress={() => onPress()}
       style={[styles.button, box, disabled && styles.disabled, style]}
     >
-      <View style={[styles.content, mode === "text" && styles.tight]}>
+      <Box style={[styles.content, mode === "text" && styles.tight]}>
         {busy ? <Spinner color={color} /> : icon && <Icon path={icon} size={20} color={color} />}
         <Text variant="labelLarge" style={[styles.label, { color }]}>
           {label}
         </Text>
-      </View>
+      </Box>
     </TouchableRipple>
   );
 }

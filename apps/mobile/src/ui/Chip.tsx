@@ -1,8 +1,9 @@
 import { mdiCheck } from "@mdi/js";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { Box } from "@/platform/plain";
 import { Icon } from "./Icon";
+import { Text } from "./Text";
 import { FieldLabel, FieldNote } from "./TextField";
 import { TOUCH_TARGET, useTheme } from "./theme";
 
@@ -40,14 +41,12 @@ export function Chip({
       style={[styles.target, fill && styles.fill]}
     >
       {({ pressed }) => (
-        <View
-          style={[styles.chip, fill && styles.narrow, look, pressed && { backgroundColor: palette.line }]}
-        >
+        <Box style={[styles.chip, fill && styles.narrow, look, pressed && { backgroundColor: palette.line }]}>
           {shownIcon ? <Icon path={shownIcon} size={18} color={color} /> : null}
           <Text variant="labelLarge" style={[styles.label, { color, fontWeight: selected ? "700" : "400" }]}>
             {label}
           </Text>
-        </View>
+        </Box>
       )}
     </Pressable>
   );
@@ -73,7 +72,7 @@ export function Choices<Value extends string | number | boolean>(props: ChoicesP
   return (
     <View role={several ? "group" : "radiogroup"} aria-label={label}>
       <FieldLabel>{label}</FieldLabel>
-      <View style={[styles.options, fill && styles.scale]}>
+      <Box style={[styles.options, fill && styles.scale]}>
         {options.map((option) => (
           <Chip
             key={String(option)}
@@ -85,7 +84,7 @@ export function Choices<Value extends string | number | boolean>(props: ChoicesP
             onPress={() => onPress(option)}
           />
         ))}
-      </View>
+      </Box>
       <FieldNote error={error} help={help} />
     </View>
   );

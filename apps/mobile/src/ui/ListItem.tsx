@@ -1,9 +1,11 @@
 import { mdiChevronRight } from "@mdi/js";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+import { Box } from "@/platform/plain";
 import { Icon } from "./Icon";
 import { Muted } from "./layout";
+import { Text } from "./Text";
 import { useTheme } from "./theme";
 
 type Props = { icon: string; title: string; detail?: string; danger?: boolean; onPress(): void };
@@ -13,16 +15,16 @@ export function ListItem({ icon, title, detail, danger, onPress }: Props): React
   const { palette } = useTheme();
   return (
     <TouchableRipple borderless role="button" onPress={() => onPress()} style={styles.item}>
-      <View style={styles.row}>
+      <Box style={styles.row}>
         <Icon path={icon} color={danger ? palette.error : palette.primary} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="bodyLarge" style={danger && { color: palette.error }}>
             {title}
           </Text>
           {detail ? <Muted small>{detail}</Muted> : null}
-        </View>
+        </Box>
         <Icon path={mdiChevronRight} size={20} color={palette.muted} />
-      </View>
+      </Box>
     </TouchableRipple>
   );
 }

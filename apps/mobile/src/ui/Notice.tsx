@@ -1,12 +1,12 @@
 import { mdiAlert, mdiCloudOffOutline, mdiInformationOutline } from "@mdi/js";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { describeFailure } from "@/api/failure";
 import { useWords } from "@/i18n/words";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { readingColumn } from "./layout";
+import { Text } from "./Text";
 import { type Tone, useTheme } from "./theme";
 
 type Props = {

@@ -2,12 +2,12 @@ import { mdiArrowLeft } from "@mdi/js";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/i18n/words";
 import { Footer } from "@/platform/toast";
 import { IconButton } from "./Button";
 import { Muted, readingColumn } from "./layout";
+import { Text } from "./Text";
 import { useTheme } from "./theme";
 
 type Props = {

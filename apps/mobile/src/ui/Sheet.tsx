@@ -1,7 +1,6 @@
 import { mdiClose } from "@mdi/js";
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/i18n/words";
 import { Overlay } from "@/platform/Overlay";
@@ -9,6 +8,7 @@ import { Footer } from "@/platform/toast";
 import { Button, IconButton } from "./Button";
 import { FormScroll } from "./FormScroll";
 import { Row } from "./layout";
+import { Text } from "./Text";
 import { useTheme } from "./theme";
 import { useIsWide } from "./useIsWide";
 

@@ -1,7 +1,8 @@
 import { memo, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
+import { Box } from "@/platform/plain";
 import { Icon } from "./Icon";
+import { Text } from "./Text";
 import { type Tone, useTheme } from "./theme";
 
 type Props = {
@@ -16,12 +17,12 @@ type Props = {
 export const Tag = memo(function Tag({ label, tone = "neutral", icon, figure }: Props): ReactElement {
   const { background, text } = useTheme().palette.tone[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: background }]}>
+    <Box style={[styles.tag, { backgroundColor: background }]}>
       {icon ? <Icon path={icon} size={16} color={text} /> : figure}
       <Text variant="labelMedium" style={[styles.label, { color: text }]}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 });
 

@@ -7,8 +7,8 @@ import {
   View,
   type ViewStyle,
 } from "react-native";
-import { Text } from "react-native-paper";
 import { Muted } from "./layout";
+import { Text } from "./Text";
 import { TOUCH_TARGET, useTheme } from "./theme";
 
 type Props = Omit<TextInputProps, "style"> & {

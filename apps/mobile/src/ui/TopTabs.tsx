@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 import { readingColumn } from "./layout";
+import { Text } from "./Text";
 import { TOUCH_TARGET, useTheme } from "./theme";
 
 type Props<Tab> = {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet, type ViewStyle } from "react-native";
+import { Box } from "@/platform/plain";
+import type { BoxProps } from "@/platform/plain.types";
 import { FormScroll } from "./FormScroll";
+import { Text } from "./Text";
 import { READING_WIDTH, useTheme } from "./theme";
-
-type BoxProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
 /** Centres content and keeps it readable on a laptop. */
 export const readingColumn: ViewStyle = { width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" };
@@ -23,7 +23,7 @@ export function Page({ children, style }: BoxProps): ReactElement {
 
 /** Side by side, wrapping when text is large or the screen narrow. */
 export function Row({ children, style }: BoxProps): ReactElement {
-  return <View style={[styles.row, style]}>{children}</View>;
+  return <Box style={[styles.row, style]}>{children}</Box>;
 }
 
 export function Heading({ children }: { children: string }): ReactElement {
@@ -57,7 +57,7 @@ export function Card({
 }: BoxProps & { title?: string; aside?: ReactNode }): ReactElement {
   const { palette } = useTheme();
   return (
-    <View style={[styles.card, { backgroundColor: palette.card }, style]}>
+    <Box style={[styles.card, { backgroundColor: palette.card }, style]}>
       {title !== undefined && (
         <Row style={styles.spread}>
           <Heading>{title}</Heading>
@@ -65,7 +65,7 @@ export function Card({
         </Row>
       )}
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,12 +1,12 @@
 import { mdiCloudOffOutline } from "@mdi/js";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { describeFailure } from "@/api/failure";
 import { useWords } from "@/i18n/words";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { Spinner } from "./Spinner";
+import { Text } from "./Text";
 import { useTheme } from "./theme";
 
 type EmptyProps = {

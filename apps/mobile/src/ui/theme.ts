@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet, type TextStyle, useColorScheme } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme as usePaperTheme } from "react-native-paper";
 import { settings } from "@/storage/settings";
 
@@ -73,31 +73,36 @@ const dark: typeof light = {
   },
 };
 
-export type Theme = MD3Theme & { palette: typeof light };
+const bold = { fontWeight: "700" } as const;
+/** What differs from Material's type scale. */
+const TYPE_SCALE = {
+  displaySmall: {},
+  headlineMedium: bold,
+  headlineSmall: bold,
+  titleLarge: { ...bold, fontSize: 20, lineHeight: 26 },
+  titleMedium: { ...bold, fontSize: 17 },
+  titleSmall: { ...bold, fontSize: 15 },
+  labelLarge: { fontSize: 15 },
+  labelMedium: { fontSize: 13, lineHeight: 18 },
+  bodyLarge: {},
+  bodyMedium: {},
+  bodySmall: { fontSize: 13, lineHeight: 18 },
+};
+
+export type TextVariant = keyof typeof TYPE_SCALE;
+export type Theme = MD3Theme & { palette: typeof light; texts: Record<TextVariant, TextStyle> };
 
 function themeOf(base: MD3Theme, palette: typeof light): Theme {
-  const font = (
-    name: Exclude<`${keyof MD3Theme["fonts"]}`, "default">,
-    changes: object,
-  ): MD3Theme["fonts"]["bodyLarge"] => ({ ...base.fonts[name], letterSpacing: 0, ...changes });
-  const bold = { fontWeight: "700" };
+  const common = { color: palette.text, letterSpacing: 0, textAlign: "left", writingDirection: "ltr" };
+  const texts = Object.entries(TYPE_SCALE).map(([name, changes]) => [
+    name,
+    { ...base.fonts[name as TextVariant], ...common, ...changes },
+  ]);
   return {
     ...base,
     palette,
     // As a style sheet, so that a browser gets each as classes and need not work it out for every text.
-    fonts: StyleSheet.create({
-      ...base.fonts,
-      headlineMedium: font("headlineMedium", bold),
-      headlineSmall: font("headlineSmall", bold),
-      titleLarge: font("titleLarge", { ...bold, fontSize: 20, lineHeight: 26 }),
-      titleMedium: font("titleMedium", { ...bold, fontSize: 17 }),
-      titleSmall: font("titleSmall", { ...bold, fontSize: 15 }),
-      labelLarge: font("labelLarge", { fontSize: 15 }),
-      labelMedium: font("labelMedium", { fontSize: 13, lineHeight: 18 }),
-      bodyLarge: font("bodyLarge", {}),
-      bodyMedium: font("bodyMedium", {}),
-      bodySmall: font("bodySmall", { fontSize: 13, lineHeight: 18 }),
-    }),
+    texts: StyleSheet.create(Object.fromEntries(texts)),
     colors: {
       ...base.colors,
       primary: palette.primary,

@@ -1,7 +1,6 @@
 import { doneReplySchema, type User } from "@canyon-topo/core";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
-import { Text } from "react-native-paper";
 import { describeFailure } from "@/api/failure";
 import { request } from "@/api/request";
 import { syncCatalogue } from "@/features/catalogue/catalogue";
@@ -13,6 +12,7 @@ import { toast } from "@/platform/toast";
 import { Button } from "@/ui/Button";
 import { Choices } from "@/ui/Chip";
 import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 import { FieldError } from "@/ui/TextField";
 import { signOut } from "./account";
 

@@ -9,7 +9,6 @@ import {
 import { router } from "expo-router";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { request } from "@/api/request";
 import { useUser } from "@/api/session";
 import { useWords } from "@/i18n/words";
@@ -19,6 +18,7 @@ import { Button } from "@/ui/Button";
 import { ListItem } from "@/ui/ListItem";
 import { Card, Muted, Row } from "@/ui/layout";
 import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 import { refreshBlocks, setBlocked, useBlocked } from "./blocks";
 import { DeleteAccountSheet } from "./DeleteAccountSheet";
 

@@ -1,7 +1,6 @@
 import { codeVerificationSchema, emailSchema, type User } from "@canyon-topo/core";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
-import { Text } from "react-native-paper";
 import { describeFailure, isTemporary, Refused } from "@/api/failure";
 import { session } from "@/api/session";
 import { TermsInBrief } from "@/features/legal/TermsInBrief";
@@ -10,6 +9,7 @@ import { toast } from "@/platform/toast";
 import { Button } from "@/ui/Button";
 import { Page } from "@/ui/layout";
 import { goBack, Screen } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
 import { requestCode, signIn } from "./account";
 import { NicknameForm } from "./NicknameForm";
 import { OneFieldForm } from "./OneFieldForm";

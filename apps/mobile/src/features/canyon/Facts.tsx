@@ -10,10 +10,10 @@ import {
 } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useWords, type Words } from "@/i18n/words";
 import { Icon } from "@/ui/Icon";
 import { Card } from "@/ui/layout";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 import { describeAccessNote, isRegulated } from "./access";
 

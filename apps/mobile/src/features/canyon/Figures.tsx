@@ -1,9 +1,9 @@
 import { type Canyon, minimumRopeM } from "@canyon-topo/core";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useWords, type Words } from "@/i18n/words";
 import { Card, Muted } from "@/ui/layout";
+import { Text } from "@/ui/Text";
 
 type Figure = { name: string; value: string | null; atLeast?: boolean; detail?: string };
 

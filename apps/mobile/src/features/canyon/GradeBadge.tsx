@@ -1,7 +1,8 @@
 import type { Canyon } from "@canyon-topo/core";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
+import { Box } from "@/platform/plain";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 
 export type Grade = Pick<Canyon, "vertical" | "aquatic" | "commitment">;
@@ -17,7 +18,7 @@ export const gradeCode = (grade: Grade, axis: keyof Grade): string =>
 export function GradeBadge({ grade, large }: { grade: Grade; large?: boolean }): ReactElement {
   const { palette } = useTheme();
   return (
-    <View style={styles.badge}>
+    <Box style={styles.badge}>
       {GRADE_AXES.map((axis) => (
         <Text
           key={axis}
@@ -27,7 +28,7 @@ export function GradeBadge({ grade, large }: { grade: Grade; large?: boolean }):
           {gradeCode(grade, axis)}
         </Text>
       ))}
-    </View>
+    </Box>
   );
 }
 

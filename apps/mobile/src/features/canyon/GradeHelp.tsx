@@ -2,11 +2,12 @@ import type { GRADES } from "@canyon-topo/core";
 import { mdiHelpCircleOutline } from "@mdi/js";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 import { type AppKey, useWords } from "@/i18n/words";
 import { Icon } from "@/ui/Icon";
 import { Heading, Muted, Row } from "@/ui/layout";
 import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 import { TOUCH_TARGET, useTheme } from "@/ui/theme";
 import { GRADE_AXES, type Grade, GradeBadge, gradeCode } from "./GradeBadge";
 

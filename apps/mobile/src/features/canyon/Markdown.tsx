@@ -3,8 +3,9 @@ import { decode } from "html-entities";
 import type { MarkedToken, Token, Tokens } from "marked";
 import { Fragment, type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
 import { Text as Span, StyleSheet, View } from "react-native";
-import { Divider, Text } from "react-native-paper";
+import { Divider } from "react-native-paper";
 import { toWebPage } from "@/ui/links";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 
 /** More than a screenful, though the blank lines between blocks count too. */

@@ -1,7 +1,6 @@
 import type { Canyon } from "@canyon-topo/core";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Text } from "react-native-paper";
 import { Gallery } from "@/features/conditions/Gallery";
 import { LatestReport } from "@/features/conditions/LatestReport";
 import { CanyonWarnings } from "@/features/conditions/Warnings";
@@ -9,6 +8,7 @@ import { RainCard } from "@/features/weather/RainCard";
 import { useWords } from "@/i18n/words";
 import { Card, Muted, Page, Row } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 import { AccessNotice, AccessTag, isRegulated } from "./access";
 import { Facts } from "./Facts";

@@ -1,10 +1,10 @@
 import { type Canyon, formatDuration, SEGMENTS } from "@canyon-topo/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { getTimes } from "suncalc";
 import { useWords } from "@/i18n/words";
 import { Card, Muted, Row } from "@/ui/layout";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 
 /** The day's length and how it splits. */

@@ -2,10 +2,11 @@ import type { Canyon } from "@canyon-topo/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 import { RainSince } from "@/features/weather/RainSince";
 import { useWords } from "@/i18n/words";
 import { Card, Muted, Row } from "@/ui/layout";
+import { Text } from "@/ui/Text";
 import { AnchorTag, VisitDate, WaterTag } from "./tags";
 import { useConditions, useReports } from "./useReports";
 

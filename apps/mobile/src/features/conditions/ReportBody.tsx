@@ -1,11 +1,12 @@
 import type { Observation, Obstacle } from "@canyon-topo/core";
 import { obstacleTitle } from "@canyon-topo/core/topo";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { useWords, type Words } from "@/i18n/words";
+import { Box } from "@/platform/plain";
 import { Muted, Row } from "@/ui/layout";
 import { Tag } from "@/ui/Tag";
+import { Text } from "@/ui/Text";
 import { Photos, type ShownPhoto } from "./Photos";
 import { AnchorTag, VisitDate, WarningTag, WaterTag } from "./tags";
 
@@ -45,16 +46,16 @@ export function ReportBody({
   ].filter(Boolean);
   return (
     <>
-      <View style={styles.top}>
-        <View style={styles.who}>
+      <Box style={styles.top}>
+        <Box style={styles.who}>
           <Text variant="titleSmall">{heading}</Text>
           <Row style={styles.tags}>
             <VisitDate visitDate={visitDate} />
             {isNew && <Tag tone="water" label={t("conditions.new")} />}
           </Row>
-        </View>
-        {menu ? <View style={styles.menu}>{menu}</View> : null}
-      </View>
+        </Box>
+        {menu ? <Box style={styles.menu}>{menu}</Box> : null}
+      </Box>
       <Row style={styles.tags}>
         {waterLevel !== "dangerous" && <WarningTag report={observation} />}
         <WaterTag level={waterLevel} visitDate={visitDate} />

@@ -1,9 +1,9 @@
 import type { Report } from "@canyon-topo/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { Muted, Row } from "@/ui/layout";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 import { AnchorTag, VisitDate, WarningTag } from "./tags";
 

@@ -16,6 +16,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { today } from "@/i18n/dates";
 import { useWords, type Words } from "@/i18n/words";
+import { Box } from "@/platform/plain";
 import { Muted } from "@/ui/layout";
 import { Tag } from "@/ui/Tag";
 import { type Tone, useTheme } from "@/ui/theme";
@@ -49,7 +50,7 @@ export function LevelBars({
   return (
     <View aria-hidden style={[styles.bars, { gap: size / 8 }]}>
       {WATER_LEVELS.map((step, index) => (
-        <View
+        <Box
           key={step}
           style={{
             width: size / 4,

@@ -3,12 +3,12 @@ import { mdiCellphone, mdiDeleteOutline, mdiPencilOutline } from "@mdi/js";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { Button, IconButton } from "@/ui/Button";
 import { Card, Muted, Row } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { Tag } from "@/ui/Tag";
+import { Text } from "@/ui/Text";
 import type { Tone } from "@/ui/theme";
 import type { Contribution } from "./ownCanyons";
 

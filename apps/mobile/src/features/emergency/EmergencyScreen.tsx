@@ -4,7 +4,6 @@ import { mdiAccountClockOutline, mdiExitRun, mdiMessageText, mdiPhone, mdiShareV
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useCanyon } from "@/features/canyon/useCanyon";
 import { describeAccuracy, describeAge, useNow } from "@/features/navigate/fixAge";
 import { LocationNotice } from "@/features/navigate/LocationNotice";
@@ -20,6 +19,7 @@ import { ListItem } from "@/ui/ListItem";
 import { Card, Muted, Page } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
 import { placeLines, shareMessage } from "./share";
 import { rescueMessage, type Whereabouts, whereabouts } from "./situation";
 

@@ -1,13 +1,13 @@
 import { operatorSchema } from "@canyon-topo/core";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { Text } from "react-native-paper";
 import { describeFailure } from "@/api/failure";
 import { request } from "@/api/request";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Card, Page } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
 
 const TERMS = ["risk", "licence", "conduct", "moderation"] as const;
 const PRIVACY = ["reading", "position", "account", "public", "device", "rights"] as const;

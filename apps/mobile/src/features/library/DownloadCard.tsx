@@ -1,12 +1,13 @@
 import { mdiDeleteOutline, mdiMapOutline, mdiUpdate } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { Button, IconButton } from "@/ui/Button";
 import { Card, Muted, Row } from "@/ui/layout";
 import { toScreen } from "@/ui/links";
 import { Tag } from "@/ui/Tag";
+import { Text } from "@/ui/Text";
 import { DownloadProgress } from "./DownloadProgress";
 import { startDownload, useDownloadJobs } from "./downloadQueue";
 import type { Download } from "./downloads";

@@ -1,9 +1,9 @@
 import { mdiClose } from "@mdi/js";
 import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { Text } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { IconButton } from "@/ui/Button";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 import { useDownloadJobs } from "./downloadQueue";
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { Text } from "react-native-paper";
 import { describeFailure } from "@/api/failure";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 import { useMapQuestion } from "./downloadQueue";
 
 /** Asks, over whichever screen is open, whether to save a guide whose map cannot be had. */

@@ -2,11 +2,12 @@ import { bearingDeg, compassPoint, distanceM, formatPosition, type LatLng, stepM
 import { mdiCrosshairsGps } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Muted, Page, Row } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 import { canyonLandmarks } from "./landmarks";
 import type { MapViewProps } from "./props";

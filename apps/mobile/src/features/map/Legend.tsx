@@ -2,10 +2,10 @@ import { LEG_PATTERNS, SEGMENTS, type Segment, type Track } from "@canyon-topo/c
 import type { Profile } from "@canyon-topo/core/profile";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import Svg, { Line } from "react-native-svg";
 import { useWords } from "@/i18n/words";
 import { Muted, Row } from "@/ui/layout";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 
 /** Each leg's line as the map draws it, with its length, climb and loss. */

@@ -9,13 +9,13 @@ import { mdiAlert, mdiEyeOffOutline, mdiFlag } from "@mdi/js";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { photosOf } from "@/features/conditions/Photos";
 import { ReportBody } from "@/features/conditions/ReportBody";
 import { useWords, type Words } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Card, Muted, Row } from "@/ui/layout";
 import { Tag } from "@/ui/Tag";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 import { ActionSheet } from "./ActionSheet";
 

@@ -8,7 +8,6 @@ import {
 import { mdiShieldCheckOutline, mdiShieldLockOutline } from "@mdi/js";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
-import { Text } from "react-native-paper";
 import { request } from "@/api/request";
 import { useUser } from "@/api/session";
 import { requireSignIn } from "@/features/account/requireSignIn";
@@ -19,6 +18,7 @@ import { Card, pageContent } from "@/ui/layout";
 import { StaleNotice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { Empty, Failed, Loading } from "@/ui/states";
+import { Text } from "@/ui/Text";
 import { TopTabs } from "@/ui/TopTabs";
 import { describeAction, QueueCard } from "./QueueCard";
 

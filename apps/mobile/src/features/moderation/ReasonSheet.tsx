@@ -1,7 +1,6 @@
 import { problemIn } from "@canyon-topo/core";
 import { useMutation } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
-import { Text } from "react-native-paper";
 import type * as z from "zod";
 import { describeFailure } from "@/api/failure";
 import { useWords } from "@/i18n/words";
@@ -9,6 +8,7 @@ import { Button } from "@/ui/Button";
 import { Chip } from "@/ui/Chip";
 import { Row } from "@/ui/layout";
 import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 
 const USUAL_REASONS = ["wrong", "abusive", "spam", "copied"] as const;

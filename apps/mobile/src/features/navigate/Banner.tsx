@@ -3,13 +3,13 @@ import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/i18n/words";
 import { IconButton } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { readingColumn } from "@/ui/layout";
 import { goBack } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
 import { type Tone, useTheme } from "@/ui/theme";
 
 /** "compact" is for when what matters is below it, "large" for a glance from the wheel. */

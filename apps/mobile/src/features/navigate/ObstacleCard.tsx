@@ -3,9 +3,9 @@ import { OBSTACLE_ICONS, type ObstacleWords } from "@canyon-topo/core/topo";
 import { mdiAlert, mdiCancel } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { Icon } from "@/ui/Icon";
 import { Card, Muted } from "@/ui/layout";
+import { Text } from "@/ui/Text";
 import { type Tone, useTheme } from "@/ui/theme";
 
 type Props = {

@@ -12,11 +12,11 @@ import {
 } from "@mdi/js";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useWords, type Words } from "@/i18n/words";
 import { Icon } from "@/ui/Icon";
 import { Muted } from "@/ui/layout";
 import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
 
 /** A car park is about this wide, so a road that ends nearer than this has reached it. */
 const REACHED_M = 50;

@@ -1,12 +1,12 @@
 import { mdiLock } from "@mdi/js";
 import { memo, type ReactElement, useState } from "react";
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/i18n/words";
 import { Overlay } from "@/platform/Overlay";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 
 /** Longer than a drop of water or a brush against a wetsuit. */

@@ -1,12 +1,12 @@
 import { usePathname } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { Text } from "react-native-paper";
 import { useUser } from "@/api/session";
 import { useWords } from "@/i18n/words";
 import { attempt } from "@/ui/attempt";
 import { Button } from "@/ui/Button";
 import { Muted } from "@/ui/layout";
 import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 import { outbox, signReports } from "./outbox";
 import { useSigningIn } from "./signInToSend";
 

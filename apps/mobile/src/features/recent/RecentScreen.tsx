@@ -9,7 +9,6 @@ import { mdiCrosshairsGps, mdiWaves } from "@mdi/js";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { request } from "@/api/request";
 import { CatalogueStatus } from "@/features/catalogue/CatalogueStatus";
 import { useCatalogue } from "@/features/catalogue/catalogue";
@@ -23,6 +22,7 @@ import { List } from "@/ui/List";
 import { Muted, readingColumn } from "@/ui/layout";
 import { Screen } from "@/ui/Screen";
 import { Empty, Loading } from "@/ui/states";
+import { Text } from "@/ui/Text";
 import { TopTabs } from "@/ui/TopTabs";
 
 const SCOPES = ["near", "favourites"] as const;

@@ -2,16 +2,18 @@ import { type CanyonSummary, distanceM, formatDuration, type LatLng } from "@can
 import { mdiCarabiner, mdiCheckCircle, mdiClockOutline, mdiStar } from "@mdi/js";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 import { AccessTag, describeCheck, isRegulated } from "@/features/canyon/access";
 import { GradeBadge } from "@/features/canyon/GradeBadge";
 import { describeRope } from "@/features/canyon/rope";
 import { ConditionsLine } from "@/features/conditions/tags";
 import { downloads } from "@/features/library/downloads";
 import { useWords } from "@/i18n/words";
+import { Box } from "@/platform/plain";
 import { Icon } from "@/ui/Icon";
 import { Muted, Row, readingColumn } from "@/ui/layout";
 import { toScreen } from "@/ui/links";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 import { favourites } from "./favourites";
 
@@ -29,14 +31,15 @@ export const CanyonRow = memo(function CanyonRow({ canyon, from, tab }: Props): 
   const { palette } = useTheme();
   const isDownloaded = downloads.use((all) => canyon.id in all);
   const isFavourite = favourites.use((all) => canyon.id in all);
+  const away = from && canyon.start ? ` · ${words.measures.distance(distanceM(from, canyon.start))}` : "";
   return (
     <TouchableRipple
       {...toScreen(`/canyon/${canyon.id}${tab ? `?tab=${tab}` : ""}`)}
       style={[readingColumn, styles.row, { borderColor: palette.line }]}
     >
-      <View style={styles.lines}>
-        <View>
-          <View style={styles.top}>
+      <Box style={styles.lines}>
+        <Box>
+          <Box style={styles.top}>
             <Text variant="titleMedium" style={styles.name}>
               {canyon.name}
             </Text>
@@ -48,12 +51,9 @@ export const CanyonRow = memo(function CanyonRow({ canyon, from, tab }: Props): 
             {isDownloaded && (
               <Figure small icon={mdiCheckCircle} text={t("library.downloaded")} color={palette.primary} />
             )}
-          </View>
-          <Muted small>
-            {canyon.region ?? t("search.unknownRegion")}
-            {from && canyon.start && ` · ${words.measures.distance(distanceM(from, canyon.start))}`}
-          </Muted>
-        </View>
+          </Box>
+          <Muted small>{(canyon.region ?? t("search.unknownRegion")) + away}</Muted>
+        </Box>
         <Row style={styles.figures}>
           <GradeBadge grade={canyon} />
           <Figure
@@ -71,7 +71,7 @@ export const CanyonRow = memo(function CanyonRow({ canyon, from, tab }: Props): 
         <Row>
           <ConditionsLine conditions={canyon} />
         </Row>
-      </View>
+      </Box>
     </TouchableRipple>
   );
 });
@@ -89,7 +89,7 @@ const Figure = memo(function Figure({
 }): ReactElement {
   const { palette } = useTheme();
   return (
-    <View style={styles.figure}>
+    <Box style={styles.figure}>
       <Icon path={icon} size={small ? 16 : 18} color={color ?? palette.muted} />
       <Text
         variant={small ? "bodySmall" : "bodyLarge"}
@@ -97,7 +97,7 @@ const Figure = memo(function Figure({
       >
         {text}
       </Text>
-    </View>
+    </Box>
   );
 });
 

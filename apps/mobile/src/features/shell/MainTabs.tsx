@@ -2,9 +2,9 @@ import { mdiAccount, mdiCloudDownload, mdiMagnify, mdiMap } from "@mdi/js";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { Icon } from "@/ui/Icon";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 import { useIsWide } from "@/ui/useIsWide";
 

@@ -1,13 +1,13 @@
 import { mdiAccountGroupOutline, mdiUpdate, mdiWeatherPouring } from "@mdi/js";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { settings } from "@/storage/settings";
 import { attempt } from "@/ui/attempt";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 
 const POINTS = [

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { Text } from "@/ui/Text";
 import { FieldError, FieldLabel } from "@/ui/TextField";
 import { type Tone, useTheme } from "@/ui/theme";
 

@@ -2,9 +2,11 @@ import { describeObstacles, OBSTACLE_ICONS } from "@canyon-topo/core/topo";
 import { mdiDragHorizontalVariant } from "@mdi/js";
 import { memo, type ReactElement, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 import { useWords } from "@/i18n/words";
+import { Box } from "@/platform/plain";
 import { Icon } from "@/ui/Icon";
+import { Text } from "@/ui/Text";
 import { TOUCH_TARGET, useTheme } from "@/ui/theme";
 import type { DraftObstacle } from "../draft/format";
 import { useDraft } from "../draft/useDraft";
@@ -54,17 +56,17 @@ function Line(props: LineProps & { obstacle: DraftObstacle }): ReactElement {
       onLayout={({ nativeEvent }) => heights.set(obstacle.id, nativeEvent.layout.height + GAP)}
     >
       <TouchableRipple role="button" onPress={() => onSelect(obstacle.id)} style={styles.open}>
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Icon path={OBSTACLE_ICONS[obstacle.type]} color={palette.primary} />
-          <View style={styles.fill}>
+          <Box style={styles.fill}>
             <Text variant="titleSmall">{`${index + moved + 1} · ${said?.title}`}</Text>
             <Text variant="bodySmall" style={{ color: competing ? palette.error : palette.muted }}>
               {competing
                 ? words.t("editor.obstacles.competing", { heights: competing })
                 : summary.flat().filter(Boolean).join(" · ")}
             </Text>
-          </View>
-        </View>
+          </Box>
+        </Box>
       </TouchableRipple>
       {/* The obstacle's form has buttons that do the same, for a keyboard or a screen reader. */}
       <View {...handle} aria-hidden testID="drag-handle" style={[styles.handle, dragSurface]}>

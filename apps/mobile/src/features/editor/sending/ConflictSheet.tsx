@@ -1,12 +1,13 @@
 import { mdiRadioboxBlank, mdiRadioboxMarked } from "@mdi/js";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { TouchableRipple } from "react-native-paper";
 import { useWords } from "@/i18n/words";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
 import { Heading, Muted, Row } from "@/ui/layout";
 import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 import { useTheme } from "@/ui/theme";
 import { partName } from "../draft/checklist";
 import type { Part } from "../draft/content";

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Text } from "react-native-paper";
 import { describeFailure, isGone, Refused } from "@/api/failure";
 import { useWords } from "@/i18n/words";
 import { newId } from "@/platform/crypto";
@@ -8,6 +7,7 @@ import { attempt } from "@/ui/attempt";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { Sheet } from "@/ui/Sheet";
+import { Text } from "@/ui/Text";
 import { TaskList } from "../Checklist";
 import type { Target, Task } from "../draft/checklist";
 import { keepDraft } from "../draft/drafts";
