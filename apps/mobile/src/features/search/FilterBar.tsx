@@ -1,5 +1,5 @@
 import { mdiClose, mdiMagnify, mdiTuneVariant } from "@mdi/js";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { ScrollView, StyleSheet, TextInput, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { useWords } from "@/i18n/words";
@@ -27,7 +27,7 @@ export function FilterBar(): ReactElement {
 }
 
 /** Apart from the chips, so that a key draws nothing else before it shows. */
-function SearchBox(): ReactElement {
+const SearchBox = memo(function SearchBox(): ReactElement {
   const { t } = useWords();
   const { palette, fonts } = useTheme();
   const text = useFilters(({ q }) => q ?? "");
@@ -59,9 +59,9 @@ function SearchBox(): ReactElement {
       ) : null}
     </View>
   );
-}
+});
 
-function FilterChips(): ReactElement {
+const FilterChips = memo(function FilterChips(): ReactElement {
   const words = useWords();
   const { t } = words;
   const filters = useFilters(useShallow(({ q: _, ...chosen }) => chosen));
@@ -97,7 +97,7 @@ function FilterChips(): ReactElement {
       {isOpen && <FilterSheet onClose={() => setOpen(false)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { justifyContent: "center", borderRadius: 28, marginHorizontal: 16, marginTop: 14 },

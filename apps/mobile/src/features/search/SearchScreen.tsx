@@ -19,7 +19,7 @@ import { Empty, Failed, Loading } from "@/ui/states";
 import { TYPING_PAUSE_MS } from "@/ui/typingPause";
 import { CanyonRow } from "./CanyonRow";
 import { FilterBar } from "./FilterBar";
-import { useFilters } from "./filters";
+import { type Filters, useFilters } from "./filters";
 import { useSearchResults } from "./useSearchResults";
 import { recallWhereabouts, useWhereabouts } from "./whereabouts";
 
@@ -40,28 +40,27 @@ export function SearchScreen(): ReactElement {
 
 function Results(): ReactElement {
   const results = useSearchResults();
-  const text = useDeferredValue(useFilters(({ q }) => q));
+  const filters = useDeferredValue(useFilters());
+  const text = filters.q;
   const [settledText, setSettledText] = useState(text);
   useEffect(() => {
     const timer = setTimeout(() => setSettledText(text), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text]);
-  return results.length === 0 ? <NoRows /> : <Rows results={results} isTyping={text !== settledText} />;
+  if (results.length === 0) return <NoRows />;
+  return <Rows results={results} filters={filters} isTyping={text !== settledText} />;
 }
 
-type RowsProps = { results: CanyonSummary[]; isTyping: boolean };
+type RowsProps = { results: CanyonSummary[]; filters: Filters; isTyping: boolean };
 
 /** While someone types, only the rows in sight are drawn. */
-const Rows = memo(function Rows({ results, isTyping }: RowsProps): ReactElement {
+const Rows = memo(function Rows({ results, filters, isTyping }: RowsProps): ReactElement {
   const { near } = useWhereabouts();
   const inSight = Math.max(1, Math.ceil(useWindowDimensions().height / ROW_HEIGHT) - 1);
   const shown = isTyping ? results.slice(0, inSight) : results;
   const list = useRef<FlatList<CanyonSummary>>(null);
   // A new search starts from its best match.
-  useEffect(
-    () => useFilters.subscribe(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
-    [],
-  );
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
   return (
     <List
       ref={list}
