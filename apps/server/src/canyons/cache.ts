@@ -1,4 +1,4 @@
-import { setImmediate as endOfTurn } from "node:timers/promises";
+import { setImmediate as endOfTurn, setTimeout as sleep } from "node:timers/promises";
 import { and, eq, gt, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
@@ -14,6 +14,8 @@ const CAPACITY = 64 * MEGABYTE;
 const MOST_CHANGES = 5000;
 /** Bounds the memory that one statement takes, since a canyon can weigh megabytes. */
 const MOST_AT_ONCE = 16;
+/** A statement costs as much as several canyons, so a batch fills while the last is away. A slow one holds up no other. */
+const LONGEST_FILLING_MS = 4;
 
 type Batch = { ids: Set<string>; found: Promise<Map<string, Prepared>> };
 
@@ -32,6 +34,7 @@ export function createCanyonCache(
   let reached: CatalogueHead = { epoch: "", version: 0 };
   const inTurn = pLimit(1);
   let filling: Batch | null = null;
+  let lastAway: Promise<unknown> = Promise.resolve();
 
   async function dropChanged(head: CatalogueHead): Promise<void> {
     if (head === reached) return;
@@ -58,11 +61,14 @@ export function createCanyonCache(
   }
 
   async function load(ids: Set<string>): Promise<Map<string, Prepared>> {
+    await Promise.race([lastAway, sleep(LONGEST_FILLING_MS)]);
     await endOfTurn();
     if (filling?.ids === ids) filling = null;
     const askedAt = reached;
+    const asked = findPublished({ ids: `{${[...ids].join()}}` });
+    lastAway = asked.catch(() => {});
     const found = new Map<string, Prepared>();
-    for (const canyon of await findPublished({ ids: `{${[...ids].join()}}` })) {
+    for (const canyon of await asked) {
       const prepared = prepareBytes(Buffer.from(canyon.json), canyon.revision);
       found.set(canyon.id, prepared);
       // Otherwise it may have changed since it was read, and that change will not be told again.
@@ -71,7 +77,7 @@ export function createCanyonCache(
     return found;
   }
 
-  /** Those asked for in one turn of the event loop share a statement. None joins one that has been sent. */
+  /** Those asked for together share a statement. None joins one that has been sent. */
   async function loadWithOthers(id: string): Promise<Prepared | null> {
     if (!filling || filling.ids.size === MOST_AT_ONCE) {
       const ids = new Set<string>();

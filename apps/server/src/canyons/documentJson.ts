@@ -1,4 +1,4 @@
-import { inOutingOrder, type Segment } from "@canyon-topo/core";
+import { SEGMENTS, type Segment } from "@canyon-topo/core";
 import { eq, type SQL, sql } from "drizzle-orm";
 import type { Queries } from "../db/engine";
 import { canyons, tracks, users } from "../db/schema";
@@ -11,19 +11,17 @@ type DocumentJson = { id: string; revision: number; json: string };
 const withMembers = (object: object, members: string): string =>
   `${JSON.stringify(object).slice(0, -1)},${members}}`;
 
-/** Neither separator can occur in a track, which holds only numbers under fixed names. */
-const LEGS = sql<string | null>`(
-  select string_agg(concat_ws('|', segment, length_m, breaks, points), ';')
-  from ${tracks} where canyon_id = ${canyons.id})`;
+/** A track's JSON, for the database's `format` to fill in. None of its values needs escaping. */
+const TRACK = withMembers(
+  trackNames("%1$s", "%2$s" as Segment),
+  '"lengthM":%3$s,"breaks":%4$s,"points":%5$s',
+);
 
-function tracksJson(canyonId: string, stored: string | null): string {
-  const legs = (stored?.split(";") ?? []).map((leg) => {
-    const [segment, lengthM, breaks, points] = leg.split("|") as [Segment, string, string, string];
-    const members = `"lengthM":${lengthM},"breaks":${breaks},"points":${points}`;
-    return { segment, json: withMembers(trackNames(canyonId, segment), members) };
-  });
-  return `[${inOutingOrder(legs).map(({ json }) => json)}]`;
-}
+const TRACKS = sql<string | null>`(
+  select string_agg(
+    format(${TRACK}::text, canyon_id, segment, length_m, breaks, points),
+    ',' order by strpos(${SEGMENTS.join()}::text, segment))
+  from ${tracks} where canyon_id = ${canyons.id})`;
 
 /**
  * Reads canyons' documents as JSON, in the order of their ids. The tracks' points go out as the database holds them,
@@ -36,7 +34,7 @@ export function prepareDocumentQuery(
   limit = -1,
 ): (values?: Record<string, unknown>) => Promise<DocumentJson[]> {
   const query = db
-    .select({ ...documentColumns, legs: LEGS })
+    .select({ ...documentColumns, tracks: TRACKS })
     .from(canyons)
     .leftJoin(users, eq(users.id, canyons.authorId))
     .where(where)
@@ -46,7 +44,7 @@ export function prepareDocumentQuery(
   return async (values) =>
     (await query.execute(values)).map((row) => {
       const guide = JSON.stringify(completeGuide(row.id, row.guide)).slice(1, -1);
-      const json = withMembers(headingOf(row), `${guide},"tracks":${tracksJson(row.id, row.legs)}`);
+      const json = withMembers(headingOf(row), `${guide},"tracks":[${row.tracks ?? ""}]`);
       return { id: row.id, revision: row.revision, json };
     });
 }

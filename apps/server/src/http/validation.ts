@@ -5,6 +5,8 @@ import { MEGABYTE } from "../units";
 import { Refusal, refuse } from "./refusal";
 
 const MAX_PROBLEMS = 20;
+/** Zod copies this and sets `async`. Were it not there already, each parse would be slowed by an object of a new shape. */
+const PARSING = { reportInput: true, async: false };
 
 /** For a canyon with its tracks, or a report with its photos. Other bodies have Fastify's limit of 1 MB. */
 export const DOCUMENT_BYTES = 8 * MEGABYTE;
@@ -22,7 +24,7 @@ export function useValidation(app: FastifyInstance): void {
   });
 
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const { data, error } = schema.safeParse(input, { reportInput: true });
+    const { data, error } = schema.safeParse(input, PARSING);
     return error ? { error: malformed(error) } : { value: data };
   });
   // Replies are typed by their schemas. Parsing them again would double the cost of a read.
