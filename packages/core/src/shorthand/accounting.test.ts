@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { MAX_OBSTACLES, obstacleInputSchema } from "../canyon/obstacle";
-import { leftUnread, parseShorthand } from ".";
+import { leftUnread, parseShorthand, toggleVouched } from ".";
 
 // Each # becomes a number, and each § a word, found nowhere else in the text.
 const PIECES = [
@@ -104,6 +104,22 @@ test("what was left unread adds no obstacle by being read again", () => {
   );
 });
 
+test("one answer takes a doubted way down, and no other", () => {
+  let answered = 0;
+  fc.assert(
+    fc.property(notebook, notation, ({ text }, notation) => {
+      const { doubts } = parseShorthand(text, notation);
+      doubts.forEach((doubt, at) => {
+        const after = parseShorthand(toggleVouched(text, doubt), notation);
+        expect(after.doubts.map(({ vouched }) => vouched)).toEqual(doubts.map((_, other) => other === at));
+        answered += 1;
+      });
+    }),
+    { seed: 7, numRuns: 600 },
+  );
+  expect(answered).toBeGreaterThan(30);
+});
+
 test("any text gives obstacles that can be saved", () => {
   const scraps = [
     ..."CRSTJDm0159.,;/()-+=x?' \n\0\ud800😀",
@@ -135,6 +151,12 @@ test("what passes a limit is handed back", () => {
   const many = parseShorthand(`${"C5\n".repeat(MAX_OBSTACLES)}C45 RG`, "fr");
   expect([many.obstacles.length, many.unread]).toEqual([MAX_OBSTACLES, ["C45 RG"]]);
   for (const text of [`C12 ${"joli ".repeat(500)}fin`, "(".repeat(200_000)]) {
-    expect(parseShorthand(text, "fr")).toEqual({ obstacles: [], unread: [text], competing: [] });
+    expect(parseShorthand(text, "fr")).toEqual({
+      obstacles: [],
+      unread: [text],
+      doubts: [],
+      notUnderstood: [text],
+      competing: [],
+    });
   }
 });

@@ -11,6 +11,8 @@ export type Clause = {
   aside: boolean;
   /** It holds words that fill no field. */
   prose: boolean;
+  /** The author's mark follows it. */
+  vouched?: boolean;
   terms: Term[];
 };
 

@@ -25,6 +25,14 @@ export function hasHeight({ name, lengths }: Way): boolean {
   return lengths.some(({ weight }) => weight !== "mention") || (name.figure !== undefined && !name.ranked);
 }
 
+/** A remark that may speak against going down without a rope. */
+export type Warning = Span & {
+  /** It names only rock or wood, which is in the way of a jump but is what a downclimb is made of. */
+  sparesDownclimb?: boolean;
+  /** It may be an obstacle of its own, so it stays unread whatever the author says of this one. */
+  apart?: boolean;
+};
+
 /** All that the text says of one obstacle, before contradictions are settled. */
 export type Draft = {
   ways: [Way, ...Way[]];
@@ -39,10 +47,11 @@ export type Draft = {
   inEscape?: boolean;
   /** Its remark says that it shares a rope with the rappel before or after. */
   chained?: boolean;
-  /** A line above it forbids jumping. */
-  jumpsBanned?: boolean;
-  /** Remarks that may speak against going down without a rope. */
-  warnings: Span[];
+  /** The line above it that forbids jumping. */
+  jumpBan?: Span | undefined;
+  warnings: Warning[];
+  /** The author has answered for its remarks. */
+  vouched?: boolean | undefined;
   banks: (Span & { bank: Bank; way: Way })[];
   anchors: (Span & { anchor: Anchor })[];
   hazards: Hazard[];

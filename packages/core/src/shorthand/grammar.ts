@@ -4,7 +4,7 @@ import { readDetails } from "./details";
 import { createDraft, createWay, type Draft, hasHeight, lastWay } from "./draft";
 import type { Figure } from "./figures";
 import { findHead, type Head, namesDrop, spanOf } from "./heads";
-import { mayHideDrop, mayWarn, saysChained } from "./remarks";
+import { mayHideDrop, saysChained, warningIn } from "./remarks";
 import { lastPitchOf, mayBeSameDrop, partingSlashes } from "./sameDrop";
 import type { Span } from "./tokenizer";
 import type { Notation } from "./vocabulary";
@@ -20,9 +20,13 @@ type State = Reading & {
   notation: Notation;
   /** The rank of the last rappel that had one. */
   lastRank: number;
-  jumpsBanned: boolean;
+  jumpBan?: Span;
 };
 
+/** A clause, and those after it on its line that name no obstacle. */
+type Remark = [Clause, ...Clause[]];
+
+const MAX_CLAUSES_OF_REMARK = 20;
 const DETAIL_KINDS = ["bank", "anchor", "hazard", "pool", "escape"];
 
 function giveUp(state: State, span?: Span): void {
@@ -34,14 +38,16 @@ function giveUp(state: State, span?: Span): void {
 
 function addDetails(draft: Draft, clause: Clause, head?: Head): void {
   draft.spans.push(spanOf(clause));
-  if (mayWarn(clause)) draft.warnings.push(spanOf(clause));
+  const warning = head?.warned ? spanOf(clause) : warningIn(clause);
+  if (warning) draft.warnings.push(warning);
+  draft.vouched ||= clause.vouched;
   draft.chained ||= saysChained(clause);
   readDetails(draft, clause, head?.name);
 }
 
 function addObstacle(state: State, clause: Clause, head: Head): Draft {
   const draft = createDraft(head.name);
-  draft.jumpsBanned = state.jumpsBanned;
+  draft.jumpBan = state.jumpBan;
   if (head.distance && state.distance) state.unread.push(state.distance);
   draft.distance = head.distance ?? state.distance;
   for (const early of state.ahead) addDetails(draft, early);
@@ -145,6 +151,12 @@ function readLine(state: State, clauses: readonly Clause[]): void {
   let lastPitch = -1;
   if (state.current && clauses[0] && !isObstacle[0]) noteNextLine(state.current, clauses[0]);
 
+  function remarkFrom(at: number): Remark {
+    let end = at + 1;
+    while (end < at + MAX_CLAUSES_OF_REMARK && end < clauses.length && !heads[end]) end += 1;
+    return clauses.slice(at, end) as Remark;
+  }
+
   clauses.forEach((clause, at) => {
     const { lead, terms } = clause;
     const head = heads[at];
@@ -160,7 +172,7 @@ function readLine(state: State, clauses: readonly Clause[]): void {
     const hidesDrop = !head && !followsRappel && !current?.inEscape && mayHideDrop(clause);
 
     if (walksOut) addDetails(current, clause);
-    else if (hidesDrop) giveUpRemark(state, clause);
+    else if (hidesDrop) readStrayRemark(state, remarkFrom(at));
     else if (head === "unreadable" || (at < firstObstacle && namesDrop(clause)))
       giveUp(state, spanOf(clause));
     else if (head) {
@@ -195,15 +207,29 @@ function readLine(state: State, clauses: readonly Clause[]): void {
       (lead !== "line" || isDetailLine(clause))
     ) {
       addDetails(current, clause);
-    } else giveUpRemark(state, clause);
+    } else readStrayRemark(state, remarkFrom(at));
   });
 }
 
-/** A remark that has no place may still warn against the obstacle before it, or forbid every jump after it. */
-function giveUpRemark(state: State, clause: Clause): void {
-  if (!state.distance && mayWarn(clause)) state.current?.warnings.push(spanOf(clause));
-  state.jumpsBanned ||= clause.terms.some((term) => term.kind === "hazard" && term.hazard === "no_jump");
-  giveUp(state, spanOf(clause));
+/**
+ * A remark has no place unless the author vouches for it. It may still warn against the obstacle before it, or
+ * forbid every jump after it.
+ */
+function readStrayRemark(state: State, remark: Remark): void {
+  const [clause] = remark;
+  const span = spanOf(clause);
+  const draft = state.distance ? undefined : state.current;
+  if (draft && remark.some(({ vouched }) => vouched)) {
+    draft.vouched = true;
+    addDetails(draft, clause);
+    return;
+  }
+  if (draft && remark.some(warningIn)) {
+    const apart = clause.lead === "line" ? remark.some(mayHideDrop) : clause.lead === "then";
+    draft.warnings.push({ start: span.start, end: spanOf(remark.at(-1) as Clause).end, apart });
+  }
+  if (clause.terms.some((term) => term.kind === "hazard" && term.hazard === "no_jump")) state.jumpBan = span;
+  giveUp(state, span);
 }
 
 /** A line with no obstacle adds to the one before only if it plainly is a detail. */
@@ -216,7 +242,7 @@ function isDetailLine({ terms, aside }: Clause): boolean {
 }
 
 export function readLines(lines: readonly Clause[][], notation: Notation): Reading {
-  const state: State = { drafts: [], unread: [], ahead: [], notation, lastRank: 0, jumpsBanned: false };
+  const state: State = { drafts: [], unread: [], ahead: [], notation, lastRank: 0 };
   for (const clauses of lines) readLine(state, clauses);
   giveUp(state);
   return state;

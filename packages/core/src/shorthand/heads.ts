@@ -6,8 +6,8 @@ import type { Name } from "./names";
 import type { Length, Term } from "./terms";
 import type { Span } from "./tokenizer";
 
-/** The obstacle that a clause names, and the distance written before it. */
-export type Head = { name: Name; distance?: Length | undefined };
+/** The obstacle that a clause names, the distance written before it, and whether it is plainly warned against. */
+export type Head = { name: Name; distance?: Length | undefined; warned?: boolean };
 
 type Neighbours = Record<"previous" | "next", Clause | undefined>;
 
@@ -45,7 +45,7 @@ function judgeJump(
   name: Name,
   clause: Clause,
   { previous, next }: Neighbours,
-): "head" | "remark" | "unreadable" {
+): "head" | "warned" | "remark" | "unreadable" {
   const { terms, lead } = clause;
   const isAlternative = lead === "slash" || lead === "or";
   const warns = (term: Term | undefined): boolean =>
@@ -57,10 +57,14 @@ function judgeJump(
     ? next.terms.slice(0, 1)
     : next?.terms;
   const forbidden = terms.some((term) => term.kind === "negation" || warns(term)) || remark?.some(warns);
-  if (forbidden)
-    return lead === "line" || lead === "then" || (name.code && !isAlternative) ? "unreadable" : "remark";
-  if (isAlternative) return previous?.prose ? "remark" : "head";
   const measured = name.figure !== undefined || terms.some((term) => term.kind === "length" && term.unit);
+  if (forbidden) {
+    if (lead !== "line" && lead !== "then" && (!name.code || isAlternative)) return "remark";
+    return figureOf(terms, terms.indexOf(name)) && !(lead === "space" && previous?.prose)
+      ? "warned"
+      : "unreadable";
+  }
+  if (isAlternative) return previous?.prose ? "remark" : "head";
   if (terms.some(({ kind }) => kind === "option")) return measured && lead === "line" ? "head" : "remark";
   if (lead === "space" && previous?.prose) return "unreadable";
   // "then jump the last 3m" is the end of the drop before.
@@ -86,6 +90,7 @@ export function findHead(clause: Clause, neighbours: Neighbours): Head | "unread
   if (!isPlausible(name)) return "unreadable";
 
   const lengths = terms.filter((term) => term.kind === "length");
+  let warned = false;
   if (name.type === "rappel") {
     // "C12, rappel guidé" is still about the C12.
     const isWorded = clause.prose || terms.some(({ kind }) => kind === "describing");
@@ -94,13 +99,19 @@ export function findHead(clause: Clause, neighbours: Neighbours): Head | "unread
     if (isRemark) return undefined;
   } else if (name.type !== "swim" && name.type !== "walk") {
     const verdict = judgeJump(name, clause, neighbours);
-    if (verdict !== "head") return verdict === "remark" ? undefined : verdict;
+    if (verdict === "remark") return undefined;
+    if (verdict === "unreadable") return verdict;
+    warned = verdict === "warned";
+  } else if (lead === "comma" && !name.figure && lengths.length === 0) {
+    // "Walk 300 m, boulder hopping" is one walk.
+    const [before] = neighbours.previous?.terms.filter((term) => term.kind === "name") ?? [];
+    if (before?.type === name.type) return undefined;
   }
 
   const [first] = terms;
   const leads = first?.kind === "length" && terms[1]?.kind !== "times" && terms[1]?.kind !== "filler";
-  if (!leads || !name.figure) return { name };
+  if (!leads || !name.figure) return { name, warned };
   if (!first.unit || first.doubtful) return "unreadable";
   // "200m C25" is a distance and a height, while "25m R1" is a height and a rank.
-  return { name, distance: !name.ranked || lengths.length > 1 ? first : undefined };
+  return { name, warned, distance: !name.ranked || lengths.length > 1 ? first : undefined };
 }

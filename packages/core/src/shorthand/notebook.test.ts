@@ -286,6 +286,26 @@ const NOTEBOOK = {
     fr S7 RG à sonder¶D3 glissant¶T5, pas de siphon => jump 7 left «à sonder» | downclimb 3 «glissant» | slide 5 «pas de siphon»
     fr S4, échappatoire RD par le sentier => jump 4 escape-right <par le sentier>
     en J 7m into a deep pool, check depth => jump 7 deep-pool «into a deep pool, check depth»`,
+  "ordinary remarks, and warnings made of the same words": `
+    fr S8 belle vasque verte¶T4 très ludique¶Saut de 4 m dans une grande vasque => jump 8 «belle vasque verte» | slide 4 «très ludique» | jump 4 «dans une grande vasque»
+    fr désescalade 2m sans difficulté¶D3 entre les blocs => downclimb 2 «sans difficulté» | downclimb 3 «entre les blocs»
+    en J 4m lovely pool¶slide 5m feet first¶DC 2m under the big boulder => jump 4 «lovely pool» | slide 5 «feet first» | downclimb 2 «under the big boulder»
+    fr S3 entre les blocs¶D3 blocs instables¶D4 chute possible => unread «S3 entre les blocs» | unread «D3 blocs instables» | unread «D4 chute possible»
+    fr D3 ou S3, rochers => downclimb 3 «S3, rochers» | unread «S3, rochers»
+    fr S8 vasque très petite¶S7 vasque 1 m¶S6 vasque ? => unread «S8 vasque très petite» | unread «S7 vasque 1 m» | unread «S6 vasque ?»
+    fr T8 rappel obligatoire¶D4 corde obligatoire¶S3 obligatoire => jump 3 «obligatoire» | unread «T8 rappel obligatoire» | unread «D4 corde obligatoire»
+    fr S8¶superbe, tronc immergé => unread «S8» | unread «superbe, tronc immergé»
+    fr T5¶Deuxième partie => slide 5 | unread «Deuxième partie»
+    fr S7 ensablée, ne plus sauter¶S4 => jump 4 | unread «S7 ensablée, ne plus sauter»
+    en Walk 300 m, boulder hopping¶R1 8m => walk ? «300 m, boulder hopping» | +300 rappel 8`,
+  "remarks that the author vouches for": `
+    fr S8 RD viser le centre [OK], siphon¶S5 tronc => jump 8 right siphon «viser le centre, siphon» | unread «S5 tronc»
+    fr S4 (jolie gouille) [ok], T5 (cassure) => jump 4 «jolie gouille» | unread «T5 (cassure)»
+    fr C10/S10 viser le centre [ok] => rappel 10 /jump 10 «viser le centre»
+    fr C10/S10, ne pas sauter [ok] => rappel 10 no_jump «S10, ne pas sauter»
+    fr S8 tronc¶- [ok] C12 => rappel 12 | unread «S8 tronc»
+    fr S8 "tronc immergé" => unread «S8 "tronc immergé»
+    fr S80 énorme [ok] => unread «S80 énorme»`,
   "remarks that may lengthen a rappel": `
     fr R15 y otros 10 m de rampa => rappel ? {15 25} «R15 y otros 10 m de rampa»
     fr C20 zweistufig, nochmal 20 m => rappel ? {20 40} «C20 zweistufig, nochmal 20 m»

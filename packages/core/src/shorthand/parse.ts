@@ -11,13 +11,18 @@ import { SET_ASIDE, withoutSetAside } from "./setAside";
 import { settle, withChains } from "./settle";
 import { withoutTables } from "./tables";
 import { readTerms } from "./terms";
-import { type Span, tokenize, visibleText } from "./tokenizer";
+import { type Span, tokenize } from "./tokenizer";
 import type { Notation } from "./vocabulary";
+import { type Doubt, doubtAbout, vouchFor, withoutMarks } from "./vouching";
 
 export type Shorthand = {
   obstacles: ObstacleInput[];
   /** What could not be placed, as it was typed. */
   unread: string[];
+  /** Ways down without a rope that stay unread until the author vouches for them. */
+  doubts: Doubt[];
+  /** The unread text that is in no doubt, and must be retyped. */
+  notUnderstood: string[];
   /** Obstacles, by their index, whose height stays unknown until the author picks one of these. */
   competing: { index: number; heightsM: number[] }[];
 };
@@ -50,13 +55,16 @@ function quoteUnread(text: string, spans: Span[]): string[] {
 
 /** Reads a list of obstacles as canyoners jot it. docs/shorthand.md gives the notation. */
 export function parseShorthand(typed: string, notation: Notation): Shorthand {
-  if (typed.length > MAX_TEXT_LENGTH) return { obstacles: [], unread: [typed], competing: [] };
-  const text = visibleText(typed);
+  if (typed.length > MAX_TEXT_LENGTH)
+    return { obstacles: [], unread: [typed], doubts: [], notUnderstood: [typed], competing: [] };
+  const { text, marks } = withoutMarks(typed);
   const rows = withoutTables(text, withoutSetAside(text, tokenize(text)), notation);
   const lines = withoutListMarkers(rows).map((tokens) =>
     inContext(withSeries(readTerms({ tokens, notation }))),
   );
-  const { drafts, unread } = readLines(lines.map(splitClauses), notation);
+  const clauses = lines.map(splitClauses);
+  vouchFor(clauses.flat(), text, marks);
+  const { drafts, unread } = readLines(clauses, notation);
   const heightOf = createHeightReader(
     drafts.flatMap(({ ways, fall }) => (fall ? [fall, ...ways] : ways)),
     notation,
@@ -67,6 +75,9 @@ export function parseShorthand(typed: string, notation: Notation): Shorthand {
   );
   const obstacles: ObstacleInput[] = [];
   const competing: Shorthand["competing"] = [];
+  const doubts: Doubt[] = [];
+  // The distances to doubted obstacles, which come in with them.
+  const waiting: Span[] = [];
 
   function pitchesM(first: number): number {
     const later = settled[first + 1]?.fields.fromBelay ? pitchesM(first + 1) : 0;
@@ -74,15 +85,18 @@ export function parseShorthand(typed: string, notation: Notation): Shorthand {
   }
 
   drafts.forEach((draft, at) => {
-    const { fields, candidatesM = [], untrusted, withheld = [] } = settled[at] ?? {};
+    const { fields, candidatesM = [], illegible, doubt, withheld = [] } = settled[at] ?? {};
     const distance =
       settled[at - 1]?.claimsNextLine && drafts[at - 1]?.followedBy === draft.distance
         ? undefined
         : draft.distance;
     const distanceFromPrevM = lengthM(distance) ?? travelledM(drafts[at - 1]);
     const obstacle = fields && obstacleInputSchema.safeParse({ ...fields, distanceFromPrevM }).data;
-    if (!obstacle || untrusted || obstacles.length + draft.copies > MAX_OBSTACLES) {
-      for (const span of [...draft.spans, ...(distance ? [distance] : [])]) unread.push(span);
+    const fits = obstacle && !illegible && obstacles.length + draft.copies <= MAX_OBSTACLES;
+    if (fits && doubt) doubts.push(doubtAbout(text, draft));
+    if (!fits || (doubt === "obstacle" && !draft.vouched)) {
+      for (const span of draft.spans) unread.push(span);
+      if (distance) (fits ? waiting : unread).push(distance);
       return;
     }
     for (const span of withheld) unread.push(span);
@@ -100,7 +114,18 @@ export function parseShorthand(typed: string, notation: Notation): Shorthand {
     drafts.flatMap(({ ways, fall }) => [...ways, ...(fall ? [fall] : [])].map(({ name }) => name)),
   );
   for (const span of missedRappels(lines, heads, rappelsM)) unread.push(span);
-  return { obstacles, competing, unread: quoteUnread(text, unread) };
+  const isInDoubt = ({ start, end }: Span): boolean =>
+    doubts.some((doubt) => !doubt.vouched && doubt.start <= start && end <= doubt.end);
+  return {
+    obstacles,
+    competing,
+    doubts,
+    unread: quoteUnread(text, [...unread, ...waiting]),
+    notUnderstood: quoteUnread(
+      text,
+      unread.filter((span) => !isInDoubt(span)),
+    ),
+  };
 }
 
 /**

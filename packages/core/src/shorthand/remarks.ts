@@ -1,29 +1,45 @@
 import type { Clause } from "./clauses";
 import { wordAfter } from "./context";
+import type { Warning } from "./draft";
+import { spanOf } from "./heads";
 import type { Term } from "./terms";
 
 // No list could hold every way to warn against a jump or to lengthen a drop. So a remark is trusted only as far as
 // it is understood, and the vocabulary lists the words that do neither.
 
+const nearby = (terms: readonly Term[], at: number): Term[] => terms.slice(Math.max(0, at - 3), at + 4);
+
+const isRope = (term: Term): boolean =>
+  term.kind === "name" ? term.type === "rappel" : term.kind === "subject" && term.gear === true;
+
+/** "vasque 1 m", "vasque ?" and "petite vasque". */
+const belittlesPool = (term: Term): boolean =>
+  term.kind === "length" || term.kind === "option" || "small" in term;
+
 function isSuspect(term: Term, at: number, terms: readonly Term[]): boolean {
   switch (term.kind) {
     case "word":
-      return !term.harmless;
+      return !term.harmless || (term.compels === true && nearby(terms, at).some(isRope));
     case "negation":
       return !term.absent || !["hazard", "escape", "handline"].includes(wordAfter(terms, at)?.kind ?? "");
     case "pool":
       return term.pool !== "deep";
     case "subject":
-      return !term.isAnchor && !term.gear;
+      return !term.isAnchor && !term.gear && !(term.harmless && !nearby(terms, at).some(belittlesPool));
     default:
       return term.kind === "foreign";
   }
 }
 
-/** Whether a clause may speak against going down without a rope. What it says of an escape does not. */
-export function mayWarn({ terms }: Clause): boolean {
+/** How a clause may speak against going down without a rope, if it may. What it says of an escape does not. */
+export function warningIn(clause: Clause): Warning | undefined {
+  const { terms } = clause;
   const first = terms.findIndex(isSuspect);
-  return first >= 0 && !terms.slice(0, first).some(({ kind }) => kind === "escape");
+  if (first < 0 || terms.slice(0, first).some(({ kind }) => kind === "escape")) return undefined;
+  const sparesDownclimb = terms.every(
+    (term, at) => (term.kind === "word" && term.terrain) || !isSuspect(term, at, terms),
+  );
+  return { ...spanOf(clause), sparesDownclimb };
 }
 
 /** "à enchaîner", "pas de relais". */

@@ -7,8 +7,9 @@ export type Settled = {
   /** For `obstacleInputSchema`, which fills in the rest. */
   fields: { heightM: number | null } & Record<string, unknown>;
   candidatesM: number[];
-  /** Its height cannot be read, or its remark may warn against going down without a rope. */
-  untrusted: boolean;
+  illegible: boolean;
+  /** Its remark may warn against going down without a rope: the obstacle itself, or only another way down it. */
+  doubt: "obstacle" | "way" | undefined;
   /** Other ways down that its remark may warn against, with that remark. */
   withheld: Span[];
   /** The length on the next line may be its height, so it is not taken for a distance. */
@@ -82,13 +83,17 @@ export function settle(text: string, draft: Draft, heightOf: (way: Way) => Heigh
   const hazards = [...new Set(draft.hazards)];
   const others = ways.filter((way) => way !== main);
   // With nothing to rappel, a tree is no anchor, and may lie in the pool.
-  const isWarned = draft.warnings.length > 0 || (main.name.type !== "rappel" && draft.anchors.length > 0);
+  const hasStrayAnchor = main.name.type !== "rappel" && draft.anchors.length > 0;
   const isForbidden = ({ name }: Way): boolean =>
-    name.type === "jump" && (draft.jumpsBanned === true || hazards.includes("no_jump"));
+    name.type === "jump" && (draft.jumpBan !== undefined || hazards.includes("no_jump"));
   const isDoubted = ({ name }: Way): boolean =>
-    isWarned && ["jump", "slide", "downclimb"].includes(name.type);
-  const withheld = others.filter((way) => isDoubted(way) && !isForbidden(way)).map(({ name }) => name);
-  const barred = others.filter((way) => isForbidden(way) || isDoubted(way));
+    ["jump", "slide", "downclimb"].includes(name.type) &&
+    (hasStrayAnchor ||
+      draft.warnings.some(({ sparesDownclimb }) => !sparesDownclimb || name.type !== "downclimb"));
+  const doubted = others.filter((way) => isDoubted(way) && !isForbidden(way));
+  const withheld = draft.vouched ? [] : doubted;
+  const barred = others.filter((way) => isForbidden(way) || withheld.includes(way));
+  if (draft.jumpBan && isForbidden(main)) note.push([draft.jumpBan]);
   note.push(barred.flatMap(({ name, lengths }) => [name, ...lengths.map(({ figure }) => figure)]));
   const alternatives = others
     .filter((way) => !barred.includes(way))
@@ -113,8 +118,9 @@ export function settle(text: string, draft: Draft, heightOf: (way: Way) => Heigh
     candidatesM: [...new Set([...candidatesM, ...sharedM, ...(claimsNextLine ? [nextLineM] : [])])].sort(
       (a, b) => a - b,
     ),
-    untrusted: illegible || isForbidden(main) || isDoubted(main),
-    withheld: withheld.length > 0 ? [...withheld, ...draft.warnings] : [],
+    illegible,
+    doubt: isForbidden(main) || isDoubted(main) ? "obstacle" : doubted.length > 0 ? "way" : undefined,
+    withheld: withheld.length > 0 ? [...withheld.map(({ name }) => name), ...draft.warnings] : [],
     claimsNextLine,
   };
 }

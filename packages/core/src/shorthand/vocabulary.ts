@@ -32,7 +32,8 @@ export type Meaning =
   /**
    * With `refers`, an obstacle named beside it is being spoken of, and not added. A `fall` names one loosely.
    * One that `divides` announces a fall's pitches, and one that `chains` makes one rappel of two. A length beside
-   * a `part`, or after one that `places`, lies within its drop. Only a `harmless` one cannot warn against a jump.
+   * a `part`, or after one that `places`, lies within its drop. Only a `harmless` one cannot warn against a jump,
+   * unless it `compels` the use of a rope. `terrain` cannot warn against a downclimb.
    */
   | {
       kind: "word";
@@ -43,9 +44,11 @@ export type Meaning =
       part?: true;
       places?: true;
       harmless?: true;
+      compels?: true;
+      terrain?: true;
     }
   /** Beside a name, it goes to the note without making a sentence of the rest. */
-  | { kind: "describing"; ordinal?: true; part?: true; harmless?: true }
+  | { kind: "describing"; ordinal?: true; part?: true; harmless?: true; small?: true }
   /** What may be an obstacle but has no sure reading, such as "S5" in English. With `falls`, several rappels. */
   | { kind: "foreign"; falls?: boolean }
   /** A little word, or a `mark` that only joins. One that `measures` may lead from a name to its height. */
@@ -58,6 +61,8 @@ export type Meaning =
       setBack?: true;
       isAnchor?: true;
       water?: true;
+      /** Merely naming it warns of nothing. */
+      harmless?: true;
       gear?: true;
     }
   /** `absent` denies that a thing is there, while the others warn against it. */
@@ -111,17 +116,21 @@ const SHARED: Entries = [
   ["quatre|four", count(4)],
   ["cinq|five", count(5)],
   [
-    "petit|petite|petits|petites|grand|grande|grands|grandes|gros|grosse|long|longue|court|courte|étroit|" +
+    "grand|grande|grands|grandes|gros|grosse|long|longue|" +
       "beau|bel|belle|beaux|belles|joli|jolie|jolis|jolies|glissant|glissante|technique|superbe|magnifique|sympa|facile|délicat|délicate|" +
       "finale|terminale|principale|guidé|arrosé|arrosée|ludique|incliné|inclinée|" +
-      "small|little|big|large|short|narrow|nice|fun|great|spectacular|stunning|steep|lovely|beautiful|easy|awkward|tricky|cold|" +
+      "big|large|nice|fun|great|spectacular|stunning|steep|lovely|beautiful|easy|awkward|tricky|cold|" +
       "main|compulsory|guided|wet|sloping|overhanging|free hanging|free-hanging",
     { kind: "describing", harmless: true },
+  ],
+  [
+    "petit|petite|petits|petites|court|courte|étroit|small|little|short|narrow",
+    { kind: "describing", harmless: true, small: true },
   ],
   ["sec|sèche|dry", { kind: "describing" }],
   [
     "premier|première|deuxième|second|seconde|troisième|dernier|dernière|third|next|final|another",
-    { kind: "describing", ordinal: true },
+    { kind: "describing", ordinal: true, harmless: true },
   ],
   ["first|last", { kind: "describing", ordinal: true, part: true }],
 
@@ -181,7 +190,8 @@ const SHARED: Entries = [
 
   ["corde|cordes|rope|ropes|sangle|webbing", { kind: "subject", gear: true }],
   ["belay|rebelay|déviation|dévia|alt|altitude|elevation|walk around|walk off", { kind: "subject" }],
-  ["vasque|marmite|pool|pothole", { kind: "subject", water: true }],
+  ["vasque|marmite|pool", { kind: "subject", water: true, harmless: true }],
+  ["pothole", { kind: "subject", water: true }],
   ["de corde|of rope|de profondeur|deep|away|upstream", { kind: "subject", trailing: true }],
   ["en retrait|du bord|back|from the edge|from the lip", { kind: "subject", trailing: true, setBack: true }],
   ["plus loin|further|further on|later|downstream", { kind: "subject", trailing: true, onward: true }],
@@ -219,9 +229,21 @@ const SHARED: Entries = [
     { kind: "word", part: true },
   ],
   [
-    "ok|👍|obligatoire|facultatif|sonder|vérifier|sonder la vasque|vérifier la vasque|vérifier le fond|belle vasque|dans une|départ|vire|margelle|" +
-      "mandatory|check depth|check the depth|check first|into|ledge",
+    "ok|👍|facultatif|sonder|vérifier|sonder la vasque|vérifier la vasque|vérifier le fond|vérification du fond|belle vasque|" +
+      "départ|vire|margelle|dans|les|côté|par la|très|bien|lisse|rapide|rigolo|amusant|génial|super|vert|verte|bleue|turquoise|émeraude|ronde|" +
+      "eau claire|bon fond|bonne profondeur|sans difficulté|sans problème|pour finir|pour commencer|échauffement|assis|sur le dos|bras croisés|" +
+      "en place|corde fixe|au soleil|pique-nique|photo|partie|partie amont|partie aval|" +
+      "check depth|check the depth|check first|check depth first|into|ledge|side|very|smooth|fast|slippery|polished|straightforward|" +
+      "excellent|classic|green|blue|emerald|wide|clear water|deep water|deep green|deep blue|plenty of room|to finish|warm-up|warm up|" +
+      "feet first|sit down|in place|fixed rope|lunch spot|photo spot|good photo spot|section|upper section|middle section|lower section",
     { kind: "word", harmless: true },
+  ],
+  ["obligatoire|mandatory", { kind: "word", harmless: true, compels: true }],
+  [
+    "bloc|blocs|rocher|rochers|dalle|tronc|goulotte|chaos|entre|sous|le long|opposition|prises|bonnes prises|" +
+      "boulder|boulders|rock|rocks|slab|log|logs|slot|chimney|between|under|over|beside|along|scramble|stem|stemming|" +
+      "facing in|good holds|partner assist",
+    { kind: "word", terrain: true },
   ],
   [":|#", { kind: "filler", mark: true }],
   // Phrases that hold a word from above without its meaning.

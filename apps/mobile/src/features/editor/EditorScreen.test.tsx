@@ -52,6 +52,29 @@ test("a French notebook is recognised, and what it leaves unread is not offered 
   await act(() => discardDraft({ canyonId: canyon.id, ownerId: canyon.authorId }));
 });
 
+test("one tap takes a doubted jump in its place, and the choice is stored with the notebook", async () => {
+  open(canyon.authorId);
+  await press("Obstacles");
+  const notebook = "R1 20m\nJ 5m aim for the foam\nJ 8m sunken log\nR2 9m";
+  fireEvent.changeText(screen.getByLabelText("Notebook"), notebook);
+  await screen.findByText(/^Their remarks may warn against/, {}, { timeout: 30_000 });
+  expect(screen.queryByText(/^Not understood/)).toBeNull();
+  await press("J 5m aim for the foam");
+  await screen.findByRole("checkbox", { name: /aim for the foam/, checked: true }, { timeout: 30_000 });
+  const stored = () => Object.values(drafts.read())[0];
+  expect(stored().notebook).toBe(notebook.replace("foam", "foam [ok]"));
+  await press("Add 3 obstacles");
+  expect(stored().content.obstacles.slice(-3)).toMatchObject([
+    { heightM: 20 },
+    { type: "jump", heightM: 5, note: "aim for the foam" },
+    { heightM: 9 },
+  ]);
+  expect(screen.getByLabelText("Notebook")).toHaveDisplayValue("J 8m sunken log");
+  await press("Clear");
+  expect(stored().notebook).toBe("");
+  await act(() => discardDraft({ canyonId: canyon.id, ownerId: canyon.authorId }));
+});
+
 test("a slow fix fills its field, unless a position was typed meanwhile", async () => {
   open(canyon.authorId);
   await press("Places");

@@ -197,6 +197,10 @@ export const editorMessages = defineMessages(
       },
       unread: "Not understood: mend it before adding, to keep the order",
       left: "Not understood: mend it or clear it",
+      doubts_one: "Its remark may warn against this jump, slide or downclimb",
+      doubts_other: "Their remarks may warn against these jumps, slides or downclimbs",
+      doubtsHelp:
+        "Before adding, tick what belongs on the topo. It takes its place, with the remark as its note.",
       clear: "Clear",
       setAside: "Remove the {{mark}} before a line to add it as an obstacle of its own.",
       otherNotation: {
@@ -499,6 +503,10 @@ export const editorMessages = defineMessages(
       },
       unread: "Non compris : corrigez avant d’ajouter, pour garder l’ordre",
       left: "Non compris : corrigez ou effacez",
+      doubts_one: "Saut, toboggan ou désescalade que sa remarque déconseille peut-être",
+      doubts_other: "Sauts, toboggans ou désescalades que leur remarque déconseille peut-être",
+      doubtsHelp:
+        "Avant d’ajouter, cochez ce qui doit figurer sur le topo. L’obstacle prend sa place, avec la remarque en note.",
       clear: "Effacer",
       setAside: "Retirez le {{mark}} devant une ligne pour l’ajouter comme obstacle à part entière.",
       otherNotation: {

@@ -1,4 +1,4 @@
-import { leftUnread, MAX_OBSTACLES, NOTATIONS, parseShorthand } from "@canyon-topo/core";
+import { leftUnread, MAX_OBSTACLES, NOTATIONS, parseShorthand, type Shorthand } from "@canyon-topo/core";
 import { mdiPlus } from "@mdi/js";
 import { type ReactElement, useDeferredValue, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -13,14 +13,15 @@ import { TextField } from "@/ui/TextField";
 import type { Draft, DraftObstacle } from "../draft/format";
 import { useDraft, useEditor, useSettledDraft } from "../draft/useDraft";
 import type { ListActions } from "../draft/useListOf";
+import { Doubts } from "./Doubts";
 import { UnreadNotice } from "./UnreadNotice";
 
-type Reading = { obstacles: DraftObstacle[]; unread: string[] };
+type Reading = Omit<Shorthand, "obstacles" | "competing"> & { obstacles: DraftObstacle[] };
 
 function read({ notebook, notation }: Pick<Draft, "notebook" | "notation">): Reading {
-  const { obstacles, unread, competing } = parseShorthand(notebook, notation);
+  const { obstacles, competing, ...rest } = parseShorthand(notebook, notation);
   return {
-    unread,
+    ...rest,
     obstacles: obstacles.map((obstacle, at) => ({
       ...obstacle,
       id: `notebook-${at}`,
@@ -47,7 +48,7 @@ export function Notebook({ actions, drawn }: Props): ReactElement {
   const text = useDraft(({ notebook }) => notebook);
   const notation = useDraft((draft) => draft.notation);
   const room = useDraft(({ content }) => MAX_OBSTACLES - content.obstacles.length);
-  const { obstacles, unread } = useDeferredValue(useNotebookReading());
+  const { obstacles, doubts, notUnderstood } = useDeferredValue(useNotebookReading());
 
   function add(): void {
     const latest = read(editor.draft());
@@ -77,7 +78,10 @@ export function Notebook({ actions, drawn }: Props): ReactElement {
         value={text}
         onChangeText={(notebook) => editor.edit({ notebook })}
       />
-      {text !== "" && unread.length > 0 && <UnreadNotice unread={unread} readCount={obstacles.length} />}
+      {text !== "" && doubts.length > 0 && <Doubts doubts={doubts} />}
+      {text !== "" && (notUnderstood.length > 0 || doubts.length > 0) && (
+        <UnreadNotice unread={notUnderstood} readCount={obstacles.length} />
+      )}
       {text !== "" && obstacles.length > 0 && (
         <>
           {obstacles.length > room ? (

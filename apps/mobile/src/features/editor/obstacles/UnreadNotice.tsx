@@ -7,6 +7,7 @@ import { Notice } from "@/ui/Notice";
 import { useEditor, useSettledDraft } from "../draft/useDraft";
 
 type Props = {
+  /** Empty when the notebook holds only doubts. */
   unread: readonly string[];
   /** How many obstacles were read beside it. */
   readCount: number;
@@ -28,6 +29,9 @@ export function UnreadNotice({ unread, readCount }: Props): ReactElement {
     if (editor.draft().notebook === notebook) editor.edit({ notebook: "" });
   }
 
+  const clearing = readCount === 0 && !readsBetter && (
+    <Button mode="text" label={t("editor.notebook.clear")} onPress={clear} />
+  );
   return (
     <>
       {readsBetter && (
@@ -43,14 +47,15 @@ export function UnreadNotice({ unread, readCount }: Props): ReactElement {
           }
         />
       )}
-      <Notice
-        title={t(readCount > 0 ? "editor.notebook.unread" : "editor.notebook.left")}
-        text={unread.join("\n")}
-        action={
-          readCount === 0 &&
-          !readsBetter && <Button mode="text" label={t("editor.notebook.clear")} onPress={clear} />
-        }
-      />
+      {unread.length > 0 ? (
+        <Notice
+          title={t(readCount > 0 ? "editor.notebook.unread" : "editor.notebook.left")}
+          text={unread.join("\n")}
+          action={clearing}
+        />
+      ) : (
+        clearing
+      )}
       {unread.some((text) => text.startsWith(SET_ASIDE)) && (
         <Muted small>{t("editor.notebook.setAside", { mark: SET_ASIDE })}</Muted>
       )}
