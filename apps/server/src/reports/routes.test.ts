@@ -204,6 +204,7 @@ test("a report that arrives after it was forestalled is not published", async ()
   const path = pathOf({ canyonId: canyon.id, id: body.id });
   expect((await server.call("DELETE", path, { as })).status).toBe(404);
   expect((await server.call("DELETE", `${path}?forestall=true`, { as })).status).toBe(200);
+  expect((await server.call("DELETE", path, { as })).status).toBe(200);
   expect((await post(canyon, body)).status).toBe(410);
   const { updatesSince, reports } = await list(canyon);
   expect(reports).toEqual([]);
@@ -240,6 +241,9 @@ test("forestalling tells an outsider nothing that the catalogue does not", async
   }
   const ofNoCanyon = await learn(randomUUID());
   expect(await learn((await server.addCanyon(as, { status: "draft" })).id)).toEqual(ofNoCanyon);
+  const deleted = await server.addCanyon(as);
+  await server.ok("DELETE", `/canyons/${deleted.id}`, { as });
+  expect(await learn(deleted.id)).toEqual(ofNoCanyon);
 
   const { version } = await server.ok("GET", "/catalogue");
   const { id } = await server.editCanyon(as, await server.addCanyon(as), { status: "unpublished" });

@@ -1,5 +1,5 @@
 import { mayEdit, type Observation, visitDateProblemOnEarth } from "@canyon-topo/core";
-import { eq, inArray, type SQL } from "drizzle-orm";
+import { and, eq, inArray, ne, type SQL } from "drizzle-orm";
 import type { Account } from "../accounts/users";
 import { findCanyonState, visible } from "../canyons/read";
 import type { Queries } from "../db/engine";
@@ -67,7 +67,7 @@ export async function updateReport(
 
 export async function deleteReport(tx: Queries, posting: Posting): Promise<void> {
   const stored = await findReport(tx, posting.id);
-  if (stored?.state === "deleted" && stored.authorId === posting.author.id) return;
+  if (stored?.state === "deleted" && [posting.author.id, null].includes(stored.authorId)) return;
   await eraseReports(tx, eq(reports.id, (await own(tx, stored, posting)).id));
   await markReportsChanged(tx, [posting.canyonId]);
 }
@@ -80,7 +80,7 @@ export async function discardReport(tx: Queries, posting: Posting): Promise<void
   const [canyon] = await tx
     .select({ authorId: canyons.authorId, catalogueRevision: canyons.catalogueRevision })
     .from(canyons)
-    .where(eq(canyons.id, canyonId));
+    .where(and(eq(canyons.id, canyonId), ne(canyons.status, "deleted")));
   // A taken id shows that its canyon exists, which the catalogue already tells of any that was ever published.
   if (!canyon || (canyon.catalogueRevision === null && !mayEdit(canyon, author))) return;
   // With an author, it would show the canyon's revision in the version of their contributions.
