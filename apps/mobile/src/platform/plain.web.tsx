@@ -17,7 +17,8 @@ export function Box({ children, style }: BoxProps): ReactElement {
 
 export function PlainText(props: TextProps): ReactElement {
   const { children, style, ...more } = props;
-  if (typeof children !== "string" || Object.values(more).some(Boolean)) return <Text {...props} />;
+  if (typeof children !== "string" || Object.values(more).some((value) => value !== undefined))
+    return <Text {...props} />;
   const [classes, inline] = toCss([styles.text, style]);
   return (
     <div dir="auto" className={classes} style={inline}>

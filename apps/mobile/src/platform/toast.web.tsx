@@ -1,12 +1,14 @@
 import * as Burnt from "burnt";
 import { Toaster as BurntToaster } from "burnt/web";
 import { type ReactElement, useEffect, useId } from "react";
-import { View, type ViewProps } from "react-native";
+import { createPortal } from "react-dom";
+import { useWindowDimensions, View, type ViewProps } from "react-native";
 import { useTheme } from "react-native-paper";
 import { create } from "zustand";
 
 const TAB_BAR_HEIGHT = 72;
 const GAP = 12;
+const PHONE_ON_ITS_SIDE_HEIGHT = 500;
 
 /** A footer on a screen further back is hidden, so its height is 0. */
 const useFooterHeights = create<Record<string, number>>(() => ({}));
@@ -31,10 +33,12 @@ export function Toaster(): ReactElement {
   const { colors, fonts } = useTheme();
   const footerHeight = useFooterHeights((heights) => Math.max(TAB_BAR_HEIGHT, ...Object.values(heights)));
   const bottom = `calc(${footerHeight + GAP}px + env(safe-area-inset-bottom))`;
-  return (
+  const isShort = useWindowDimensions().height < PHONE_ON_ITS_SIDE_HEIGHT;
+  // Outside the app's root, which every sheet covers.
+  return createPortal(
     <BurntToaster
-      // On a laptop, a sheet's buttons are in mid-screen, to the right.
-      position="bottom-left"
+      // A laptop has a sheet's buttons to the right, and a short screen has the rappel's height to the left.
+      position={isShort ? "bottom-right" : "bottom-left"}
       offset={{ bottom }}
       mobileOffset={{ bottom }}
       visibleToasts={1}
@@ -49,6 +53,7 @@ export function Toaster(): ReactElement {
           fontSize: 15,
         },
       }}
-    />
+    />,
+    document.body,
   );
 }
