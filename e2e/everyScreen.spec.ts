@@ -6,10 +6,18 @@ import { test as base, button, expect, goOffline, openTab, shown } from "./suppo
 import { cutOffTexts, seriousViolations } from "./support/legibility";
 import { reportsOn } from "./support/reports";
 
+const LONG_WORD = "Wildwassergletscherschluchtenwanderweg";
+
 const test = base.extend({
   serverSettings: { MODERATORS: SAMPLE_MODERATOR },
   canyons: async ({ server }, use) => {
     const { canyons } = await sampleIsland();
+    // Words too long for a line must break.
+    Object.assign(canyons[0], {
+      accessNote: `https://example.test/${"permit".repeat(9)}`,
+      equipment: [LONG_WORD],
+    });
+    Object.assign(canyons[1], { name: LONG_WORD, region: LONG_WORD });
     await loadIsland(server.url, canyons);
     await use(canyons);
   },

@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     paddingHorizontal: 12,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   fill: { flex: 1, minWidth: 0, paddingHorizontal: 2 },
   narrow: { paddingHorizontal: 0 },
   scale: { columnGap: 0, marginHorizontal: -2 },

@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     paddingRight: 8,
     paddingTop: 4,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   body: { paddingHorizontal: 20, paddingBottom: 20, gap: 14 },
   footer: { justifyContent: "flex-end", paddingHorizontal: 20, paddingBottom: 16, paddingTop: 4 },
 });

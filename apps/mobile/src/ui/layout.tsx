@@ -72,6 +72,6 @@ export function Card({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
   spread: { justifyContent: "space-between" },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   card: { borderRadius: 14, padding: 16, gap: 8 },
 });

@@ -90,5 +90,5 @@ export function Facts({ canyon }: { canyon: Canyon }): ReactElement {
 
 const styles = StyleSheet.create({
   fact: { flexDirection: "row", gap: 12, paddingVertical: 2 },
-  sentence: { flex: 1 },
+  sentence: { flex: 1, minWidth: 0 },
 });

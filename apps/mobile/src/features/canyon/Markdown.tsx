@@ -136,5 +136,5 @@ const styles = StyleSheet.create({
   items: { gap: 4 },
   item: { flexDirection: "row", gap: 8 },
   row: { flexDirection: "row", gap: 8, borderBottomWidth: 1, paddingVertical: 6 },
-  cell: { flex: 1 },
+  cell: { flex: 1, minWidth: 0 },
 });

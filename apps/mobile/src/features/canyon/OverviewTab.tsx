@@ -76,5 +76,12 @@ function Equipment({ items }: { items: string[] }): ReactElement {
 const styles = StyleSheet.create({
   page: { paddingTop: 8 },
   top: { justifyContent: "space-between", marginBottom: -4 },
-  item: { flexShrink: 1, borderWidth: 1, borderRadius: 8, paddingHorizontal: 12, paddingVertical: 5 },
+  item: {
+    flexShrink: 1,
+    minWidth: 0,
+    borderWidth: 1,
+    borderRadius: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 5,
+  },
 });

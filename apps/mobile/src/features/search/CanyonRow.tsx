@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   row: { borderTopWidth: 1, paddingHorizontal: 16, paddingVertical: 12 },
   lines: { gap: 7 },
   top: { flexDirection: "row", alignItems: "center", gap: 8 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   figures: { columnGap: 12, rowGap: 4 },
   figure: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: 4 },
 });

@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   pressed: { opacity: 0.6 },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });
