@@ -75,8 +75,7 @@ export async function deleteReport(tx: Queries, posting: Posting): Promise<void>
 /** Deletes a report, or takes the id of one that has not arrived, so that it never can. */
 export async function discardReport(tx: Queries, posting: Posting): Promise<void> {
   const { id, canyonId, author } = posting;
-  const stored = await findReport(tx, id);
-  if (stored) return stored.state === "deleted" ? undefined : deleteReport(tx, posting);
+  if (await findReport(tx, id)) return deleteReport(tx, posting);
   const [canyon] = await tx
     .select({ authorId: canyons.authorId, catalogueRevision: canyons.catalogueRevision })
     .from(canyons)
