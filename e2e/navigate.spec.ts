@@ -68,14 +68,14 @@ test("acceptance 8: with location denied, Navigate says so, and the descent view
 
   await button(page, "Lock screen").click();
   await expect(shown(page, "Hold here to unlock")).toHaveCSS("user-select", "none");
-  const isOverTheLock = await toast.evaluate((node) => {
+  const isOnTopAndRaised = (node) => {
     const { x, y, width, height } = node.getBoundingClientRect();
     node.style.pointerEvents = "auto";
     const onTop = document.elementFromPoint(x + width / 2, y + height / 2);
     node.style.pointerEvents = "none";
-    return node.contains(onTop);
-  });
-  expect(isOverTheLock).toBe(true);
+    return node.contains(onTop) && y < innerHeight / 4;
+  };
+  await expect.poll(() => toast.evaluate(isOnTopAndRaised)).toBe(true);
   const next = await shown(page, "Next", { exact: true }).boundingBox();
   await page.touchscreen.tap(next.x + 5, next.y + 5);
   await button(page, "Hold here to unlock").tap();

@@ -4,7 +4,6 @@ import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWords } from "@/i18n/words";
 import { Overlay } from "@/platform/Overlay";
-import { Footer } from "@/platform/toast";
 import { Button, IconButton } from "./Button";
 import { FormScroll } from "./FormScroll";
 import { Row } from "./layout";
@@ -61,11 +60,7 @@ export function Sheet({ title, onClose, footer, holdsList, children }: Props): R
             {onClose && <IconButton icon={mdiClose} label={t("common.close")} onPress={onClose} />}
           </View>
           {holdsList ? children : <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>}
-          {footer ? (
-            <Footer>
-              <Row style={styles.footer}>{footer}</Row>
-            </Footer>
-          ) : null}
+          {footer ? <Row style={styles.footer}>{footer}</Row> : null}
         </View>
       </KeyboardAvoidingView>
     </Overlay>
